@@ -1,0 +1,13 @@
+/** Applied in order, each in one transaction; `user_version` counts those done. Only ever append. */
+export const migrations: string[] = [
+	// `seq` numbers the changes made on this device, so that a reader can ask for what is new to it.
+	`CREATE TABLE records (
+		kind TEXT NOT NULL,
+		id TEXT NOT NULL,
+		data TEXT,
+		updated_at INTEGER NOT NULL,
+		deleted INTEGER NOT NULL DEFAULT 0,
+		seq INTEGER NOT NULL UNIQUE,
+		PRIMARY KEY (kind, id)
+	)`,
+];

@@ -1,0 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Asset } from "expo-asset";
+import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from "expo-sqlite";
+import type { SqlReader } from "./connection";
+
+/** Opens a read-only database that ships with the app, replacing the copy of an earlier edition. */
+export async function openBundled(name: string, assetId: number): Promise<SqlReader> {
+	const file = `${name}-${Asset.fromModule(assetId).hash}.db`;
+	const key = `installed-${name}`;
+	const installed = await AsyncStorage.getItem(key);
+	// The note is written after the copy, so that a copy cut short is made again.
+	await importDatabaseFromAssetAsync(file, { assetId, forceOverwrite: installed !== file });
+	if (installed !== file) {
+		await AsyncStorage.setItem(key, file);
+		if (installed) await deleteDatabaseAsync(installed).catch(console.warn);
+	}
+	// Finalizing the statements of an FTS table on close crashes expo-sqlite.
+	return openDatabaseAsync(file, { finalizeUnusedStatementsBeforeClosing: false });
+}

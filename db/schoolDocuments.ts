@@ -1,0 +1,24 @@
+import type { Procedure } from "@/domain/procedures/types";
+import type { Question } from "@/domain/questions/types";
+import type { School, SourceEdition } from "@/domain/school";
+import type { SqlReader } from "./connection";
+
+/** What school.db holds: one JSON document under each name, read when a screen first needs it. */
+export type SchoolDocuments = {
+	school: School;
+	editions: SourceEdition[];
+	guide: Procedure[];
+	questions: Question[];
+};
+
+export async function readSchoolDocument<Name extends keyof SchoolDocuments>(
+	database: SqlReader,
+	name: Name,
+): Promise<SchoolDocuments[Name]> {
+	const [row] = await database.getAllAsync<{ json: string }>(
+		"SELECT json FROM documents WHERE name = ?",
+		[name],
+	);
+	if (!row) throw new Error(`school.db has no "${name}". Run npm run content.`);
+	return JSON.parse(row.json);
+}

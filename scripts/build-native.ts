@@ -1,0 +1,15 @@
+import { join } from "node:path";
+import { buildContent } from "./buildContent";
+import { copyVendorFiles, runExpo } from "./shared/expo";
+import { ROOT } from "./shared/paths";
+import { runCommand } from "./shared/runCommand";
+
+runCommand(async () => {
+	await buildContent();
+	copyVendorFiles();
+	// The Hermes compiler has no Linux build for Arm.
+	const bytecode =
+		process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+	const platforms = ["--platform", "ios", "--platform", "android"];
+	runExpo(["export", ...platforms, ...bytecode, "--output-dir", join(ROOT, "generated/native")]);
+});

@@ -1,0 +1,12 @@
+import { program } from "commander";
+import { addProcedureCommands } from "./inspect/procedures";
+import { runCommand } from "./shared/runCommand";
+
+program
+	.name("npm run inspect --")
+	.description("Shows what the app would show, through the app's own code.")
+	.option("--json", "print one JSON value a line");
+
+addProcedureCommands(program);
+
+runCommand(() => program.parseAsync());

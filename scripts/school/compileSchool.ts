@@ -1,0 +1,37 @@
+import { readFileSync } from "node:fs";
+import type { SchoolDocuments } from "@/db/schoolDocuments";
+import type { SourceEdition } from "@/domain/school";
+import { sourcePath } from "@/scripts/shared/paths";
+import type { Problems } from "@/scripts/shared/problems";
+import { checkHandbookReferences } from "./checkHandbookReferences";
+import { checkProcedure } from "./checkProcedure";
+import { checkQuestions } from "./checkQuestions";
+import { createContext } from "./context";
+import { readGuide } from "./readGuide";
+import { readSchool } from "./readSchool";
+
+function readEditions(): SourceEdition[] {
+	const file = sourcePath("editions.json");
+	return file ? JSON.parse(readFileSync(file, "utf8")) : [];
+}
+
+/** Reads and checks a school's folder. The result is good only if `problems` holds no error. */
+export function compileSchool(dir: string, problems: Problems): SchoolDocuments | undefined {
+	const school = readSchool(dir, problems);
+	if (!school) return undefined;
+	const context = createContext(dir, school, problems);
+
+	const guide = readGuide(context);
+	for (const entry of guide) {
+		checkProcedure(entry, context);
+		checkQuestions(entry, context);
+	}
+	checkHandbookReferences(guide, problems);
+
+	return {
+		school,
+		editions: readEditions(),
+		guide: guide.map(({ procedure }) => procedure),
+		questions: guide.flatMap(({ questions }) => questions),
+	};
+}

@@ -1,0 +1,22 @@
+import { join } from "node:path";
+import type { ContentTarget } from "@/scripts/shared/contentTarget";
+import { writeDatabase } from "@/scripts/shared/nodeDatabase";
+import { REFERENCE_DIR, ROOT, sourcesDir } from "@/scripts/shared/paths";
+
+export function schoolTarget(dir: string): ContentTarget {
+	return {
+		file: "school.db",
+		inputs: () => [dir, REFERENCE_DIR, sourcesDir(), join(ROOT, "domain"), join(ROOT, "scripts")],
+		build: async (file, problems) => {
+			const { compileSchool } = await import("./compileSchool");
+			const documents = compileSchool(dir, problems);
+			if (!documents || problems.errors.length > 0) return;
+			writeDatabase(file, (database) => {
+				database.exec("CREATE TABLE documents (name TEXT PRIMARY KEY, json TEXT NOT NULL)");
+				const insert = database.prepare("INSERT INTO documents VALUES (?, ?)");
+				for (const [name, value] of Object.entries(documents))
+					insert.run(name, JSON.stringify(value));
+			});
+		},
+	};
+}
