@@ -1,0 +1,54 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { Suspense } from "react";
+import Appearance from "@/components/shell/Appearance";
+import AppHeader from "@/components/shell/AppHeader";
+import FleetGate from "@/components/shell/FleetGate";
+import Notices from "@/components/shell/Notices";
+import Startup from "@/components/shell/Startup";
+import StorageWatch from "@/components/shell/StorageWatch";
+import ConfirmDialog from "@/components/ui/ConfirmDialog";
+import Loading from "@/components/ui/Loading";
+import { commonText } from "@/i18n/common";
+import { queryClient } from "@/store/queryClient";
+
+export { default as ErrorBoundary } from "@/components/shell/Failure";
+export { default as SuspenseFallback } from "@/components/ui/Loading";
+
+preventAutoHideAsync();
+
+export default function RootLayout() {
+	return (
+		<QueryClientProvider client={queryClient}>
+			<Appearance>
+				<Startup>
+					<Suspense fallback={<Loading />}>
+						<FleetGate>
+							<Stack
+								screenOptions={{
+									header: ({ options, route }) => (
+										<AppHeader
+											title={options.title}
+											kind={route.name === "settings" ? "modal" : "page"}
+										/>
+									),
+								}}
+							>
+								<Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+								{/* It slides up like a modal but stays in the stack: iOS shows no dialog over a native modal. */}
+								<Stack.Screen
+									name="settings"
+									options={{ title: commonText.settings, animation: "slide_from_bottom" }}
+								/>
+							</Stack>
+						</FleetGate>
+					</Suspense>
+					<StorageWatch />
+					<Notices />
+					<ConfirmDialog />
+				</Startup>
+			</Appearance>
+		</QueryClientProvider>
+	);
+}

@@ -1,0 +1,15 @@
+import EditionSettings from "@/components/settings/EditionSettings";
+import TrainingSettings from "@/components/settings/TrainingSettings";
+import Banner from "@/components/ui/Banner";
+import Page from "@/components/ui/Page";
+import { commonText } from "@/i18n/common";
+
+export default function SettingsRoute() {
+	return (
+		<Page>
+			<TrainingSettings />
+			<EditionSettings />
+			<Banner tone="caution" message={commonText.disclaimer} />
+		</Page>
+	);
+}

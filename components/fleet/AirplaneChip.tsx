@@ -1,0 +1,35 @@
+import { useState } from "react";
+import Chip from "@/components/ui/Chip";
+import Sheet from "@/components/ui/Sheet";
+import { variantName } from "@/domain/fleet/airplanes";
+import { chooseAirplane, useAirplane } from "@/hooks/useAirplane";
+import { settingsText } from "@/i18n/settings";
+import AirplanePicker from "./AirplanePicker";
+
+/** Names the airplane whose numbers are on screen, and changes it in two taps. */
+export default function AirplaneChip() {
+	const airplane = useAirplane();
+	const [picking, setPicking] = useState(false);
+	const name = variantName(airplane);
+
+	const choose = (tail: string) => {
+		setPicking(false);
+		chooseAirplane(tail);
+	};
+
+	return (
+		<>
+			<Chip
+				icon="airplane-outline"
+				label={name}
+				aria-label={settingsText.changeAirplane(name)}
+				onPress={() => setPicking(true)}
+			/>
+			{picking && (
+				<Sheet title={settingsText.chooseAirplane} onClose={() => setPicking(false)}>
+					<AirplanePicker tail={airplane.tail} onChoose={choose} />
+				</Sheet>
+			)}
+		</>
+	);
+}

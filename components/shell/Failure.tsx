@@ -1,0 +1,21 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import Button from "@/components/ui/Button";
+import EmptyState from "@/components/ui/EmptyState";
+import Page from "@/components/ui/Page";
+import { commonText } from "@/i18n/common";
+import { queryClient } from "@/store/queryClient";
+
+export default function Failure({ error, retry }: ErrorBoundaryProps) {
+	const tryAgain = () => {
+		queryClient.removeQueries({ predicate: ({ state }) => state.status === "error" });
+		retry();
+	};
+
+	return (
+		<Page>
+			<EmptyState icon="alert-circle-outline" title={commonText.failed} hint={error.message}>
+				<Button look="primary" label={commonText.retry} onPress={tryAgain} />
+			</EmptyState>
+		</Page>
+	);
+}

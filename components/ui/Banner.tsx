@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { space } from "@/constants/layout";
+import type { Tone } from "@/constants/palette";
+import AppText from "./AppText";
+import Card from "./Card";
+import Icon, { type IconName } from "./Icon";
+
+const icons: Record<Tone, IconName> = {
+	muted: "information-circle-outline",
+	accent: "information-circle-outline",
+	good: "checkmark-circle-outline",
+	caution: "warning-outline",
+	danger: "alert-circle-outline",
+};
+
+/** A line that the reader should not miss. Its children are buttons. */
+export default function Banner({
+	message,
+	tone = "accent",
+	children,
+}: {
+	message: string;
+	tone?: Tone;
+	children?: ReactNode;
+}) {
+	return (
+		<Card tone={tone} role={tone === "danger" ? "alert" : undefined} style={styles.banner}>
+			<Icon name={icons[tone]} size={18} color={tone} />
+			<AppText variant="small" style={styles.message}>
+				{message}
+			</AppText>
+			{children}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	banner: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingVertical: space.sm,
+		paddingHorizontal: space.md,
+	},
+	message: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space, TOUCH_TARGET } from "@/constants/layout";
+import AppText from "./AppText";
+import Icon, { type IconName } from "./Icon";
+import Touchable from "./Touchable";
+
+type Props = {
+	label: string;
+	hint?: string;
+	value?: string;
+	icon?: IconName;
+	/** Makes it a checkbox, or with `role="radio"` one choice of several. */
+	checked?: boolean;
+	role?: "radio" | "link";
+	onPress?: () => void;
+	/** Buttons of its own, at the end. */
+	actions?: ReactNode;
+};
+
+/** One line of a `RowGroup`: a fact, a link or a tick. */
+export default function Row({ label, hint, value, icon, checked, role, onPress, actions }: Props) {
+	const tickable = checked !== undefined;
+	const content = (
+		<>
+			{tickable && (
+				<Icon
+					name={checked ? "checkmark-circle" : "ellipse-outline"}
+					size={24}
+					color={checked ? "accent" : "muted"}
+				/>
+			)}
+			{icon && <Icon name={icon} size={20} color="accent" />}
+			<View style={styles.text}>
+				<AppText>{label}</AppText>
+				{hint ? (
+					<AppText variant="small" color="muted">
+						{hint}
+					</AppText>
+				) : null}
+			</View>
+			{value ? (
+				<AppText variant="strong" style={styles.value}>
+					{value}
+				</AppText>
+			) : null}
+			{onPress && !tickable && !actions && <Icon name="chevron-forward" size={18} />}
+		</>
+	);
+	return (
+		<View style={styles.line}>
+			{onPress ? (
+				<Touchable
+					role={role ?? (tickable ? "checkbox" : "button")}
+					aria-checked={checked}
+					onPress={onPress}
+					style={styles.row}
+				>
+					{content}
+				</Touchable>
+			) : (
+				<View style={styles.row}>{content}</View>
+			)}
+			{actions}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { flexDirection: "row", alignItems: "center" },
+	row: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.md,
+		minHeight: TOUCH_TARGET,
+		paddingHorizontal: space.lg,
+		paddingVertical: space.md,
+	},
+	text: { flex: 1 },
+	value: { maxWidth: "55%", textAlign: "right" },
+});

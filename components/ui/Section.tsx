@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/constants/layout";
+import AppText from "./AppText";
+
+type Props = { title: string; hint?: string; action?: ReactNode; children: ReactNode };
+
+export default function Section({ title, hint, action, children }: Props) {
+	return (
+		<View style={styles.section}>
+			<View style={styles.head}>
+				<View style={styles.titles}>
+					<AppText role="heading" aria-level={3} variant="heading">
+						{title}
+					</AppText>
+					{hint ? (
+						<AppText variant="small" color="muted">
+							{hint}
+						</AppText>
+					) : null}
+				</View>
+				{action}
+			</View>
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	section: { gap: space.sm },
+	head: { flexDirection: "row", alignItems: "center", gap: space.sm },
+	titles: { flex: 1 },
+});
