@@ -1,0 +1,18 @@
+/** Our own words about one section. It is never the rule. */
+export type StudyNote = {
+	/** The section's id: "14 CFR 61.57", "49 CFR 830.5" or "AIM 4-3-13". */
+	id: string;
+	title: string;
+	summary: string;
+	/** Slang, abbreviations, mnemonics and synonyms that pilots use and the text may lack. */
+	terms: string[];
+	/** Questions that the section answers, as pilots ask them. */
+	questions: string[];
+};
+
+export type KeyTerm = {
+	term: string;
+	definition: string;
+	/** The id of the section that defines it. */
+	definedIn: string;
+};
