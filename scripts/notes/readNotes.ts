@@ -2,10 +2,10 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
 import type { KeyTerm, StudyNote } from "@/domain/notes/types";
-import { REFERENCE_DIR } from "../shared/paths";
-import type { Place, Problems } from "../shared/problems";
-import { readYaml } from "../shared/readYaml";
-import { listOf, textSchema } from "../shared/schemas";
+import { REFERENCE_DIR } from "@/scripts/shared/paths";
+import type { Place, Problems } from "@/scripts/shared/problems";
+import { readYaml } from "@/scripts/shared/readYaml";
+import { listOf, textSchema } from "@/scripts/shared/schemas";
 
 export const NOTES_DIR = join(REFERENCE_DIR, "notes");
 
