@@ -1,3 +1,4 @@
+import type { Picture } from "@/domain/procedures/pictures";
 import type { Procedure } from "@/domain/procedures/types";
 import type { Question } from "@/domain/questions/types";
 import type { School, SourceEdition } from "@/domain/school";
@@ -8,6 +9,7 @@ export type SchoolDocuments = {
 	school: School;
 	editions: SourceEdition[];
 	guide: Procedure[];
+	pictures: Record<string, Picture>;
 	questions: Question[];
 };
 

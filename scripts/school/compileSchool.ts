@@ -8,6 +8,7 @@ import { checkProcedure } from "./checkProcedure";
 import { checkQuestions } from "./checkQuestions";
 import { createContext } from "./context";
 import { readGuide } from "./readGuide";
+import { readPictures } from "./readPictures";
 import { readSchool } from "./readSchool";
 
 function readEditions(): SourceEdition[] {
@@ -32,6 +33,7 @@ export function compileSchool(dir: string, problems: Problems): SchoolDocuments 
 		school,
 		editions: readEditions(),
 		guide: guide.map(({ procedure }) => procedure),
+		pictures: readPictures(guide, problems),
 		questions: guide.flatMap(({ questions }) => questions),
 	};
 }

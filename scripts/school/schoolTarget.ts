@@ -1,4 +1,4 @@
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import type { ContentTarget } from "@/scripts/shared/contentTarget";
 import { writeDatabase } from "@/scripts/shared/nodeDatabase";
 import { REFERENCE_DIR, ROOT, sourcesDir } from "@/scripts/shared/paths";
@@ -11,6 +11,8 @@ export function schoolTarget(dir: string): ContentTarget {
 			const { compileSchool } = await import("./compileSchool");
 			const documents = compileSchool(dir, problems);
 			if (!documents || problems.errors.length > 0) return;
+			const { copyPictures } = await import("./readPictures");
+			copyPictures(Object.keys(documents.pictures), join(dirname(file), "pictures"));
 			writeDatabase(file, (database) => {
 				database.exec("CREATE TABLE documents (name TEXT PRIMARY KEY, json TEXT NOT NULL)");
 				const insert = database.prepare("INSERT INTO documents VALUES (?, ?)");
