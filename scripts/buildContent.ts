@@ -1,12 +1,13 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { libraryTarget } from "./library/libraryTarget";
 import { schoolTarget } from "./school/schoolTarget";
 import type { ContentTarget } from "./shared/contentTarget";
 import { fingerprint } from "./shared/fingerprint";
 import { generatedDir, schoolDir } from "./shared/paths";
 import { Problems } from "./shared/problems";
 
-const targets: ContentTarget[] = [schoolTarget(schoolDir())];
+const targets: ContentTarget[] = [schoolTarget(schoolDir()), libraryTarget];
 
 type Options = { force?: boolean; release?: boolean };
 

@@ -40,7 +40,14 @@ export type Paragraph = Placed &
 
 export type Heading = Placed & RichText & { kind: "heading" };
 
-export type Cell = RichText & { header?: true; columns?: number; rows?: number };
+export type Cell = RichText & {
+	header?: true;
+	/** How many columns it spans, if more than one. */
+	columns?: number;
+	indent?: number;
+	/** It only holds the place of the cell above, which spans this row too. */
+	continued?: true;
+};
 
 export type Table = Placed & { kind: "table"; caption: RichText; rows: Cell[][] };
 

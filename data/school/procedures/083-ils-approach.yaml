@@ -1,7 +1,17 @@
 title: ILS approach
 phase: approach
 placements: { instrument: 2 }
-keywords: [precision approach, glideslope, glide slope, localizer, DA, decision height, needles, instrument landing system]
+keywords:
+  [
+    precision approach,
+    glideslope,
+    glide slope,
+    localizer,
+    DA,
+    decision height,
+    needles,
+    instrument landing system,
+  ]
 objective: Hold the localizer and glideslope in a stable descent to the decision altitude (DA), then land or miss without delay.
 setup:
   - Approach briefed and localizer identified.

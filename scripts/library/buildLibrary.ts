@@ -1,0 +1,12 @@
+import { writeDatabase } from "@/scripts/shared/nodeDatabase";
+import type { Problems } from "@/scripts/shared/problems";
+import { readSources } from "./readSources";
+import { writeSections } from "./writeSections";
+
+export function buildLibrary(file: string, problems: Problems): void {
+	const sections = readSources(problems);
+	if (problems.errors.length > 0) return;
+	writeDatabase(file, (database) => {
+		writeSections(database, sections);
+	});
+}
