@@ -1,0 +1,1 @@
+export const studyStateText = { new: "New", learning: "Learning", solid: "Solid" };
