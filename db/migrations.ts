@@ -1,3 +1,5 @@
+import { STUDY_TABLES } from "./study/tables";
+
 /** Applied in order, each in one transaction; `user_version` counts those done. Only ever append. */
 export const migrations: string[] = [
 	// `seq` numbers the changes made on this device, so that a reader can ask for what is new to it.
@@ -10,4 +12,5 @@ export const migrations: string[] = [
 		seq INTEGER NOT NULL UNIQUE,
 		PRIMARY KEY (kind, id)
 	)`,
+	STUDY_TABLES,
 ];

@@ -1,5 +1,6 @@
 import { program } from "commander";
 import { addProcedureCommands } from "./inspect/procedures";
+import { addQuestionCommands } from "./inspect/questions";
 import { runCommand } from "./shared/runCommand";
 
 program
@@ -8,5 +9,6 @@ program
 	.option("--json", "print one JSON value a line");
 
 addProcedureCommands(program);
+addQuestionCommands(program);
 
 runCommand(() => program.parseAsync());
