@@ -52,7 +52,6 @@ export const studyText = {
 		solidShare: (solid: number, all: number) => `${solid} of ${all} procedures solid`,
 		solid: "solid",
 		stateHint: (days: number) => `Solid means that every answer should last ${days} days or more.`,
-		more: "Practice",
 		check: "Knowledge Check",
 		checkHint: "10 to 50 questions, scored at the end",
 		report: "Practice report",
@@ -125,6 +124,7 @@ export const studyText = {
 		reviews: "Reviews",
 		minutes: "Minutes",
 		checks: "Knowledge Checks",
+		checksShort: "Checks",
 		accuracy: "Accuracy",
 		checked: "Checked answers",
 		checkedHint: "Choices and typed numbers, marked by the app",
@@ -135,6 +135,7 @@ export const studyText = {
 		calendar: "Calendar",
 		calendarHint: "A marked day shows its number of reviews.",
 		weekdays: ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"],
+		times: (reviews: number) => `${reviews}×`,
 		dayLabel: (date: string, reviews: number) => `${date}: ${counted(reviews, "review")}`,
 		weakest: "Weakest procedures",
 		missed: (missed: number, reviews: number) => `Missed ${missed} of ${reviews}`,
@@ -145,6 +146,8 @@ export const studyText = {
 		title: "Study",
 		newPerDay: "New questions a day",
 		newPerDayHint: "Due reviews are always asked. The day turns at 4:00 AM.",
+		limitError: (most: number, kept: number) =>
+			`Enter a whole number from 0 to ${most}. The limit is ${kept} for now.`,
 		reset: "Reset study progress",
 		resetTitle: "Reset study progress?",
 		resetMessage:

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import Button from "@/components/ui/Button";
+import Cluster from "@/components/ui/Cluster";
+import Page from "@/components/ui/Page";
+import { sharePdf } from "@/device/sharePdf";
+import { studyDayAt } from "@/domain/study/days";
+import { reportPrintout } from "@/domain/study/reportPrintout";
+import { lastDays } from "@/domain/study/reportRange";
+import { attempt } from "@/hooks/attempt";
+import { usePracticeReport } from "@/hooks/usePracticeReport";
+import { useSchool } from "@/hooks/useSchool";
+import { commonText } from "@/i18n/common";
+import ReportRangeChoice, { USUAL_SPAN } from "./ReportRangeChoice";
+import ReportView from "./ReportView";
+import Waiting from "./Waiting";
+
+export default function ReportPage() {
+	const school = useSchool();
+	const [range, setRange] = useState(() => lastDays(USUAL_SPAN, studyDayAt(Date.now())));
+	const query = usePracticeReport(range);
+	const report = query.data;
+	return (
+		<Page>
+			<ReportRangeChoice range={range} onChange={setRange} />
+			{report ? (
+				<>
+					<Cluster>
+						<Button
+							icon="mail-outline"
+							label={commonText.exportPdf}
+							onPress={() => attempt(() => sharePdf(reportPrintout(report, school, new Date())))}
+						/>
+					</Cluster>
+					<ReportView report={report} />
+				</>
+			) : (
+				<Waiting on={[query]} />
+			)}
+		</Page>
+	);
+}

@@ -1,0 +1,47 @@
+import { useDeferredValue } from "react";
+import Cluster from "@/components/ui/Cluster";
+import EmptyState from "@/components/ui/EmptyState";
+import Section from "@/components/ui/Section";
+import StatStrip from "@/components/ui/StatStrip";
+import type { PracticeReport } from "@/domain/study/report";
+import { reportLines } from "@/domain/study/reportLines";
+import { calendarOf } from "@/domain/study/reportRange";
+import { studyText } from "@/i18n/study";
+import MonthGrid from "./MonthGrid";
+import ReportLines from "./ReportLines";
+
+const text = studyText.report;
+const MONTHS_AT_FIRST = 2;
+
+/** Draws any student's report from the value alone. Put it in a `Page`. */
+export default function ReportView({ report }: { report: PracticeReport }) {
+	const { dates, stats, sections } = reportLines(report);
+	const studied = new Map(report.days.map(({ date, reviews }) => [date, reviews]));
+	// What lies below the first screenful follows a frame later.
+	const painted = useDeferredValue(true, false);
+	return (
+		<>
+			<Section title={dates}>
+				<StatStrip stats={stats} />
+			</Section>
+			{report.days.length === 0 ? (
+				<EmptyState icon="calendar-outline" title={text.empty} hint={text.emptyHint} />
+			) : (
+				<>
+					<Section title={text.calendar} hint={text.calendarHint}>
+						<Cluster style={{ alignItems: "stretch" }}>
+							{calendarOf(report)
+								.slice(0, painted ? undefined : MONTHS_AT_FIRST)
+								.map((month) => (
+									<MonthGrid key={month.first} {...month} studied={studied} />
+								))}
+						</Cluster>
+					</Section>
+					{sections.slice(0, painted ? undefined : 1).map((section) => (
+						<ReportLines key={section.title} {...section} />
+					))}
+				</>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import AirplanePicker from "@/components/fleet/AirplanePicker";
+import Cluster from "@/components/ui/Cluster";
+import Sheet from "@/components/ui/Sheet";
+import { studyText } from "@/i18n/study";
+import ActionTile from "./ActionTile";
+
+const text = studyText.home;
+
+export default function StudyActions() {
+	const [comparing, setComparing] = useState(false);
+	const compareWith = (tail: string) => {
+		setComparing(false);
+		router.push(`/review?differentFrom=${encodeURIComponent(tail)}`);
+	};
+	return (
+		<Cluster style={{ alignItems: "stretch" }}>
+			<ActionTile
+				icon="clipboard-outline"
+				title={text.check}
+				hint={text.checkHint}
+				onPress={() => router.push("/knowledge-check")}
+			/>
+			<ActionTile
+				icon="calendar-outline"
+				title={text.report}
+				hint={text.reportHint}
+				onPress={() => router.push("/report")}
+			/>
+			<ActionTile
+				icon="git-compare-outline"
+				title={text.differences}
+				hint={text.differencesHint}
+				onPress={() => setComparing(true)}
+			/>
+			{comparing && (
+				<Sheet title={text.comingFrom} onClose={() => setComparing(false)}>
+					<AirplanePicker onChoose={compareWith} />
+				</Sheet>
+			)}
+		</Cluster>
+	);
+}
