@@ -1,5 +1,6 @@
 import EditionSettings from "@/components/settings/EditionSettings";
 import TrainingSettings from "@/components/settings/TrainingSettings";
+import StudySettings from "@/components/study/StudySettings";
 import Banner from "@/components/ui/Banner";
 import Page from "@/components/ui/Page";
 import { commonText } from "@/i18n/common";
@@ -8,6 +9,7 @@ export default function SettingsRoute() {
 	return (
 		<Page>
 			<TrainingSettings />
+			<StudySettings />
 			<EditionSettings />
 			<Banner tone="caution" message={commonText.disclaimer} />
 		</Page>
