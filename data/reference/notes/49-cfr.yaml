@@ -9,3 +9,43 @@ notes:
     summary: The operator notifies the NTSB immediately of an accident, of an overdue aircraft believed to have had one, and of listed serious incidents, such as a flight control failure, an in-flight fire, a midair collision or damage to other property over $25,000.
     terms: NTSB notification, report a crash, reportable incident, midair, in-flight fire, overdue aircraft, crew incapacitation, property damage
     questions: When must I call the NTSB? Which incidents need immediate notification? Do I report an in-flight fire or a flight control failure? Who do I call after a crash?
+  - id: 49 CFR 830.6
+    title: What the notification says
+    summary: "Lists what to give the NTSB, if available: the aircraft, owner and pilot, the time and place, the route, people aboard and hurt, the weather and damage, and any dangerous articles."
+    terms: NTSB phone call, accident details
+    questions: What information do I give the NTSB? What goes in an accident notification? Must I mention dangerous cargo?
+  - id: 49 CFR 830.10
+    title: Preserving wreckage
+    summary: The operator preserves wreckage and records until the NTSB takes or releases them. Move wreckage only to free people, protect it from more damage or protect the public, and record its position first if you can.
+    terms: crash site, move the airplane, evidence
+    questions: Can I move the wreckage after an accident? Who must protect the wreckage? Which records must be kept after a crash?
+  - id: 49 CFR 830.15
+    title: Written reports to the NTSB
+    summary: The operator files a report within 10 days after an accident, or after 7 days if an overdue aircraft is still missing. An incident needs a report only on request.
+    terms: accident report, NTSB form, report deadline
+    questions: How long do I have to file an accident report? Does an incident need a written report? When is a report due for a missing aircraft?
+  - id: 49 CFR 1552.3
+    title: Flight training security terms
+    summary: Defines the words of TSA's flight training rules, including who is a candidate, what counts as flight training and who is a provider.
+    terms: TSA definitions, FTSP, discovery flight, alien flight student
+    questions: Who counts as a candidate for TSA? Does a discovery flight need TSA approval? What training do the TSA rules cover?
+  - id: 49 CFR 1552.7
+    title: Checking a student's citizenship
+    summary: Before giving flight training, a provider establishes that the student is a US citizen or national, is endorsed by the Department of Defense, or has a valid determination of eligibility from TSA.
+    terms: proof of citizenship, TSA check, passport, birth certificate, foreign student, green card
+    questions: Must I prove citizenship to take flying lessons? Can a foreign student start training? What must a CFI check before the first lesson?
+  - id: 49 CFR 1552.13
+    title: Security awareness training
+    summary: Employees in direct contact with flight students take security awareness training within 60 days of hiring, and refresher training after that.
+    terms: TSA training for instructors, recurrent security training
+    questions: Does a CFI need TSA security training? How often is security awareness training due? When must a new instructor take it?
+  - id: 49 CFR 1552.15
+    title: TSA records
+    summary: A provider keeps proof of each citizenship check, which may be an endorsement in both the instructor's and the student's logbooks. Most records are kept at least 5 years after their use ends.
+    terms: TSA endorsement, citizenship endorsement
+    questions: How long do I keep citizenship records? What is the TSA logbook endorsement? Must I copy the student's passport?
+  - id: 49 CFR 1552.31
+    title: TSA approval for non-citizens
+    summary: A candidate who is not a US citizen or national applies to TSA for a security threat assessment, with identification and fingerprints, before flight training.
+    terms: AFSP, FTSP, international student, fingerprints, background check
+    questions: How does a foreign student get TSA approval? Does a green card holder need a threat assessment? How long does TSA approval last?

@@ -1,0 +1,276 @@
+notes:
+  - id: AIM 1-1-2
+    title: NDB
+    summary: A nondirectional beacon gives a bearing to an ADF receiver. Lightning, static and distant stations at night disturb it and there is no warning flag, so keep listening to its identifier.
+    terms: ADF, compass locator, homing beacon
+    questions: How does an NDB work? What causes ADF errors? Why monitor the NDB identifier?
+  - id: AIM 1-1-3
+    title: VOR
+    summary: VORs transmit from 108.0 to 117.95 MHz and are limited to line of sight. Identify a station by its Morse code or recorded voice identifier before using it.
+    terms: omni, radial, VOR MON, minimum operational network, Morse ident
+    questions: How does a VOR work? How do I identify a VOR? What is the VOR MON? What frequencies do VORs use?
+  - id: AIM 1-1-4
+    title: Checking a VOR receiver
+    summary: On a VOT, a centered needle should show 0 degrees FROM or 180 degrees TO. Do not fly IFR with an error over 4 degrees on a ground check or 6 degrees on an airborne one.
+    terms: VOT, VOR checkpoint, VOR test, dual VOR check
+    questions: How do I do a VOT check? Where do I find VOR checkpoints? How much VOR error is allowed?
+  - id: AIM 1-1-7
+    title: DME
+    summary: DME gives slant-range distance in nautical miles, by line of sight, so it reads more than the ground distance when you are high and close.
+    terms: slant range error, distance measuring
+    questions: How does DME work? What is slant range? How accurate is DME?
+  - id: AIM 1-1-8
+    title: Navaid range
+    summary: Gives the altitudes and distances within which each class of VOR, DME and NDB can be relied on.
+    terms: VOR service volume, VOR range, terminal low high, SSV
+    questions: How far away can I receive a VOR? What are the VOR service volumes? What is the range of a low VOR?
+  - id: AIM 1-1-9
+    title: ILS
+    summary: An ILS gives lateral guidance from a localizer and vertical guidance from a glide slope, normally 3 degrees. Beware of false glide slopes, reverse sensing on the back course and interference in the critical areas.
+    terms: LOC, glideslope, marker beacons, outer marker, back course, LDA, ILS critical area, CAT I
+    questions: What are the parts of an ILS? How wide is the localizer course? What is a false glideslope? What if the glideslope fails? What do the marker beacons indicate?
+  - id: AIM 1-1-17
+    title: GPS
+    summary: Covers GPS under VFR and IFR, including integrity monitoring, databases and approaches. Handheld and VFR units are not approved for IFR navigation.
+    terms: RAIM, GNSS, expired database, handheld GPS, CDI sensitivity, VFR waypoints, satellites
+    questions: What is RAIM? Can I fly IFR with an expired database? Can I use a handheld GPS for IFR? Can my alternate have only a GPS approach? How many satellites do I need?
+  - id: AIM 1-1-18
+    title: WAAS
+    summary: WAAS improves the accuracy and integrity of GPS, and allows approaches with vertical guidance such as LPV.
+    terms: LPV, LP, LNAV/VNAV, SBAS
+    questions: What is WAAS? What is an LPV approach? How do I plan an alternate with WAAS?
+  - id: AIM 1-2-1
+    title: Area navigation
+    summary: RNAV lets an aircraft fly any path within the coverage of its navigation sources, by waypoints and leg types. RNP adds onboard monitoring and alerting.
+    terms: PBN, fly-by waypoint, fly-over waypoint
+    questions: What is RNAV? How do fly-by and fly-over waypoints differ? What is performance-based navigation?
+  - id: AIM 1-2-2
+    title: Required navigation performance
+    summary: An RNP value is the lateral accuracy, in nautical miles, that the aircraft must hold and monitor for a procedure.
+    terms: RNP APCH, RNP levels
+    questions: What is RNP? How does RNP differ from RNAV? Which RNP applies on an approach?
+  - id: AIM 1-2-3
+    title: GPS in place of ground aids
+    summary: A suitable RNAV system may stand in for VOR, DME or ADF in many uses, but never for lateral guidance on a localizer course without the raw localizer signal.
+    terms: GPS in lieu of DME, GPS substitution
+    questions: Can I use GPS instead of DME? Can I fly a VOR approach with GPS? Can GPS replace an ADF?
+  - id: AIM 1-2-4
+    title: GPS interference
+    summary: Describes how to recognize jamming or spoofing, navigate without GPS, and report it.
+    terms: GPS outage, spoofing, jamming
+    questions: What do I do if I lose GPS? How do I recognize spoofing? How do I report GPS interference?
+  - id: AIM 2-1-1
+    title: Approach lights
+    summary: Approach lights lead from the approach area to the threshold, to help the change from instruments to visual flight.
+    terms: ALS, MALSR, ALSF, the rabbit, sequenced flashers
+    questions: What are approach lights for? How long is an approach light system? What is the rabbit?
+  - id: AIM 2-1-2
+    title: VASI and PAPI
+    summary: On a two-bar VASI, red over white is on the glide path, all red is low and all white is high. A PAPI shows the same with a single row of lights, with more red as you sink lower.
+    terms: red over white, glide path lights, four reds, tri-color, pulsating VASI
+    questions: How do I read a PAPI? What does red over white mean? How far out does a VASI clear obstacles?
+  - id: AIM 2-1-3
+    title: Runway end identifier lights
+    summary: A pair of synchronized flashing lights marks the approach end of a runway.
+    terms: REIL, threshold strobes
+    questions: What are REILs? What are the flashing lights at the threshold? Why does a runway have end identifier lights?
+  - id: AIM 2-1-4
+    title: Runway edge lights
+    summary: Edge lights are white, turning yellow on instrument runways for the last 2,000 feet or half the length, whichever is less. End lights show red toward the runway and green outward.
+    terms: HIRL, MIRL, LIRL, runway light colors, threshold lights
+    questions: What color are runway lights? Why do edge lights turn yellow? What color are threshold lights?
+  - id: AIM 2-1-5
+    title: Lights in the runway
+    summary: Centerline lights are white until the last 3,000 feet, then alternate red and white, and are all red for the last 1,000 feet. Touchdown zone, lead-off and hold-short lights are also covered.
+    terms: centerline lights, TDZL, lead-off lights
+    questions: What do red centerline lights mean? What are touchdown zone lights? What are the green and yellow lights leaving the runway?
+  - id: AIM 2-1-6
+    title: Runway status lights
+    summary: Red lights in the pavement warn automatically that it is unsafe to enter a runway or take off. Their going out is not a clearance.
+    terms: RWSL, runway entrance lights, takeoff hold lights
+    questions: What are runway status lights? What if the red lights conflict with my clearance? What are takeoff hold lights?
+  - id: AIM 2-1-8
+    title: Pilot-controlled lighting
+    summary: Key the microphone 7 times within 5 seconds for the brightest setting, then 5 or 3 times to dim where the system allows. The lights stay on for 15 minutes.
+    terms: PCL, mic clicks, click the lights on
+    questions: How do I turn on the runway lights? How many clicks for high intensity? How long do the lights stay on?
+  - id: AIM 2-1-9
+    title: Airport beacons
+    summary: White and green marks a lighted land airport, and two quick whites between greens a military one. A beacon lit by day in a controlled surface area often means visibility under 3 miles or a ceiling under 1,000 feet.
+    terms: rotating beacon, beacon colors, heliport beacon
+    questions: What do airport beacon colors mean? Why is the beacon on during the day? What does a military beacon look like?
+  - id: AIM 2-1-10
+    title: Taxiway lights
+    summary: Taxiway edge lights are blue and centerline lights green. Yellow guard lights mark a runway entrance; never cross a lit red stop bar.
+    terms: blue lights, wig-wag, runway guard lights, stop bar
+    questions: What color are taxiway lights? What are the flashing yellow lights? Can I cross a red stop bar?
+  - id: AIM 2-2-3
+    title: Obstruction lights
+    summary: Obstructions are marked with orange and white paint, red lights or flashing white lights.
+    terms: tower lights, antenna lights, catenary
+    questions: How are towers lighted? What do flashing red lights on a tower mean? How are power line supports marked?
+  - id: AIM 2-3-3
+    title: Runway markings
+    summary: Runway markings are white and show the number, threshold, aiming point and touchdown zone. Pavement before a displaced threshold may be used for taxi, takeoff and rollout but not touchdown; pavement with yellow chevrons is unusable.
+    terms: displaced threshold, blast pad, chevrons, thousand footers, piano keys, runway numbers
+    questions: Can I land on a displaced threshold? What do yellow chevrons mean? How are runways numbered? How far down are the aiming point markers?
+  - id: AIM 2-3-4
+    title: Taxiway markings
+    summary: Taxiway markings are yellow. An enhanced centerline, with dashes on both sides, warns that a runway holding position is ahead.
+    terms: yellow line, enhanced centerline, taxiway edge
+    questions: What do dashes beside the taxiway centerline mean? Can I cross a double yellow edge line? What do painted taxiway signs show?
+  - id: AIM 2-3-5
+    title: Hold lines
+    summary: A runway holding position is two solid and two dashed yellow lines. Stop on the solid side; you are clear of the runway only when the whole aircraft is past the marking.
+    terms: hold short line, hold bars, ILS hold line, ladder marking
+    questions: Which side of the hold short line do I stop on? What does the ILS hold marking look like? When am I clear of the runway?
+  - id: AIM 2-3-6
+    title: Other markings
+    summary: Covers VOR checkpoints, vehicle roads, the boundary of the movement area, and the yellow X of a closed runway or taxiway.
+    terms: closed runway, non-movement area boundary, X on runway
+    questions: What does an X on a runway mean? What is the non-movement area line? How is a VOR checkpoint marked?
+  - id: AIM 2-3-8
+    title: Red signs
+    summary: White on red marks the entrance to a runway or critical area, or a place where aircraft may not enter.
+    terms: mandatory sign, runway holding position sign, no entry sign
+    questions: What does a red sign with white numbers mean? What does the no entry sign look like? What does an APCH sign mean?
+  - id: AIM 2-3-9
+    title: Location signs
+    summary: Yellow on black names the taxiway or runway that you are on.
+    terms: black square you're there, runway boundary sign
+    questions: What does a black sign with a yellow letter mean? How do I know which taxiway I am on? What is a runway boundary sign?
+  - id: AIM 2-3-10
+    title: Direction signs
+    summary: Black on yellow, with an arrow, names a taxiway leading out of the intersection ahead.
+    terms: yellow sign, taxiway arrow
+    questions: What does a yellow sign with an arrow mean? How are direction signs arranged? Which sign shows where a taxiway leads?
+  - id: AIM 2-3-13
+    title: Distance remaining signs
+    summary: A white number on black gives the runway remaining in thousands of feet.
+    terms: runway remaining markers
+    questions: What are the black signs with white numbers? How do I know how much runway is left? Where is the last distance sign?
+  - id: AIM 3-1-3
+    title: Overlapping airspace
+    summary: Where classes of airspace overlap, the rules of the more restrictive one apply.
+    terms: airspace hierarchy
+    questions: Which rules apply where airspace overlaps? Which class is most restrictive? Does Class C override Class D?
+  - id: AIM 3-1-4
+    title: VFR minimums table
+    summary: Tabulates the visibility and distance from clouds that VFR needs in each class of airspace.
+    terms: cloud clearance chart, 3-152
+    questions: What are the VFR cloud clearances? What visibility does each class need? What are the Class G minimums?
+  - id: AIM 3-1-5
+    title: VFR cruising altitudes table
+    summary: Tabulates VFR cruising altitudes by magnetic course.
+    terms: hemispheric rule, east odd west even
+    questions: Which VFR altitude fits my course? What do I fly eastbound? What do I fly westbound?
+  - id: AIM 3-2-1
+    title: Controlled airspace
+    summary: Controlled airspace is Classes A to E. IFR there needs a flight plan and clearance, and a VFR pilot must meet each class's entry requirements.
+    terms: airspace classes
+    questions: What is controlled airspace? Which classes are controlled? Who must see that entry requirements are met?
+  - id: AIM 3-2-2
+    title: Class A
+    summary: Class A generally runs from 18,000 feet MSL through FL 600, is flown under IFR and is not charted.
+    terms: Alpha airspace
+    questions: What is Class A airspace? Where does Class A begin? Is Class A on the chart?
+  - id: AIM 3-2-3
+    title: Class B
+    summary: Class B surrounds the busiest airports, generally from the surface to 10,000 feet MSL, in tailored layers. Everyone needs a clearance to enter, and a Mode C veil extends 30 nautical miles.
+    terms: Bravo airspace, upside-down wedding cake, Mode C veil, cleared into the Bravo, solid blue line
+    questions: What is Class B airspace? How high does Class B go? What do I need to fly in the Bravo? Which Class B airports bar students?
+  - id: AIM 3-2-4
+    title: Class C
+    summary: Class C is usually a 5 NM core from the surface and a 10 NM shelf, both up to 4,000 feet above the airport. You have the radio contact needed to enter once the controller answers with your call sign, unless told to stay out.
+    terms: Charlie airspace, solid magenta line, outer area, standby
+    questions: What are the dimensions of Class C? Can I enter if ATC says my call sign and standby? What services do I get in Class C?
+  - id: AIM 3-2-5
+    title: Class D
+    summary: Class D generally reaches 2,500 feet above a towered airport and needs two-way radio contact before entry. When a part-time tower closes, it becomes Class E or G.
+    terms: Delta airspace, dashed blue line, tower closed
+    questions: What are the dimensions of Class D? What happens when the tower closes? When is two-way communication established?
+  - id: AIM 3-2-6
+    title: Class E
+    summary: Class E is the controlled airspace that is not A, B, C or D. It commonly starts at 700 or 1,200 feet AGL, or at the surface around some airports, and VFR needs no clearance in it.
+    terms: Echo airspace, magenta shading, dashed magenta line, vignette, transition area
+    questions: Where does Class E start? What does magenta shading mean? What is a Class E surface area?
+  - id: AIM 3-3-1
+    title: Class G
+    summary: Class G is uncontrolled airspace, which is whatever has not been designated as another class.
+    terms: Golf airspace, uncontrolled airspace
+    questions: What is Class G airspace? Where is uncontrolled airspace? Does ATC control Class G?
+  - id: AIM 3-4-1
+    title: Special use airspace
+    summary: Introduces the areas that confine an activity or limit other aircraft. Prohibited and restricted areas are regulatory, and the rest are not.
+    terms: SUA, MCPRAWN, types of special use airspace
+    questions: What are the kinds of special use airspace? Which special use airspace is charted? Which kinds are regulatory?
+  - id: AIM 3-4-2
+    title: Prohibited areas
+    summary: Flight is forbidden in these charted areas, for security or the national welfare.
+    terms: no-fly zone, P area
+    questions: What is a prohibited area? Why are prohibited areas set up? Are prohibited areas charted?
+  - id: AIM 3-4-3
+    title: Restricted areas
+    summary: These hold unusual and often invisible hazards such as gunnery or missiles. Entering without authorization can be extremely dangerous.
+    terms: hot or cold, R area
+    questions: What is a restricted area? Can I cross a restricted area that is not active? Will ATC route me through one under IFR?
+  - id: AIM 3-4-4
+    title: Warning areas
+    summary: These lie from three nautical miles off the coast outward, and hold activity that may endanger other aircraft.
+    terms: offshore, W area, whiskey area
+    questions: What is a warning area? Can I fly through a warning area? Where are warning areas?
+  - id: AIM 3-4-5
+    title: Military operations areas
+    summary: An MOA separates military training from IFR traffic. VFR flight is allowed with extreme caution; ask Flight Service about activity and the controlling agency for advisories.
+    terms: MOA, military training airspace
+    questions: Can I fly through an MOA? Do I need permission for an MOA? How do I know if an MOA is active?
+  - id: AIM 3-4-6
+    title: Alert areas
+    summary: These chart heavy pilot training or unusual aerial activity. Everyone in them is equally responsible for avoiding collisions.
+    terms: A area, intensive training
+    questions: What is an alert area? Do I need permission for an alert area? Who avoids collisions in an alert area?
+  - id: AIM 3-4-7
+    title: Controlled firing areas
+    summary: Firing stops when an aircraft is seen approaching, so these areas are not charted.
+    terms: CFA
+    questions: What is a controlled firing area? Why are CFAs not charted? Must I avoid a controlled firing area?
+  - id: AIM 3-4-8
+    title: National security areas
+    summary: Pilots are asked to avoid these voluntarily, and flight in them may be prohibited temporarily by NOTAM.
+    terms: NSA
+    questions: What is a national security area? Must I avoid an NSA? Can an NSA be closed?
+  - id: AIM 3-5-2
+    title: Military training routes
+    summary: Military aircraft fly these routes low and fast. A route with no segment above 1,500 feet AGL has a four-digit number, and one with a segment above that has three digits.
+    terms: MTR, IR route, VR route, gray lines
+    questions: What is a military training route? What do the MTR numbers mean? How do IR and VR routes differ?
+  - id: AIM 3-5-3
+    title: Temporary flight restrictions
+    summary: Explains why TFRs are issued and who may fly in them. They are published by NOTAM, so check before each flight.
+    terms: TFR, stadium, VIP, wildfire
+    questions: What is a TFR? How do I find TFRs? Who may fly in a TFR?
+  - id: AIM 3-5-4
+    title: Parachute jumping
+    summary: Jump areas are listed in the Chart Supplement. Near one, listen for the jump aircraft's calls and keep away from jumpers.
+    terms: skydiving, drop zone, jumpers away
+    questions: Where are parachute areas listed? How do I avoid skydivers? What does a jump pilot announce?
+  - id: AIM 3-5-5
+    title: VFR routes near Class B
+    summary: Flyways and corridors lead around, under or through Class B without a clearance; a transition route needs one.
+    terms: VFR flyway, VFR corridor, transition route
+    questions: What is a VFR corridor? Do I need a clearance for a flyway? What is a Class B transition route?
+  - id: AIM 3-5-6
+    title: TRSA
+    summary: A terminal radar service area offers radar service that is voluntary for VFR pilots. The airport at its center is Class D.
+    terms: terminal radar service area, solid black line
+    questions: What is a TRSA? Must I talk to approach in a TRSA? How is a TRSA charted?
+  - id: AIM 3-5-7
+    title: Special flight rules areas
+    summary: Some areas have their own air traffic rules, which you must follow unless ATC authorizes otherwise.
+    terms: SFRA, SATR
+    questions: What is an SFRA? Where are special air traffic rules published? How is an SFRA charted?
+  - id: AIM 3-5-8
+    title: Washington, DC SFRA
+    summary: Flying in the Washington area takes compliance with its operating rule, the awareness training rule and the security NOTAMs.
+    terms: DC SFRA, FRZ
+    questions: Which rules apply in the DC SFRA? Where is the SFRA training? Do NOTAMs add to the SFRA rules?

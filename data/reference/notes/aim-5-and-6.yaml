@@ -1,0 +1,236 @@
+notes:
+  - id: AIM 5-1-1
+    title: Preflight preparation
+    summary: Get a briefing, by yourself or from Flight Service, with weather and NOTAMs, and use current charts.
+    terms: self-briefing, flight planning, current charts
+    questions: How do I get a preflight briefing? Is a self-briefing acceptable? Should my charts be current?
+  - id: AIM 5-1-3
+    title: NOTAMs
+    summary: NOTAMs carry time-critical information that is temporary or not yet charted. The paragraph explains their kinds, format and contractions.
+    terms: NOTAM D, FDC NOTAM, notice to air missions
+    questions: What are the types of NOTAM? What is an FDC NOTAM? Where do I find NOTAMs? How do I read a NOTAM?
+  - id: AIM 5-1-5
+    title: Filing a VFR flight plan
+    summary: A VFR flight plan is strongly recommended for search and rescue protection. You must activate it yourself, and close it.
+    terms: open flight plan, activate, ICAO flight plan, stopover
+    questions: Is a VFR flight plan required? How do I open my flight plan? How do I file VFR?
+  - id: AIM 5-1-6
+    title: Filing an IFR flight plan
+    summary: File at least 30 minutes before departure, and have a clearance before entering controlled airspace in weather below VFR minimums.
+    terms: file IFR, preferred route, direct routing
+    questions: How early should I file IFR? How do I describe my route? Can I file direct?
+  - id: AIM 5-1-12
+    title: Changing a flight plan
+    summary: Tell ATC of a change in true airspeed of 5 percent or 10 knots, whichever is greater, as well as of altitude, destination or route.
+    terms: TAS change, amend flight plan
+    questions: When do I report an airspeed change? What counts as a flight plan change? Must I report a new destination?
+  - id: AIM 5-1-14
+    title: Closing a VFR flight plan
+    summary: Close your flight plan with Flight Service; a tower does not do it for you. A search starts if it is still open half an hour after your arrival time.
+    terms: forgot to close, overdue, cancel VFR flight plan
+    questions: How do I close my flight plan? What if I forget to close it? Does the tower close my VFR flight plan?
+  - id: AIM 5-1-15
+    title: Canceling IFR
+    summary: You may cancel in VFR conditions outside Class A. An operating tower closes the plan when you land; elsewhere you must cancel it yourself.
+    terms: cancel IFR, close IFR flight plan
+    questions: How do I cancel IFR? Who closes my IFR plan at a non-towered airport? When may I cancel in the air?
+  - id: AIM 5-2-3
+    title: IFR clearance with no tower
+    summary: The Chart Supplement gives the frequency or telephone number for getting a clearance at an airport without a tower.
+    terms: pick up clearance, clearance by phone
+    questions: How do I get an IFR clearance at an uncontrolled airport? Whom do I phone for a clearance? Can Flight Service relay my clearance?
+  - id: AIM 5-2-5
+    title: Line up and wait
+    summary: Taxi onto the runway and wait; it is not a takeoff clearance. Query the tower if the wait grows long or you hear conflicting traffic.
+    terms: LUAW, position and hold
+    questions: What does line up and wait mean? How long should I wait on the runway? May I take off after line up and wait?
+  - id: AIM 5-2-6
+    title: Cleared as filed
+    summary: "\"Cleared as filed\" covers your filed route, but not the altitude or a departure procedure, which are stated separately."
+    terms: abbreviated clearance, full route clearance
+    questions: What does cleared as filed include? Does as filed include my altitude? When should I ask for a full route clearance?
+  - id: AIM 5-2-7
+    title: Void times and releases
+    summary: You may not depart IFR at or after a void time, or while held for release. If you do not depart, tell ATC; a search starts 30 minutes after the void time.
+    terms: clearance void time, hold for release, EDCT
+    questions: What is a void time? What if I miss my void time? What does hold for release mean?
+  - id: AIM 5-2-9
+    title: Instrument departures
+    summary: Departure procedures give obstacle clearance, assuming unless stated that you cross the runway end at 35 feet, climb to 400 feet above it before turning, and gain 200 feet per nautical mile.
+    terms: SID, ODP, DP, climb gradient, climb via, VCOA, diverse departure
+    questions: How do a SID and an ODP differ? What is the standard climb gradient? Must I fly the ODP? What does climb via mean?
+  - id: AIM 5-3-2
+    title: Position reports
+    summary: Out of radar contact, report at compulsory points with your identification, position, time, altitude, next point with its estimate, and the point after that.
+    terms: PTA, compulsory reporting point
+    questions: What is in a position report? When are position reports required? Do I report in radar contact?
+  - id: AIM 5-3-3
+    title: Reports to make unasked
+    summary: Lists what to report under IFR without being asked, such as leaving an altitude, a missed approach, entering or leaving a hold, lost equipment, and being unable to climb or descend 500 feet per minute.
+    terms: MARVELOUS VFR C500, mandatory IFR reports
+    questions: Which reports are required under IFR? Do I report leaving an altitude? What extra reports apply without radar?
+  - id: AIM 5-3-4
+    title: Airways and routes
+    summary: Describes VOR airways, jet routes and RNAV routes, and how they are numbered and flown.
+    terms: Victor airway, T-route, Q-route, jet route
+    questions: What is a Victor airway? What is a T-route? How high do airways go?
+  - id: AIM 5-3-6
+    title: Changeover points
+    summary: Change to the next navaid at the charted changeover point, or else midway or where the airway bends.
+    terms: COP
+    questions: When do I switch to the next VOR? What is a changeover point? What if no changeover point is charted?
+  - id: AIM 5-3-8
+    title: Holding
+    summary: A standard hold has right turns and a 1 minute inbound leg at or below 14,000 feet MSL, entered direct, parallel or teardrop. The usual speed limits are 200 knots through 6,000 feet, 230 through 14,000 and 265 above.
+    terms: hold entry, holding pattern, holding speeds, teardrop, parallel, EFC, racetrack
+    questions: How do I enter a hold? What are the maximum holding speeds? How long is a holding leg? When do I start timing outbound? How do I correct for wind in a hold?
+  - id: AIM 5-4-1
+    title: Arrival procedures
+    summary: A STAR is a published route from the en route structure to the terminal area. Its altitudes are yours to descend on only when cleared to "descend via".
+    terms: STAR, descend via
+    questions: What is a STAR? What does descend via mean? Can I decline a STAR?
+  - id: AIM 5-4-5
+    title: Approach charts
+    summary: Explains how approach charts are named and read, including altitudes, safe altitudes, terminal arrival areas, descent points and RNAV minimums.
+    terms: approach plate, MSA, VDP, TAA, LNAV, LPV, stepdown fix, visual descent point
+    questions: How do I read an approach plate? What is a VDP? What does the MSA guarantee? What is a terminal arrival area? What do the RNAV minimums lines mean?
+  - id: AIM 5-4-6
+    title: Approach clearance
+    summary: When cleared for an approach, keep your last assigned altitude until established on a published segment, unless given another.
+    terms: cleared for the approach, established
+    questions: When can I descend after an approach clearance? What does cleared approach allow? Where do I begin the approach?
+  - id: AIM 5-4-7
+    title: Approach categories
+    summary: Your approach category follows from your reference landing speed, and Category A is below 91 knots. Fly faster than your category's range and you use the higher category's minimums.
+    terms: Category A, Category B, approach speed category
+    questions: What is my approach category? Which minimums apply if I fly faster? Can I use a lower category?
+  - id: AIM 5-4-9
+    title: Procedure turns
+    summary: Fly a charted course reversal unless you are on a NoPT route, vectored to final, on a timed approach or cleared straight in. Stay within the charted distance and at or below 200 knots.
+    terms: course reversal, HILPT, NoPT, SHARPTT, hold in lieu
+    questions: When is a procedure turn required? When can I skip the procedure turn? What is a hold in lieu of a procedure turn?
+  - id: AIM 5-4-11
+    title: Radar approaches
+    summary: A controller talks you down, with course and glidepath on a precision approach or course alone on a surveillance approach. On a no-gyro approach, turn at standard rate, and half of that on final.
+    terms: PAR, ASR, no-gyro, GCA
+    questions: What is an ASR approach? How does a no-gyro approach work? What is a PAR approach?
+  - id: AIM 5-4-19
+    title: Side-step
+    summary: You fly the approach to one runway and land on a close parallel, moving over as soon as it is in sight.
+    terms: sidestep
+    questions: What is a side-step maneuver? When do I begin the side-step? Which minimums apply to a side-step?
+  - id: AIM 5-4-20
+    title: Landing and circling minimums
+    summary: Explains straight-in and circling minimums and the area protected for circling. Stay at or above circling altitude until you can descend normally to the runway.
+    terms: circle to land, circling radius, circling approach, RVR conversion
+    questions: How do I fly a circling approach? How big is the circling area? Why does an approach have only circling minimums?
+  - id: AIM 5-4-21
+    title: Missed approach
+    summary: If you go missed early, you may climb but should not turn before the missed approach point. If you lose sight while circling, begin a climbing turn toward the landing runway.
+    terms: going missed, MAP, go missed early
+    questions: How do I fly a missed approach? Can I turn before the missed approach point? What if I lose the runway while circling?
+  - id: AIM 5-4-23
+    title: Visual approach
+    summary: This IFR clearance needs the airport or the aircraft ahead in sight, a ceiling of at least 1,000 feet and 3 miles of visibility. Stay clear of clouds; it has no missed approach segment.
+    terms: cleared for the visual
+    questions: What weather does a visual approach need? Am I still IFR on a visual? What if I go around from a visual?
+  - id: AIM 5-4-25
+    title: Contact approach
+    summary: Only the pilot may ask for a contact approach. It needs an airport with an instrument approach, 1 statute mile of reported ground visibility, and flight clear of clouds with 1 mile of flight visibility.
+    terms: contact versus visual
+    questions: What is a contact approach? Can ATC assign a contact approach? How does it differ from a visual approach?
+  - id: AIM 5-5-8
+    title: See and avoid
+    summary: When the weather allows, the pilot must see and avoid traffic, terrain and obstacles, whatever the flight plan or radar service.
+    terms: collision avoidance responsibility
+    questions: Who is responsible for seeing traffic? Must I look outside under IFR? Does radar service relieve me of looking?
+  - id: AIM 5-5-15
+    title: Minimum fuel
+    summary: "\"Minimum fuel\" tells ATC that you can accept no undue delay. It is not an emergency and gives no priority; if you need priority, declare an emergency and give your fuel in minutes."
+    terms: low fuel, fuel emergency, low on gas
+    questions: What does minimum fuel mean? Does minimum fuel give me priority? When do I declare a fuel emergency?
+  - id: AIM 5-6-4
+    title: ADIZ
+    summary: Flying into, within or across an air defense identification zone generally takes a flight plan, a two-way radio and an altitude-reporting transponder.
+    terms: DVFR, border crossing, air defense zone
+    questions: What do I need to cross the ADIZ? What is a DVFR flight plan? How closely must I keep my ADIZ estimate?
+  - id: AIM 5-6-13
+    title: Being intercepted
+    summary: Follow the interceptor's signals, call on 121.5, and squawk 7700 unless ATC says otherwise.
+    terms: intercept, fighter jet, guard
+    questions: What do I do if I am intercepted? What frequency do I use when intercepted? How will a fighter approach me?
+  - id: AIM 5-6-14
+    title: Interception signals
+    summary: Tabulates the signals between an intercepting and an intercepted aircraft, and the replies.
+    terms: rocking wings, follow me
+    questions: What does it mean when a fighter rocks its wings? How do I answer an interceptor? How do I signal that I cannot comply?
+  - id: AIM 5-6-16
+    title: Visual warning system
+    summary: Alternating red and green lights aimed at you near Washington mean that ATC has not identified you. Call ATC, or 121.5, at once, and if not in contact turn directly away from the center of the restricted zone.
+    terms: VWS, red green laser, SFRA laser
+    questions: What do red and green lights near Washington mean? What do I do if the warning system lights me? Is the warning laser harmful?
+  - id: AIM 6-1-1
+    title: Authority in an emergency
+    summary: The pilot in command may depart from the rules as far as an emergency requires, and tells ATC of any departure from a clearance as soon as possible.
+    terms: emergency authority
+    questions: What may I do in an emergency? Must I tell ATC that I deviated? Who is in charge in an emergency?
+  - id: AIM 6-1-2
+    title: Ask for help early
+    summary: Doubt about your position, fuel, weather or anything else affecting safety is already an urgency condition. Ask for help at once.
+    terms: declare an emergency, distress versus urgency
+    questions: When should I declare an emergency? Is being lost an emergency? How do distress and urgency differ?
+  - id: AIM 6-2-1
+    title: Radar help in difficulty
+    summary: ATC can guide a VFR pilot in trouble. If weather blocks the way, say whether you are qualified and equipped for IFR; if not, declare distress.
+    terms: VFR into IMC, inadvertent IMC, lost, stuck on top
+    questions: What if I fly into clouds under VFR? Can ATC help if I am lost? What do I tell ATC when trapped by weather?
+  - id: AIM 6-2-2
+    title: Emergency squawk
+    summary: In distress or urgency, if you cannot reach ATC at once, squawk 7700 and then make contact.
+    terms: emergency code, emergency transponder code
+    questions: What do I squawk in an emergency? What does 7700 mean? Will ATC always see my emergency code?
+  - id: AIM 6-2-4
+    title: ELTs
+    summary: ELTs transmit on 121.5, 243.0 or 406 MHz. Test an analog one only in the first 5 minutes after the hour, for no more than three sweeps, and a digital one as its maker directs.
+    terms: ELT test, false alarm, 406 beacon
+    questions: When can I test an ELT? What frequency does an ELT use? What if my ELT goes off by accident? What do I do if I hear an ELT?
+  - id: AIM 6-2-6
+    title: Search and rescue
+    summary: Explains how a search begins, why a flight plan speeds it, and the signals that survivors can use.
+    terms: SAR, survival, ground-to-air signals, overdue aircraft
+    questions: How does search and rescue work? How do I signal from the ground? What do I do if I see a crash site?
+  - id: AIM 6-3-1
+    title: Mayday and pan-pan
+    summary: Say MAYDAY for distress or PAN-PAN for urgency, preferably three times, on the frequency in use or on 121.5.
+    terms: guard, emergency frequency, pan pan
+    questions: How do mayday and pan-pan differ? What is the emergency frequency? Whom do I call in an emergency?
+  - id: AIM 6-3-2
+    title: Getting help
+    summary: Climb if you can, keep your assigned code or squawk 7700 if out of contact, and say who and where you are, what is wrong, what you intend, your fuel and the people aboard.
+    terms: mayday call, five Cs, souls on board, lost procedures
+    questions: What do I say in a mayday call? How do I get help in an emergency? What do I do before a forced landing?
+  - id: AIM 6-3-3
+    title: Ditching
+    summary: Explains how to choose a heading from swell and wind, and how to touch down on water. Avoid the face of a swell.
+    terms: water landing, swells
+    questions: How do I ditch an airplane? Do I land along or across the swells? How do I judge wind over water?
+  - id: AIM 6-3-4
+    title: Hijacking
+    summary: Squawk 7500 to report unlawful interference.
+    terms: hijack code, air piracy
+    questions: What is the hijack squawk? What does 7500 mean? How does ATC answer a hijack code?
+  - id: AIM 6-4-1
+    title: Radio failure
+    summary: In VFR conditions, stay VFR and land as soon as practicable. In IFR conditions, follow the rule's order for route, altitude and leaving the clearance limit.
+    terms: lost comms, NORDO, AVEF
+    questions: What do I do when my radio fails? Which altitude do I fly with lost comms? When do I start the approach with no radio?
+  - id: AIM 6-4-2
+    title: Radio failure squawk
+    summary: Squawk 7600 when you lose two-way radio.
+    terms: lost comms code, NORDO squawk
+    questions: What do I squawk for radio failure? What does 7600 mean? Will ATC see my code outside radar coverage?
+  - id: AIM 6-4-3
+    title: Regaining contact
+    summary: Try the previous frequency, Flight Service or 121.5, and listen on navaid voice channels.
+    terms: lost the frequency, no answer
+    questions: What if ATC does not answer? How do I get back in contact? Can I use guard after losing contact?

@@ -1,0 +1,256 @@
+notes:
+  - id: AIM 7-1-2
+    title: FAA weather services
+    summary: Describes the observations, forecasts and briefings that the FAA makes available to pilots.
+    terms: weather sources
+    questions: Where do I get aviation weather? Which weather services does the FAA give? How do I get weather in flight?
+  - id: AIM 7-1-4
+    title: Graphical forecasts
+    summary: The Graphical Forecasts for Aviation show observed and forecast clouds, weather, wind, icing and turbulence on a map.
+    terms: GFA, area forecast
+    questions: What is the GFA? What replaced the area forecast? Where do I find forecast cloud tops?
+  - id: AIM 7-1-5
+    title: Weather briefings
+    summary: A standard briefing is complete, an abbreviated one updates what you have, and an outlook is for a departure six or more hours away.
+    terms: types of briefing, VNR, VFR not recommended, WX-BRIEF
+    questions: What are the types of weather briefing? When do I ask for an outlook briefing? What is in a standard briefing?
+  - id: AIM 7-1-6
+    title: AIRMETs and SIGMETs
+    summary: SIGMETs warn all aircraft of hazards such as severe icing or turbulence, and convective SIGMETs of thunderstorms. AIRMETs cover lesser hazards, with Sierra for IFR and mountain obscuration, Tango for turbulence and wind, and Zulu for icing.
+    terms: G-AIRMET, convective SIGMET, CWA, Sierra Tango Zulu
+    questions: How do an AIRMET and a SIGMET differ? What triggers a convective SIGMET? How long is a SIGMET valid? What is AIRMET Zulu?
+  - id: AIM 7-1-7
+    title: Flight categories
+    summary: Marginal VFR is a ceiling of 1,000 to 3,000 feet or visibility of 3 to 5 miles. Below that is IFR, and a ceiling under 500 feet or visibility under 1 mile is low IFR.
+    terms: MVFR, LIFR, marginal VFR
+    questions: What is marginal VFR? What is low IFR? What ceiling counts as IFR?
+  - id: AIM 7-1-9
+    title: Weather in the cockpit
+    summary: Datalink weather is for planning a wide route around hazards, and not for picking a way through them, because it is older than it looks.
+    terms: NEXRAD delay, FIS-B, XM weather, latency
+    questions: Can I use datalink radar to dodge storms? How old is cockpit weather? Which products does FIS-B carry?
+  - id: AIM 7-1-10
+    title: Automated weather stations
+    summary: Describes manual and automated observations, and what each level of station reports.
+    terms: AWOS, ASOS, one-minute weather
+    questions: How do AWOS and ASOS differ? What does an AWOS-3 report? What can an automated station miss?
+  - id: AIM 7-1-12
+    title: ATC help around weather
+    summary: Controllers describe precipitation as light, moderate, heavy or extreme, and approve deviations when they can. Their radar does not show turbulence or clouds.
+    terms: weather deviation, precipitation intensity
+    questions: How do I ask to deviate for weather? Can ATC see thunderstorms? How does ATC describe precipitation?
+  - id: AIM 7-1-13
+    title: Runway visual range
+    summary: RVR is an instrument's measure, in feet, of how far you can see along a runway.
+    terms: RVR, transmissometer
+    questions: What is RVR? How is RVR measured? Where along the runway is RVR reported?
+  - id: AIM 7-1-14
+    title: Ceilings
+    summary: A ceiling is the lowest broken or overcast layer, or the vertical visibility into an obscuration, measured above the ground.
+    terms: cloud base, BKN, OVC
+    questions: What is a ceiling? Are cloud heights AGL or MSL? Is a scattered layer a ceiling?
+  - id: AIM 7-1-15
+    title: Prevailing visibility
+    summary: Prevailing visibility is the greatest distance seen around at least half the horizon, in statute miles.
+    terms: reported visibility, tower visibility
+    questions: What is prevailing visibility? Is visibility in statute miles? When is tower visibility used?
+  - id: AIM 7-1-18
+    title: Pilot reports
+    summary: Pilots are urged to report cloud bases and tops, visibility, icing, turbulence and other weather. A table gives the coded form.
+    terms: PIREP, UA, UUA
+    questions: How do I give a PIREP? How do I decode a PIREP? When does ATC ask for pilot reports?
+  - id: AIM 7-1-19
+    title: Reporting ice
+    summary: Report icing as trace, light, moderate or severe, with its type. Ice adds drag and weight and takes away lift and thrust.
+    terms: icing intensity, structural icing
+    questions: What are the icing intensities? How do I report ice? What does ice do to an airplane?
+  - id: AIM 7-1-20
+    title: Icing terms
+    summary: Defines the kinds of ice and icing conditions.
+    terms: rime ice, clear ice, mixed ice, known icing, freezing rain, SLD
+    questions: How do rime and clear ice differ? What is known icing? What are supercooled large drops?
+  - id: AIM 7-1-21
+    title: Reporting turbulence
+    summary: Report turbulence as light, moderate, severe or extreme, by its effect on the aircraft and those in it, and say how often it occurs.
+    terms: chop, bumpy, turbulence intensity
+    questions: What are the turbulence levels? What is moderate turbulence? How does chop differ from turbulence?
+  - id: AIM 7-1-22
+    title: Reporting wind shear
+    summary: Report wind shear by the airspeed gained or lost and the altitude at which it happened.
+    terms: windshear, LLWS
+    questions: How do I report wind shear? Why avoid saying negative wind shear? What goes in a wind shear PIREP?
+  - id: AIM 7-1-24
+    title: Microbursts
+    summary: A microburst is a small, intense downdraft of up to 6,000 feet per minute that spreads out at the ground, turning a headwind into a tailwind.
+    terms: downburst, windshear, virga
+    questions: What is a microburst? How long does a microburst last? How strong is a microburst?
+  - id: AIM 7-1-26
+    title: Thunderstorm hazards
+    summary: Turbulence, hail and lightning reach well outside a storm; severe turbulence can be expected up to 20 miles from a severe one.
+    terms: CB, cumulonimbus, convective, hail
+    questions: How far from a storm is turbulence found? What are the hazards of a thunderstorm? Can hail fall outside the cloud?
+  - id: AIM 7-1-27
+    title: Flying near thunderstorms
+    summary: Avoid severe storms by at least 20 miles, and do not fly under one or take off or land as one approaches. If caught inside, slow to penetration speed and hold attitude, not altitude.
+    terms: storm avoidance, t-storm, embedded thunderstorms, anvil
+    questions: How far should I stay from a thunderstorm? What if I fly into a thunderstorm? Can I fly under a storm?
+  - id: AIM 7-1-28
+    title: METAR and TAF key
+    summary: A key to the groups and abbreviations of weather reports and terminal forecasts.
+    terms: decode METAR, decode TAF, weather codes, BR, TEMPO
+    questions: How do I read a METAR? How do I read a TAF? What do the weather abbreviations mean?
+  - id: AIM 7-1-29
+    title: METAR and TAF in detail
+    summary: Explains each group of a METAR and a TAF, with examples.
+    terms: SPECI, TEMPO, PROB30, FM, remarks, AO2, terminal forecast
+    questions: What does each part of a METAR mean? How long is a TAF valid? What does TEMPO mean? Are METAR winds true or magnetic?
+  - id: AIM 7-2-2
+    title: What misleads an altimeter
+    summary: Nonstandard pressure and temperature, and faults of the instrument, make indicated altitude differ from true altitude.
+    terms: altimeter error, true altitude
+    questions: Why is my altimeter wrong? How does temperature affect the altimeter? What kinds of altimeter error are there?
+  - id: AIM 7-2-3
+    title: Altimeter errors
+    summary: An altimeter that is off field elevation by 75 feet or more is suspect. Flying toward lower pressure or colder air, you are lower than it shows.
+    terms: high to low look out below, altimeter check, altimeter tolerance
+    questions: How far off can my altimeter be? What happens flying from high to low pressure? What if the pressure is above 31 inches?
+  - id: AIM 7-3-1
+    title: Cold weather and the altimeter
+    summary: In air colder than standard you are lower than the altimeter shows. A table gives the error by temperature and height above the airport.
+    terms: cold temperature error, hot to cold
+    questions: How does cold affect my altimeter? Am I higher or lower in cold air? How big is the cold temperature error?
+  - id: AIM 7-3-4
+    title: Cold temperature airports
+    summary: A snowflake and a temperature on an approach chart mean that altitudes need correcting at or below that temperature.
+    terms: CTA, snowflake symbol
+    questions: What does the snowflake on a plate mean? What is a cold temperature airport? When must I correct approach altitudes?
+  - id: AIM 7-4-3
+    title: Wake strength
+    summary: A wake is strongest behind an aircraft that is heavy, clean and slow, and can roll a small airplane faster than its controls can counter.
+    terms: heavy clean slow, wingtip vortices, induced roll
+    questions: When is wake turbulence strongest? Why is a wake dangerous? What sets vortex strength?
+  - id: AIM 7-4-4
+    title: How wakes move
+    summary: Vortices begin at rotation and end at touchdown, sink behind the aircraft and drift with the wind. A light quartering tailwind calls for the most caution.
+    terms: wingtip vortices, vortex sink, quartering tailwind
+    questions: How does wake turbulence move? Which wind is worst for wake turbulence? How far do vortices sink?
+  - id: AIM 7-4-6
+    title: Avoiding wakes
+    summary: Landing behind a larger aircraft, stay at or above its path and touch down beyond its touchdown point. Departing behind one, lift off before its rotation point and climb above its path.
+    terms: caution wake turbulence, behind a jet, behind a heavy
+    questions: How do I avoid wake turbulence? Where do I land behind a big jet? How do I take off behind a heavy?
+  - id: AIM 7-4-7
+    title: Helicopter wakes
+    summary: Keep at least three rotor diameters from a helicopter that is hovering or taxiing slowly. In forward flight it trails vortices as an airplane does.
+    terms: rotor wash, downwash
+    questions: How far should I stay from a hovering helicopter? Do helicopters make wake turbulence? What is rotor wash?
+  - id: AIM 7-4-9
+    title: Wake separation
+    summary: Gives the distances and waiting times that ATC applies behind larger aircraft. You may ask for more.
+    terms: wake turbulence delay, wake hold, waive
+    questions: How long do I wait behind a heavy? Can I waive a wake delay? How far behind a heavy will ATC keep me?
+  - id: AIM 7-5-2
+    title: Avoiding birds
+    summary: Most strikes happen low. Avoid known concentrations, and climb if you meet birds en route.
+    terms: bird strike, geese, flock
+    questions: How do I avoid a bird strike? Should I climb or dive for birds? Where are bird strikes most likely?
+  - id: AIM 7-5-6
+    title: Parks and refuges
+    summary: Pilots are asked to stay at least 2,000 feet above national parks, wildlife refuges and wilderness areas.
+    terms: national park, wildlife refuge, wilderness, noise sensitive
+    questions: How low can I fly over a national park? Can I land in a wildlife refuge? What altitude is requested over wilderness?
+  - id: AIM 7-6-1
+    title: Common accident causes
+    summary: Lists the most frequent pilot-related causes of general aviation accidents, starting with poor preflight preparation.
+    terms: accident factors
+    questions: What causes most accidents? What are the common pilot errors? When do midair collisions happen?
+  - id: AIM 7-6-4
+    title: Towers and wires
+    summary: Many wires and towers below 200 feet AGL are unmarked and uncharted, and guy wires reach far from a tower.
+    terms: guy wires, power lines, antennas, wind turbines
+    questions: How far should I stay from a tower? Are all obstacles charted? Why is low flying dangerous?
+  - id: AIM 7-6-7
+    title: Mountain flying
+    summary: Covers planning, ridges, downdrafts, mountain wave and density altitude. High, hot and humid air lengthens takeoff and weakens climb.
+    terms: density altitude, mountain wave, ridge crossing, box canyon, high and hot
+    questions: How do I cross a ridge? What is density altitude? What is a mountain wave? How does a high airport affect performance?
+  - id: AIM 7-6-13
+    title: Lasers
+    summary: A laser can dazzle or injure a pilot. Report any strike to ATC.
+    terms: laser strike, laser pointer
+    questions: What do I do if hit by a laser? How do I report a laser? Can a laser harm my eyes?
+  - id: AIM 7-6-14
+    title: Flat light and whiteout
+    summary: Flat light, blowing dust and snow can take away depth perception and the horizon. Never fly past your last visual reference.
+    terms: brownout, whiteout
+    questions: What is flat light? What is whiteout? How do I land on featureless snow?
+  - id: AIM 7-6-15
+    title: Frost and ice on the ground
+    summary: Even a thin layer of frost, ice or snow cuts lift and adds drag. Take off only with clean surfaces.
+    terms: frost on wings, deicing, clean aircraft
+    questions: Can I take off with frost? How does frost affect lift? How do I check for ice before flight?
+  - id: AIM 7-7-1
+    title: NASA safety reports
+    summary: Anyone may report a safety problem through NASA. A timely report of an inadvertent violation can spare you certain penalties.
+    terms: NASA form, ASRS, get out of jail free
+    questions: What is a NASA report? How do I file an ASRS report? Does a report protect me from penalties?
+  - id: AIM 7-7-2
+    title: Reporting accidents
+    summary: Restates which accidents and incidents go to the NTSB, what to say and when to file.
+    terms: NTSB report, crash
+    questions: How do I report an accident? Which incidents are reportable? When is the written report due?
+  - id: AIM 7-7-3
+    title: Near midair collisions
+    summary: Passing within 500 feet of another aircraft with a chance of collision is a near midair. Tell ATC or Flight Service plainly that you wish to report one.
+    terms: near miss, NMAC, close call
+    questions: How do I report a near miss? What counts as a near midair? Who investigates a near midair?
+  - id: AIM 8-1-1
+    title: Fitness to fly
+    summary: Check yourself for illness, medication, stress, alcohol, fatigue and emotion before each flight. The advice is to allow 12 to 24 hours after drinking, longer than the rule requires.
+    terms: IMSAFE, I'M SAFE, tired, cold medicine, antihistamine, personal checklist
+    questions: What is IMSAFE? Can I fly on cold medicine? How does fatigue affect flying? How long should I wait after drinking?
+  - id: AIM 8-1-2
+    title: Hypoxia, ears and diving
+    summary: Oxygen is encouraged above 10,000 feet by day and 5,000 at night. After scuba diving wait at least 12 hours, or 24 after a dive needing a controlled ascent or before flying above 8,000 feet.
+    terms: hypoxia symptoms, scuba, the bends, decompression sickness, ear block, sinus block, Valsalva
+    questions: What are the symptoms of hypoxia? How long after scuba diving can I fly? How do I clear my ears? When is oxygen recommended at night?
+  - id: AIM 8-1-3
+    title: Hyperventilation
+    summary: Stress can make you overbreathe, causing dizziness and tingling that resemble hypoxia. Slow your breathing to recover.
+    terms: breathing too fast, paper bag, lightheaded
+    questions: What are the symptoms of hyperventilation? How do I treat hyperventilation? How does it differ from hypoxia?
+  - id: AIM 8-1-4
+    title: Carbon monoxide
+    summary: Exhaust leaking through the cabin heater causes headache, drowsiness and dizziness. Turn off the heater and open the vents.
+    terms: CO poisoning, exhaust smell, cabin heat
+    questions: What are the signs of carbon monoxide poisoning? What do I do if I smell exhaust? How does CO get into the cabin?
+  - id: AIM 8-1-5
+    title: Illusions
+    summary: Motion and false visual cues can disorient you, so trust the instruments. A narrow or upsloping runway, or dark featureless ground, makes you feel high and fly low.
+    terms: spatial disorientation, vertigo, the leans, graveyard spiral, black hole, ICEFLAGS, somatogravic, Coriolis, autokinesis, false horizon
+    questions: What is spatial disorientation? What are the leans? What illusion does a narrow runway cause? What is a black hole approach?
+  - id: AIM 8-1-6
+    title: Vision
+    summary: Full dark adaptation takes at least 30 minutes and bright light undoes it in seconds. Scan for traffic in steps of no more than 10 degrees, pausing at least 1 second on each.
+    terms: night vision, dark adaptation, scanning, empty-field myopia, red light
+    questions: How long do my eyes take to adjust to the dark? How do I scan for traffic? What is empty-field myopia?
+  - id: AIM 8-1-7
+    title: G forces
+    summary: Positive G drains blood from the head, narrowing vision and finally causing unconsciousness; negative G forces blood into it.
+    terms: G-LOC, blackout, grayout, redout
+    questions: What do G forces do to the body? What is a grayout? What lowers G tolerance?
+  - id: AIM 8-1-8
+    title: Judging a collision course
+    summary: An aircraft that stays in one place in your windshield and grows is on a collision course. Act at once.
+    terms: midair, no relative motion, collision avoidance
+    questions: How do I recognize a collision course? How do I tell if traffic is above me? Where is midair risk highest?
+  - id: AIM 9-1-4
+    title: Charts
+    summary: Lists the FAA's charts and related publications.
+    terms: chart types
+    questions: Which charts does the FAA publish? Which charts are for VFR? Which charts are for IFR?
+  - id: AIM 9-1-5
+    title: What each chart shows
+    summary: Describes sectional, terminal area, en route and procedure charts and the Chart Supplement, with their scales and revision cycles.
+    terms: sectional, TAC, Chart Supplement, A/FD, chart expiration
+    questions: How often are sectionals updated? What is the scale of a sectional? What is in the Chart Supplement?
