@@ -1,0 +1,73 @@
+import { PASSAGES_PER_DOCUMENT } from "@/domain/search/postings";
+import type { LabelMatch } from "@/domain/search/rank";
+import { snippetOf } from "@/domain/search/snippet";
+import type { Concept, SearchHit } from "@/domain/search/types";
+import { LIST, type SearchIndex } from "./searchIndex";
+import { bestPassages, readPassages } from "./searchPassages";
+
+export type Found = {
+	document: number;
+	id: string;
+	title: string;
+	label?: LabelMatch;
+	/** The passage to open, when the query names one. */
+	passage?: number;
+	cited?: true;
+};
+
+/** A passage with less of the query than this is no better a place to start than the top. */
+const TELLING_SHARE = 0.4;
+const WHOLE_TITLE = 0.99;
+
+async function wordsToMark({ database, name }: SearchIndex, concepts: Concept[]) {
+	const rows = await database.getAllAsync<{ word: string }>(
+		`SELECT word FROM ${name}_words WHERE stem IN ${LIST}`,
+		[JSON.stringify(concepts.flatMap(({ variants }) => variants.map(({ term }) => term)))],
+	);
+	return new Set(rows.map(({ word }) => word));
+}
+
+/** Gives each document its paragraph and snippet. This is the costly step, so it is for the rows shown only. */
+export async function describeHits(
+	index: SearchIndex,
+	found: Found[],
+	concepts: Concept[],
+): Promise<SearchHit[]> {
+	const documents = found.map(({ document }) => document);
+	const [best, words] = await Promise.all([
+		bestPassages(index, documents, concepts),
+		wordsToMark(index, concepts),
+	]);
+	const plans = found.map((one) => {
+		const { document, label, passage, cited } = one;
+		const match = best.get(document);
+		const titled = label && !label.alias && label.share >= WHOLE_TITLE;
+		const telling = match && match.share >= TELLING_SHARE && !titled && !(cited && !label);
+		const opened = passage ?? (telling ? match.id : undefined);
+		const alias =
+			opened === undefined && (label?.share ?? 0) > (match?.share ?? 0) ? label?.alias : undefined;
+		const fallback = titled || cited ? undefined : match?.id;
+		return {
+			one,
+			opened,
+			alias,
+			shown: opened ?? fallback ?? document * PASSAGES_PER_DOCUMENT + 1,
+		};
+	});
+	const passages = await readPassages(
+		index,
+		plans.map(({ shown }) => shown),
+	);
+	return plans.map(({ one: { document, id, title, cited }, opened, alias, shown }) => {
+		const passage = passages.get(shown);
+		return {
+			id,
+			title,
+			scope: index.scopes[document] ?? "",
+			at: (opened !== undefined && passage?.anchor) || undefined,
+			snippet: snippetOf(alias ?? passage?.text ?? "", words),
+			snippetFrom: alias ? "alias" : passage?.tabular ? "table" : "text",
+			cited,
+		};
+	});
+}

@@ -1,0 +1,103 @@
+import { PASSAGES_PER_DOCUMENT } from "@/domain/search/postings";
+import { massOf } from "@/domain/search/rank";
+import type { Concept } from "@/domain/search/types";
+import { LIST, type SearchIndex } from "./searchIndex";
+
+/** Passages are stored by falling prior, so stopping early drops only the least likely. */
+const PASSAGES_READ = 300;
+const MAX_CONCEPTS = 6;
+const LEAD_WORTH = 0.6;
+
+// Stems hold only letters, digits and points, so nothing typed can become FTS5 syntax.
+export const phraseOf = (stems: string[]): string => `"${stems.join(" ")}"`;
+export const anyOf = ({ variants }: Concept): string =>
+	`(${variants.map(({ term }) => phraseOf([term])).join(" OR ")})`;
+
+/** The documents with a passage that matches an FTS5 expression. */
+export async function documentsMatching(
+	{ database, name }: SearchIndex,
+	expression: string,
+	passages = PASSAGES_READ,
+): Promise<Set<number>> {
+	const [row] = await database.getAllAsync<{ found: string }>(
+		`SELECT json_group_array(DISTINCT rowid / ${PASSAGES_PER_DOCUMENT}) AS found
+		FROM (SELECT rowid FROM ${name}_fts WHERE ${name}_fts MATCH ? LIMIT ?)`,
+		[expression, passages],
+	);
+	return new Set(JSON.parse(row?.found ?? "[]"));
+}
+
+export type BestPassage = { id: number; share: number };
+
+/** For each document, the passage that holds the most of the query; the earliest, among equals. */
+export async function bestPassages(
+	{ database, name }: SearchIndex,
+	documents: number[],
+	allConcepts: Concept[],
+): Promise<Map<number, BestPassage>> {
+	const concepts = [...allConcepts].sort((a, b) => b.rarity - a.rarity).slice(0, MAX_CONCEPTS);
+	if (concepts.length === 0 || documents.length === 0) return new Map();
+	const among = `(${documents.map((document) => `"_${document}"`).join(" OR ")})`;
+	const tests = concepts.map((concept) => `${anyOf(concept)} AND ${among}`);
+	const [rows, leads] = await Promise.all([
+		database.getAllAsync<{ found: string }>(
+			`SELECT (SELECT json_group_array(rowid) FROM ${name}_fts WHERE ${name}_fts MATCH test.value) AS found
+			FROM json_each(?) AS test ORDER BY test.key`,
+			[JSON.stringify(tests)],
+		),
+		database.getAllAsync<{ id: number; stems: string }>(
+			`SELECT lead.id, stems FROM json_each(?) AS document JOIN ${name}_leads AS lead
+			ON lead.id BETWEEN document.value * ${PASSAGES_PER_DOCUMENT} AND (document.value + 1) * ${PASSAGES_PER_DOCUMENT} - 1
+			WHERE EXISTS (SELECT 1 FROM ${LIST} WHERE instr(stems, value))`,
+			[JSON.stringify(documents), JSON.stringify(concepts.map(({ stem }) => ` ${stem} `))],
+		),
+	]);
+	const mass = massOf(concepts);
+	const shares = new Map<number, number>();
+	concepts.forEach(({ rarity }, place) => {
+		for (const id of JSON.parse(rows[place]?.found ?? "[]") as number[]) {
+			shares.set(id, (shares.get(id) ?? 0) + rarity / mass);
+		}
+	});
+	for (const { id, stems } of leads) {
+		const held = concepts.filter(({ stem }) => stems.includes(` ${stem} `));
+		const fit = (massOf(held) / mass) * Math.sqrt(held.length / (stems.split(" ").length - 2));
+		shares.set(id, (shares.get(id) ?? 0) + LEAD_WORTH * fit);
+	}
+	const best = new Map<number, BestPassage>();
+	for (const [id, share] of shares) {
+		const document = Math.floor(id / PASSAGES_PER_DOCUMENT);
+		const rival = best.get(document);
+		const ahead = !rival || share > rival.share || (share === rival.share && id < rival.id);
+		if (ahead && id % PASSAGES_PER_DOCUMENT > 0) best.set(document, { id, share });
+	}
+	return best;
+}
+
+export type StoredPassage = { id: number; anchor: string; text: string; tabular: number };
+
+export async function readPassages(
+	{ database, name }: SearchIndex,
+	ids: number[],
+): Promise<Map<number, StoredPassage>> {
+	const rows = await database.getAllAsync<StoredPassage>(
+		`SELECT id, anchor, text, tabular FROM ${name}_passages WHERE id IN ${LIST}`,
+		[JSON.stringify(ids)],
+	);
+	return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** The passage that opens a paragraph, or else the nearest paragraph above it that exists. */
+export async function passageAt(
+	{ database, name }: SearchIndex,
+	document: number,
+	anchor: string,
+): Promise<number | undefined> {
+	const first = document * PASSAGES_PER_DOCUMENT;
+	const [row] = await database.getAllAsync<{ id: number }>(
+		`SELECT id FROM ${name}_passages WHERE id BETWEEN ? AND ? AND anchor != ''
+		AND (instr(?, anchor) = 1 OR instr(anchor, ?) = 1) ORDER BY min(length(anchor), ?) DESC, id LIMIT 1`,
+		[first, first + PASSAGES_PER_DOCUMENT - 1, anchor, anchor, anchor.length],
+	);
+	return row?.id;
+}
