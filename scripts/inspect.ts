@@ -1,6 +1,7 @@
 import { program } from "commander";
 import { addProcedureCommands } from "./inspect/procedures";
 import { addQuestionCommands } from "./inspect/questions";
+import { addSearchCommand } from "./inspect/search";
 import { runCommand } from "./shared/runCommand";
 
 program
@@ -10,5 +11,6 @@ program
 
 addProcedureCommands(program);
 addQuestionCommands(program);
+addSearchCommand(program);
 
 runCommand(() => program.parseAsync());

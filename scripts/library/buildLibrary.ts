@@ -1,3 +1,5 @@
+import { readNotes } from "@/scripts/notes/readNotes";
+import { writeLibraryIndex } from "@/scripts/search/libraryIndex";
 import { writeDatabase } from "@/scripts/shared/nodeDatabase";
 import type { Problems } from "@/scripts/shared/problems";
 import { readSources } from "./readSources";
@@ -5,8 +7,10 @@ import { writeSections } from "./writeSections";
 
 export function buildLibrary(file: string, problems: Problems): void {
 	const sections = readSources(problems);
+	const notes = readNotes(problems);
 	if (problems.errors.length > 0) return;
 	writeDatabase(file, (database) => {
 		writeSections(database, sections);
+		writeLibraryIndex(database, sections, notes);
 	});
 }

@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import type { ContentTarget } from "@/scripts/shared/contentTarget";
-import { ROOT, sourcePath } from "@/scripts/shared/paths";
+import { REFERENCE_DIR, ROOT, sourcePath } from "@/scripts/shared/paths";
 
 export const libraryTarget: ContentTarget = {
 	file: "library.db",
@@ -8,6 +8,9 @@ export const libraryTarget: ContentTarget = {
 		...["cfr", "aim", "pcg"].map((folder) => sourcePath(folder)),
 		join(ROOT, "domain/library"),
 		join(ROOT, "scripts/library"),
+		join(ROOT, "domain/search"),
+		join(ROOT, "scripts/search"),
+		join(REFERENCE_DIR, "notes"),
 	],
 	build: async (file, problems) => (await import("./buildLibrary")).buildLibrary(file, problems),
 };
