@@ -77,3 +77,15 @@ export type Section = {
 
 /** A row of the part tree. */
 export type SectionEntry = Pick<Section, "id" | "kind" | "title" | "headings" | "container">;
+
+/** How far a definition reaches. */
+export type Reach = "paragraph" | "section" | "subpart" | "part" | "subchapter" | "chapter" | "aim";
+
+export type Definition = {
+	id: number;
+	term: string;
+	section: string;
+	anchor: string;
+	reach: Reach;
+	blocks: Block[];
+};

@@ -10,7 +10,9 @@ const LABEL = String.raw`\d{1,3}|[ivxl]{1,7}|[IVX]{1,5}|([a-zA-Z])\2{0,2}`;
 const BRACKETED = new RegExp(String.raw`^\( ?(${LABEL}) ?\)(?:[-–]\(\w+\))?`);
 const DOTTED = new RegExp(String.raw`^(${LABEL})\.(?= )`);
 const NUMBERED_HEADING = /^(?:(?:Section|Sec\.) ?[A-Z]?\d+(?:\.\d+)*|§? ?[A-Z]\d+(?:\.\d+)+)/i;
-const DEFINING = /^,?(?: [^.;:]{0,90}?,)? ?(?:means?|has the (?:same )?meaning|refers to)\b/;
+const DEFINING = /^,?(?: ?[^.;:]{0,90}?,)? ?(?:means?|has the (?:same )?meaning|refers to)\b/;
+
+const DEFINED_WITHIN = /this (?:section|paragraph|subpart|part), (?:the (?:term|phrase|word) |an? )?“?([\w -]{3,45}?)”? means\b/;
 
 function isItalic({ marks = [] }: RichText, at: number): boolean {
 	return marks.some(({ kind, from, to }) => kind === "italic" && from <= at && at < to);
@@ -33,10 +35,20 @@ function definedTerm(rich: RichText, inDefinitions: boolean): string | undefined
 	const end = leadInEnd(rich);
 	if (end === 0) return undefined;
 	const rest = rich.text.slice(end);
-	const unmarked = rest.match(/^(?: [a-z]+| ?\([A-Z][\w-]+\))(?= means\b)/)?.[0] ?? "";
+	if (/\.\s*$/.test(rich.text.slice(0, end)) && !inDefinitions) return undefined;
+	const unmarked = rest.match(/^(?: ?[a-z]+| ?\([A-Z][\w-]+\))(?= means\b)/)?.[0] ?? "";
 	if (!inDefinitions && !DEFINING.test(rest.slice(unmarked.length))) return undefined;
 	const term = (rich.text.slice(0, end) + unmarked).replace(/( means)?[\s,.:—]*$/, "");
 	return /^(note|example|definitions?)\b/i.test(term) || term === "" ? undefined : term;
+}
+
+/** "For the purposes of this section, aerobatic flight means…" */
+function termWithin(rich: RichText): { defines?: string[] } {
+	const italic = rich.marks?.find(
+		({ kind, to }) => kind === "italic" && /^,? means\b/.test(rich.text.slice(to)),
+	);
+	const term = italic ? rich.text.slice(italic.from, italic.to) : rich.text.match(DEFINED_WITHIN)?.[1];
+	return term ? { defines: [term.replace(/[\s,]+$/, "")] } : {};
 }
 
 export function headingOpening(text: string): Opening {
@@ -53,13 +65,13 @@ export function splitParagraph(rich: RichText, setting: Setting, nested = false)
 		const term = numbered ? undefined : definedTerm(rich, setting.definitions);
 		const opening = term ? { kind: "term" as const, label: term } : undefined;
 		if (numbered) return withInner({ ...rich, opening: headingOpening(rich.text) }, setting);
-		return term ? withInner({ ...rich, defines: [term], opening }, setting) : [rich];
+		return term ? withInner({ ...rich, defines: [term], opening }, setting) : [{ ...rich, ...termWithin(rich) }];
 	}
 	const body = sliceRich(rich, marker.length);
 	const italic = isItalic(rich, marker.indexOf(label));
 	const term = definedTerm(body, false);
 	const opening: Opening = { kind: "designator", label, italic, dotted: dotted !== null, nested };
-	return withInner({ ...body, marker, opening, ...(term && { defines: [term] }) }, setting);
+	return withInner({ ...body, marker, opening, ...(term ? { defines: [term] } : termWithin(body)) }, setting);
 }
 
 function withInner(piece: Piece, setting: Setting): Piece[] {

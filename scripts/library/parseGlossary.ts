@@ -12,7 +12,7 @@ import {
 	required,
 } from "./markup";
 
-const ABBREVIATION = /\s*\(([^()\s]+)\)/g;
+const ABBREVIATION = /\s*\(([^()\s]+|[A-Z-]{2,5} (?:[A-Z]{3}|In|Out))\)/g;
 
 /** "AREA NAVIGATION (RNAV)" is AREA NAVIGATION, with RNAV. The (TIME) of "EXPECT … AT (TIME)" is no abbreviation. */
 export function splitAbbreviations(term: string): { name: string; abbreviations: string[] } {
@@ -21,7 +21,7 @@ export function splitAbbreviations(term: string): { name: string; abbreviations:
 	const name = term.replace(ABBREVIATION, (whole, inner: string) => {
 		const capitals = inner.match(/[A-Z]/g) ?? [];
 		const foreign = capitals.filter((letter) => !rest.includes(letter)).length;
-		const blank = /^(TIME|FIX|ALTITUDE|DIRECTION)$/.test(inner);
+		const blank = /^(TIME|FIX|ALTITUDE|DIRECTION|AIRCRAFT|DEGREES)$/.test(inner);
 		if (blank || capitals.length < 2 || capitals.length > 8 || foreign > 1) return whole;
 		abbreviations.push(inner);
 		return "";

@@ -1,0 +1,14 @@
+/** Defined somewhere, but met so often in their plain sense that a mark would be noise, or point to the wrong meaning. */
+export const everydayWords = new Set(
+	`act, administrator, agency, air, aircraft, airplane, airport, airspeed, airway, altitude, applicant, approved, area,
+	armed forces, atc, balloon, bearing, brake, category a, category b, center, chart, clearance, consensus standard,
+	contact, course, day, deviation, delay time, direct, distress, emergency, employee, engine, error, established, faa, final,
+	fix, flag, flight, flight level, flight path, flight plan, fuel, ft, glider, helicopter, if, in, individual, instrument,
+	large, lighting, maintain, maintenance, maintenance records, marking, minima, minimums, mode, monitor, negative, on, operate, operation,
+	operator, or, out, over, party, performance, person, pilot, position, propeller, provide, radar, radio, rating, receiver, record,
+	report, request, rotorcraft, route, runway, segment, service, show, small, speed, stand by, state, target, taxi, terminal, test,
+	time, tower, track, traffic, transmit, turn, united states, us, verify, weight, year`.split(/,\s+/),
+);
+
+/** Marked only beside one another, as in "category, class, and type"; alone they mostly mean something else. */
+export const ratingWords = new Set(["category", "class", "type"]);
