@@ -13,7 +13,10 @@ const OTHERS_SHOWN = 4;
 
 const toDefinition = (row: Row): Definition => ({ ...row, blocks: JSON.parse(row.blocks) });
 
-export async function readDefinition(library: SqlReader, id: number): Promise<Definition | undefined> {
+export async function readDefinition(
+	library: SqlReader,
+	id: number,
+): Promise<Definition | undefined> {
 	const [row] = await library.getAllAsync<Row>(`${SELECT} WHERE found.id = ?`, [id]);
 	return row && toDefinition(row);
 }

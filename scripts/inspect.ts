@@ -1,4 +1,6 @@
 import { program } from "commander";
+import { addCountsCommand } from "./inspect/counts";
+import { addLibraryCommands } from "./inspect/library";
 import { addProcedureCommands } from "./inspect/procedures";
 import { addQuestionCommands } from "./inspect/questions";
 import { addSearchCommand } from "./inspect/search";
@@ -10,6 +12,8 @@ program
 	.option("--json", "print one JSON value a line");
 
 addProcedureCommands(program);
+addLibraryCommands(program);
+addCountsCommand(program);
 addQuestionCommands(program);
 addSearchCommand(program);
 

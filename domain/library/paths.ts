@@ -16,7 +16,10 @@ export function citationOf({ id, at }: Target): string {
 
 /** The paragraph itself, or one under it. */
 export function isWithin(anchor: string, paragraph: string): boolean {
-	return anchor.startsWith(paragraph) && (paragraph.endsWith(")") || /^( \(|$)/.test(anchor.slice(paragraph.length)));
+	return (
+		anchor.startsWith(paragraph) &&
+		(paragraph.endsWith(")") || /^( \(|$)/.test(anchor.slice(paragraph.length)))
+	);
 }
 
 /** The first block of a paragraph or, where the section has no such paragraph, of the nearest one above it. */

@@ -3,14 +3,19 @@ import { builtDocument, openBuilt, print } from "./support";
 
 async function rowsIn(from: string): Promise<number> {
 	const library = await openBuilt("library.db");
-	const [row] = await library.getAllAsync<{ count: number }>(`SELECT count(*) AS count FROM ${from}`, []);
+	const [row] = await library.getAllAsync<{ count: number }>(
+		`SELECT count(*) AS count FROM ${from}`,
+		[],
+	);
 	return row?.count ?? 0;
 }
 
 async function readCounts(): Promise<Record<string, number>> {
 	const { fleet } = await builtDocument("school");
 	return {
-		cfrSections: await rowsIn("sections WHERE id GLOB '[0-9][0-9] CFR [0-9]*.*' AND kind = 'regulation'"),
+		cfrSections: await rowsIn(
+			"sections WHERE id GLOB '[0-9][0-9] CFR [0-9]*.*' AND kind = 'regulation'",
+		),
 		cfrAppendices: await rowsIn("sections WHERE id GLOB '* CFR * *' AND kind = 'regulation'"),
 		aimParagraphs: await rowsIn("sections WHERE id GLOB 'AIM *-*-*'"),
 		glossaryTerms: await rowsIn("definitions WHERE reach = 'aim'"),

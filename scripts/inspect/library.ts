@@ -14,7 +14,10 @@ async function markedTerms(library: SqlReader, { blocks }: Section) {
 			const written = text.slice(mark.from, mark.to);
 			const key = `${written} ${mark.definition}`;
 			if (!terms.has(key))
-				terms.set(key, { text: written, definedIn: (await readDefinition(library, mark.definition))?.section });
+				terms.set(key, {
+					text: written,
+					definedIn: (await readDefinition(library, mark.definition))?.section,
+				});
 		}
 	}
 	return [...terms.values()];
@@ -35,7 +38,9 @@ async function showSection(library: SqlReader, wanted: string): Promise<void> {
 	const terms = await markedTerms(library, section);
 	const termLines = terms.map((term) => `  ${term.text}: ${term.definedIn}`);
 	print({ id, title, text, terms }, () =>
-		[`${id} ${title}`, text, ...(terms.length > 0 ? ["Defined terms:"] : []), ...termLines].join("\n"),
+		[`${id} ${title}`, text, ...(terms.length > 0 ? ["Defined terms:"] : []), ...termLines].join(
+			"\n",
+		),
 	);
 }
 
@@ -46,6 +51,7 @@ export function addLibraryCommands(program: Command): void {
 		.argument("[id...]", "such as 14 CFR 91.155; without one, an id a line on standard input")
 		.action(async (words: string[]) => {
 			const library = await openBuilt("library.db");
-			for await (const line of inputLines(words)) if (line.trim()) await showSection(library, line.trim());
+			for await (const line of inputLines(words))
+				if (line.trim()) await showSection(library, line.trim());
 		});
 }

@@ -12,7 +12,8 @@ const DOTTED = new RegExp(String.raw`^(${LABEL})\.(?= )`);
 const NUMBERED_HEADING = /^(?:(?:Section|Sec\.) ?[A-Z]?\d+(?:\.\d+)*|§? ?[A-Z]\d+(?:\.\d+)+)/i;
 const DEFINING = /^,?(?: ?[^.;:]{0,90}?,)? ?(?:means?|has the (?:same )?meaning|refers to)\b/;
 
-const DEFINED_WITHIN = /this (?:section|paragraph|subpart|part), (?:the (?:term|phrase|word) |an? )?“?([\w -]{3,45}?)”? means\b/;
+const DEFINED_WITHIN =
+	/this (?:section|paragraph|subpart|part), (?:the (?:term|phrase|word) |an? )?“?([\w -]{3,45}?)”? means\b/;
 
 function isItalic({ marks = [] }: RichText, at: number): boolean {
 	return marks.some(({ kind, from, to }) => kind === "italic" && from <= at && at < to);
@@ -47,7 +48,9 @@ function termWithin(rich: RichText): { defines?: string[] } {
 	const italic = rich.marks?.find(
 		({ kind, to }) => kind === "italic" && /^,? means\b/.test(rich.text.slice(to)),
 	);
-	const term = italic ? rich.text.slice(italic.from, italic.to) : rich.text.match(DEFINED_WITHIN)?.[1];
+	const term = italic
+		? rich.text.slice(italic.from, italic.to)
+		: rich.text.match(DEFINED_WITHIN)?.[1];
 	return term ? { defines: [term.replace(/[\s,]+$/, "")] } : {};
 }
 
@@ -65,13 +68,18 @@ export function splitParagraph(rich: RichText, setting: Setting, nested = false)
 		const term = numbered ? undefined : definedTerm(rich, setting.definitions);
 		const opening = term ? { kind: "term" as const, label: term } : undefined;
 		if (numbered) return withInner({ ...rich, opening: headingOpening(rich.text) }, setting);
-		return term ? withInner({ ...rich, defines: [term], opening }, setting) : [{ ...rich, ...termWithin(rich) }];
+		return term
+			? withInner({ ...rich, defines: [term], opening }, setting)
+			: [{ ...rich, ...termWithin(rich) }];
 	}
 	const body = sliceRich(rich, marker.length);
 	const italic = isItalic(rich, marker.indexOf(label));
 	const term = definedTerm(body, false);
 	const opening: Opening = { kind: "designator", label, italic, dotted: dotted !== null, nested };
-	return withInner({ ...body, marker, opening, ...(term ? { defines: [term] } : termWithin(body)) }, setting);
+	return withInner(
+		{ ...body, marker, opening, ...(term ? { defines: [term] } : termWithin(body)) },
+		setting,
+	);
 }
 
 function withInner(piece: Piece, setting: Setting): Piece[] {

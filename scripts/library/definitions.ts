@@ -25,14 +25,27 @@ const subchapters: Record<string, [first: number, last: number]> = {
 	"49 CFR 1540": [1540, 1562],
 };
 
-export const NARROWEST_FIRST: Reach[] = ["paragraph", "section", "subpart", "part", "subchapter", "chapter", "aim"];
+export const NARROWEST_FIRST: Reach[] = [
+	"paragraph",
+	"section",
+	"subpart",
+	"part",
+	"subchapter",
+	"chapter",
+	"aim",
+];
 
 export function keyOf(term: string): string {
-	return foldPunctuation(term).toLowerCase().replace(/[\s-]+/g, " ").trim();
+	return foldPunctuation(term)
+		.toLowerCase()
+		.replace(/[\s-]+/g, " ")
+		.trim();
 }
 
 const statedIn = (block: Block) =>
-	block.kind === "paragraph" && !block.box ? block.text.match(STATED_REACH)?.[1]?.toLowerCase() : undefined;
+	block.kind === "paragraph" && !block.box
+		? block.text.match(STATED_REACH)?.[1]?.toLowerCase()
+		: undefined;
 
 /** As the definition itself or the nearest paragraph above it says; else as its section's title and place imply. */
 function reachOf(section: Section, index: number): Reach {
@@ -53,7 +66,8 @@ function reachOf(section: Section, index: number): Reach {
 function lastBlockOf({ kind, blocks }: Section, first: number, anchor: string): number {
 	const belongs = (block: Block) => {
 		if (block.box === "editorial") return false;
-		if (block.kind === "paragraph" && block.defines && block.anchor === anchor) return kind === "glossary";
+		if (block.kind === "paragraph" && block.defines && block.anchor === anchor)
+			return kind === "glossary";
 		return anchor === "" ? kind === "glossary" : isWithin(block.anchor, anchor);
 	};
 	const end = blocks.findIndex((block, index) => index > first && !belongs(block));
@@ -84,7 +98,11 @@ export function findDefinitions(sections: Section[]): FoundDefinition[] {
 }
 
 /** Part 1 does not govern 49 CFR, and the glossary serves only the AIM and itself. */
-export function governs({ reach, section: home, anchor }: FoundDefinition, section: Section, at: string): boolean {
+export function governs(
+	{ reach, section: home, anchor }: FoundDefinition,
+	section: Section,
+	at: string,
+): boolean {
 	if (reach === "aim") return section.kind !== "regulation";
 	if (home.source !== section.source) return false;
 	const samePart = partOf(home.id) === partOf(section.id);

@@ -7,7 +7,9 @@ export const everydayWords = new Set(
 	large, lighting, maintain, maintenance, maintenance records, marking, minima, minimums, mode, monitor, negative, on, operate, operation,
 	operator, or, out, over, party, performance, person, pilot, position, propeller, provide, radar, radio, rating, receiver, record,
 	report, request, rotorcraft, route, runway, segment, service, show, small, speed, stand by, state, target, taxi, terminal, test,
-	time, tower, track, traffic, transmit, turn, united states, us, verify, weight, year`.split(/,\s+/),
+	time, tower, track, traffic, transmit, turn, united states, us, verify, weight, year`.split(
+		/,\s+/,
+	),
 );
 
 /** Marked only beside one another, as in "category, class, and type"; alone they mostly mean something else. */

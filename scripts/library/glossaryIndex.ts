@@ -5,7 +5,9 @@ const squeezed = (term: string) => term.toUpperCase().replace(/[^A-Z0-9]/g, "");
 
 /** What a glossary line such as "See ICAO term NIGHT" names. */
 export function seenTerm(block: Block): string | undefined {
-	return block.kind === "paragraph" && block.box === "reference" ? block.text.match(/^See (.+)/)?.[1] : undefined;
+	return block.kind === "paragraph" && block.box === "reference"
+		? block.text.match(/^See (.+)/)?.[1]
+		: undefined;
 }
 
 /** Finds entries by the words of a cross-reference, which may omit or add an abbreviation. */
@@ -23,7 +25,9 @@ export function indexGlossary(sections: Section[]): (words: string) => Section |
 }
 
 export function isPointer({ blocks }: Section): boolean {
-	return blocks.every((block) => block.box === "reference" || (block.kind === "paragraph" && block.text === ""));
+	return blocks.every(
+		(block) => block.box === "reference" || (block.kind === "paragraph" && block.text === ""),
+	);
 }
 
 /** The entry that holds the definition, past any that only say "See …". */

@@ -73,7 +73,9 @@ function longestAt(
 		phrase += (last > first ? " " : "") + word.text.toLowerCase();
 		const written = text.slice(words[first]?.from, word.to);
 		for (const key of singulars(phrase).reverse()) {
-			const entry = entries.get(key)?.find((one) => applies(one.definition) && isSpelled(one, written));
+			const entry = entries
+				.get(key)
+				?.find((one) => applies(one.definition) && isSpelled(one, written));
 			if (entry) match = { definition: entry.definition, key, last };
 		}
 		if (!beginnings.has(phrase)) break;
@@ -81,12 +83,18 @@ function longestAt(
 	return match;
 }
 
-function isWorthMarking(text: string, { from, to }: Pick<Mark, "from" | "to">, key: string): boolean {
+function isWorthMarking(
+	text: string,
+	{ from, to }: Pick<Mark, "from" | "to">,
+	key: string,
+): boolean {
 	const [before, after] = [text.slice(Math.max(0, from - 30), from), text.slice(to, to + 30)];
 	if (everydayWords.has(key) || key.length < 2) return false;
 	if (/\w-$/.test(before) || /^-\w/.test(after)) return false;
 	if (!ratingWords.has(key)) return true;
-	return !/^ ([A-G]|[IVX]+|\d)\b/.test(after) && /\b(category|class|type)\b/.test(`${before} ${after}`);
+	return (
+		!/^ ([A-G]|[IVX]+|\d)\b/.test(after) && /\b(category|class|type)\b/.test(`${before} ${after}`)
+	);
 }
 
 function markText(
@@ -96,16 +104,26 @@ function markText(
 	marked: Set<number>,
 ): void {
 	const text = foldPunctuation(rich.text);
-	const words = [...text.matchAll(WORD)].map(({ 0: word, index }) => ({ text: word, from: index, to: index + word.length }));
+	const words = [...text.matchAll(WORD)].map(({ 0: word, index }) => ({
+		text: word,
+		from: index,
+		to: index + word.length,
+	}));
 	for (let first = 0; first < words.length; first++) {
 		const match = longestAt(text, words, first, dictionary, applies);
 		if (!match) continue;
 		const span = { from: words[first]?.from ?? 0, to: words[match.last]?.to ?? 0 };
 		first = match.last;
-		const linked = rich.marks?.some(({ kind, from, to }) => kind === "link" && from < span.to && span.from < to);
-		if (linked || marked.has(match.definition.id) || !isWorthMarking(text, span, match.key)) continue;
+		const linked = rich.marks?.some(
+			({ kind, from, to }) => kind === "link" && from < span.to && span.from < to,
+		);
+		if (linked || marked.has(match.definition.id) || !isWorthMarking(text, span, match.key))
+			continue;
 		marked.add(match.definition.id);
-		rich.marks = [...(rich.marks ?? []), { kind: "term", ...span, definition: match.definition.id }];
+		rich.marks = [
+			...(rich.marks ?? []),
+			{ kind: "term", ...span, definition: match.definition.id },
+		];
 	}
 }
 
@@ -115,8 +133,11 @@ export function markTerms(sections: Section[], definitions: FoundDefinition[]): 
 	for (const section of sections) {
 		const own = definitions.filter((definition) => definition.section === section);
 		for (const [index, block] of section.blocks.entries()) {
-			if (block.kind === "heading" || block.box === "editorial" || block.box === "reference") continue;
-			const inside = own.filter(({ firstBlock, lastBlock }) => firstBlock <= index && index <= lastBlock);
+			if (block.kind === "heading" || block.box === "editorial" || block.box === "reference")
+				continue;
+			const inside = own.filter(
+				({ firstBlock, lastBlock }) => firstBlock <= index && index <= lastBlock,
+			);
 			const marked = new Set(inside.map(({ id }) => id));
 			const applies = (definition: FoundDefinition) => governs(definition, section, block.anchor);
 			for (const rich of textsOf(block)) markText(rich, dictionary, applies, marked);

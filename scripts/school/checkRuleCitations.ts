@@ -10,7 +10,9 @@ import type { GuideEntry } from "./readGuide";
 /** The one file of the sources that would hold a section, so that the school's build need not parse them all. */
 function fileOf(id: string): [folder: string, name: string] {
 	const [first, second] = (partOf(id) ?? id).match(/\d+/g) ?? [];
-	return id.startsWith("AIM") ? ["aim", `chap${first}_section_${second}.html`] : ["cfr", `title-${first}-part-${second}.xml`];
+	return id.startsWith("AIM")
+		? ["aim", `chap${first}_section_${second}.html`]
+		: ["cfr", `title-${first}-part-${second}.xml`];
 }
 
 /** Undefined when the source is absent or damaged, which the library's build reports. */
@@ -19,7 +21,11 @@ function sectionsIn(folder: string, name: string): Section[] | undefined {
 	if (!file) return sourcePath(folder) && !name.startsWith("title-49") ? [] : undefined;
 	try {
 		const text = readFileSync(file, "utf8");
-		return (folder === "aim" ? parseAim(text, name) : parseCfr(text, name.startsWith("title-49") ? "49" : "14")).sections;
+		return (
+			folder === "aim"
+				? parseAim(text, name)
+				: parseCfr(text, name.startsWith("title-49") ? "49" : "14")
+		).sections;
 	} catch {
 		return undefined;
 	}
@@ -39,12 +45,14 @@ export function checkRuleCitations(guide: GuideEntry[], problems: Problems): voi
 			const place = placeOf("rules", index);
 			if (!sections) unchecked.push({ place, citation });
 			else if (!section) problems.error(place, `${id} does not exist in this edition`);
-			else if (/^\[Reserved\]/.test(section.title)) problems.error(place, `${id} is reserved, and has no text`);
+			else if (/^\[Reserved\]/.test(section.title))
+				problems.error(place, `${id} is reserved, and has no text`);
 			else if (at && !section.blocks.some(({ anchor }) => anchor === at))
 				problems.error(place, `${id} has no paragraph ${at}`);
 		}
 	}
 	const [first, ...others] = unchecked;
 	const more = others.length > 0 ? ` and ${others.length} more citations` : "";
-	if (first) problems.warn(first.place, `${first.citation}${more} could not be checked without the source`);
+	if (first)
+		problems.warn(first.place, `${first.citation}${more} could not be checked without the source`);
 }

@@ -6,6 +6,7 @@ import type { Problems } from "@/scripts/shared/problems";
 import { checkHandbookReferences } from "./checkHandbookReferences";
 import { checkProcedure } from "./checkProcedure";
 import { checkQuestions } from "./checkQuestions";
+import { checkRuleCitations } from "./checkRuleCitations";
 import { createContext } from "./context";
 import { readGuide } from "./readGuide";
 import { readPictures } from "./readPictures";
@@ -28,6 +29,7 @@ export function compileSchool(dir: string, problems: Problems): SchoolDocuments 
 		checkQuestions(entry, context);
 	}
 	checkHandbookReferences(guide, problems);
+	checkRuleCitations(guide, problems);
 
 	return {
 		school,

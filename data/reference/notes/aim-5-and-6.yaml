@@ -46,7 +46,7 @@ notes:
     questions: What does line up and wait mean? How long should I wait on the runway? May I take off after line up and wait?
   - id: AIM 5-2-6
     title: Cleared as filed
-    summary: "\"Cleared as filed\" covers your filed route, but not the altitude or a departure procedure, which are stated separately."
+    summary: '"Cleared as filed" covers your filed route, but not the altitude or a departure procedure, which are stated separately.'
     terms: abbreviated clearance, full route clearance
     questions: What does cleared as filed include? Does as filed include my altitude? When should I ask for a full route clearance?
   - id: AIM 5-2-7
@@ -146,7 +146,7 @@ notes:
     questions: Who is responsible for seeing traffic? Must I look outside under IFR? Does radar service relieve me of looking?
   - id: AIM 5-5-15
     title: Minimum fuel
-    summary: "\"Minimum fuel\" tells ATC that you can accept no undue delay. It is not an emergency and gives no priority; if you need priority, declare an emergency and give your fuel in minutes."
+    summary: '"Minimum fuel" tells ATC that you can accept no undue delay. It is not an emergency and gives no priority; if you need priority, declare an emergency and give your fuel in minutes.'
     terms: low fuel, fuel emergency, low on gas
     questions: What does minimum fuel mean? Does minimum fuel give me priority? When do I declare a fuel emergency?
   - id: AIM 5-6-4

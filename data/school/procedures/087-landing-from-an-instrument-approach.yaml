@@ -1,7 +1,16 @@
 title: Landing from an instrument approach
 phase: landing
 placements: { instrument: 2 }
-keywords: [breakout, break out, runway environment, visual transition, approach lights, duck under, cancel IFR]
+keywords:
+  [
+    breakout,
+    break out,
+    runway environment,
+    visual transition,
+    approach lights,
+    duck under,
+    cancel IFR,
+  ]
 objective: Change from instruments to outside references, and land in the touchdown zone without dipping below the path.
 setup:
   - The runway's length, lighting and visual glideslope known from the briefing.

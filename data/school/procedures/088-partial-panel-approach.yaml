@@ -1,7 +1,17 @@
 title: Partial-panel approach
 phase: emergency
 placements: { instrument: 2 }
-keywords: [no-gyro, no gyro, vacuum failure, AHRS failure, PFD failure, red X, standby instruments, reversionary]
+keywords:
+  [
+    no-gyro,
+    no gyro,
+    vacuum failure,
+    AHRS failure,
+    PFD failure,
+    red X,
+    standby instruments,
+    reversionary,
+  ]
 objective: Keep control without the primary attitude and heading instruments, and fly a nonprecision approach on what remains.
 setup:
   - For practice, the instructor covers or dims the instruments.

@@ -2,7 +2,17 @@ title: Autopilot use and failure
 phase: approach
 placements: { instrument: 2 }
 when: { autopilot: fitted }
-keywords: [coupled approach, AP disconnect, runaway trim, flight director, GFC 700, KAP 140, modes, automation]
+keywords:
+  [
+    coupled approach,
+    AP disconnect,
+    runaway trim,
+    flight director,
+    GFC 700,
+    KAP 140,
+    modes,
+    automation,
+  ]
 objective: Use the autopilot to cut your workload, know what it is doing at all times, and take over at once when it misbehaves.
 setup:
   - Read the autopilot's flight manual supplement. Its speed, flap and minimum height limits and its failure checklist govern.

@@ -40,7 +40,17 @@ handbooks:
   - { book: IFH, section: IFR Flight Plan, page: 10-2 }
   - { book: IPH, section: Weather Requirements and Part 91 Operators, page: 4-6 }
   - { book: IPH, section: IFR En Route Altitudes, page: 2-35 }
-rules: [14 CFR 91.167, 14 CFR 91.169, 14 CFR 91.179, 14 CFR 61.57(c), 14 CFR 91.411, 14 CFR 91.413, AIM 5-1-6, AIM 1-1-18]
+rules:
+  [
+    14 CFR 91.167,
+    14 CFR 91.169,
+    14 CFR 91.179,
+    14 CFR 61.57(c),
+    14 CFR 91.411,
+    14 CFR 91.413,
+    AIM 5-1-6,
+    AIM 1-1-18,
+  ]
 questions:
   - id: need
     step: need-alternate

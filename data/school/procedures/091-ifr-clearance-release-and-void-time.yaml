@@ -11,7 +11,7 @@ steps:
     text: While parked, call clearance delivery or ground. Without a tower, use the remote frequency or telephone, and give your runway and when you will be ready.
   - id: copy
     text: "Write it in CRAFT order: clearance limit, route, altitude, departure frequency and transponder code."
-    why: "\"As filed\" covers the route only. It includes neither your filed altitude nor a departure procedure, which ATC states."
+    why: '"As filed" covers the route only. It includes neither your filed altitude nor a departure procedure, which ATC states.'
   - id: readback
     text: Read it back with your call sign. Ask about anything unclear, and say "unable" to anything you cannot fly.
   - id: set

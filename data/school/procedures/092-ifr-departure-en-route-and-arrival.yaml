@@ -1,7 +1,8 @@
 title: IFR departure, en route and arrival
 phase: navigation
 placements: { instrument: 3 }
-keywords: [ODP, SID, STAR, climb gradient, required reports, descend via, IFR cross-country, enroute]
+keywords:
+  [ODP, SID, STAR, climb gradient, required reports, descend via, IFR cross-country, enroute]
 objective: Fly a clearance from takeoff to the approach, clear of terrain and a step ahead of the airplane.
 setup:
   - Clearance set up, instruments checked while taxiing, and an approach ready in case you must return.

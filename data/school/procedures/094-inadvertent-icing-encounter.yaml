@@ -1,7 +1,17 @@
 title: Inadvertent icing encounter
 phase: emergency
 placements: { instrument: 3 }
-keywords: [ice, rime, clear ice, freezing rain, airframe icing, structural icing, pitot heat, tailplane stall]
+keywords:
+  [
+    ice,
+    rime,
+    clear ice,
+    freezing rain,
+    airframe icing,
+    structural icing,
+    pitot heat,
+    tailplane stall,
+  ]
 objective: Leave icing at the first trace, and land an airplane whose stall speed you no longer know.
 setup:
   - This airplane is not approved for flight in icing conditions.

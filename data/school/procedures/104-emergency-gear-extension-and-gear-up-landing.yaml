@@ -2,7 +2,8 @@ title: Emergency gear extension and gear-up landing
 phase: emergency
 placements: { commercial: 2 }
 when: { gear: retractable }
-keywords: [gear failure, no green, unsafe gear, belly landing, wheels up, free fall, manual extension]
+keywords:
+  [gear failure, no green, unsafe gear, belly landing, wheels up, free fall, manual extension]
 objective: Get the gear locked down when the normal system fails or, if it will not lock, land so that everyone walks away.
 setup:
   - Use the airplane's own checklist. It differs where automatic gear extension is fitted.

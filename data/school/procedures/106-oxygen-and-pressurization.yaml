@@ -1,7 +1,16 @@
 title: Oxygen and pressurization
 phase: climb-cruise
 placements: { commercial: 3 }
-keywords: [hypoxia, supplemental oxygen, high altitude, cannula, decompression, cabin altitude, time of useful consciousness]
+keywords:
+  [
+    hypoxia,
+    supplemental oxygen,
+    high altitude,
+    cannula,
+    decompression,
+    cabin altitude,
+    time of useful consciousness,
+  ]
 objective: Know when oxygen is needed, use a portable system safely, and explain how a pressurized cabin works and fails.
 setup:
   - This airplane is not pressurized, so its cabin altitude is its own pressure altitude. The pressurization steps are for ground study.

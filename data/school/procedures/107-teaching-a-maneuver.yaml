@@ -1,7 +1,15 @@
 title: "Teaching a maneuver: the preflight lesson"
 phase: preflight
 placements: { cfi: 1 }
-keywords: [lesson plan, ground lesson, preflight briefing, demonstration-performance, telling and doing, FOI]
+keywords:
+  [
+    lesson plan,
+    ground lesson,
+    preflight briefing,
+    demonstration-performance,
+    telling and doing,
+    FOI,
+  ]
 objective: Brief a maneuver so that the learner walks to the airplane knowing why it matters, how to fly it and what good looks like.
 setup:
   - "A written lesson plan: objective, content, schedule, equipment, what each of you will do, and completion standards."
@@ -25,7 +33,7 @@ steps:
     text: State the completion standard for today, and how it compares with the ACS.
   - id: check
     text: Have the learner chair-fly the maneuver aloud, and mend any gap before you leave the room.
-    why: "\"Any questions?\" shows nothing. Teaching it back shows what they understood."
+    why: '"Any questions?" shows nothing. Teaching it back shows what they understood.'
   - id: flight
     text: "In the air, go in three stages: you tell and you do; the learner tells and you do; the learner tells and does, while you assess."
 tolerances:

@@ -18,7 +18,7 @@ steps:
         text: Read the PFD across the cockpit, and find the standby instruments in case glare hides it.
       - text: Allow for parallax when reading the dials and the ball from the side.
   - id: exchange
-    text: "Exchange the controls in three calls: \"You have the flight controls\", \"I have the flight controls\", \"You have the flight controls\". Look to confirm it."
+    text: 'Exchange the controls in three calls: "You have the flight controls", "I have the flight controls", "You have the flight controls". Look to confirm it.'
   - id: guard
     text: Near the ground and near the stall, keep your feet at the pedals and your hands close to wheel and throttle, without pressing.
     why: A learner who feels your inputs cannot tell what their own are doing.

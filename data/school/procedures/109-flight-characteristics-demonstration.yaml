@@ -1,7 +1,14 @@
 title: Flight characteristics at various configurations and airspeeds
 phase: maneuvers
 placements: { cfi: 1 }
-keywords: [minimum controllable airspeed, MCA, back side of the power curve, reversed command, drag demonstration]
+keywords:
+  [
+    minimum controllable airspeed,
+    MCA,
+    back side of the power curve,
+    reversed command,
+    drag demonstration,
+  ]
 objective: Show how pitch, power and control feel change from maneuvering speed to the edge of the stall, clean and in the landing configuration.
 setup:
   - No lower than 1,500 ft AGL, with clearing turns and the pre-maneuver check done.

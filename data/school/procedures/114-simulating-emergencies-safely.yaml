@@ -1,7 +1,14 @@
 title: Simulating emergencies safely
 phase: emergency
 placements: { cfi: 2 }
-keywords: [simulated engine failure, simulated engine out, pull the power, practice forced landing, touch drill]
+keywords:
+  [
+    simulated engine failure,
+    simulated engine out,
+    pull the power,
+    practice forced landing,
+    touch drill,
+  ]
 objective: Give a learner a convincing emergency without creating a real one.
 setup:
   - Brief that every drill begins with the word "simulated", and that anything else is real.

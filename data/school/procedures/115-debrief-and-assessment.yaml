@@ -1,7 +1,16 @@
 title: Debrief and assessment
 phase: postflight
 placements: { cfi: 2 }
-keywords: [critique, postflight briefing, grading, learner-centered, replay reconstruct reflect redirect, feedback, FOI]
+keywords:
+  [
+    critique,
+    postflight briefing,
+    grading,
+    learner-centered,
+    replay reconstruct reflect redirect,
+    feedback,
+    FOI,
+  ]
 objective: Help the learner judge the flight accurately, and leave with a few specific things to do next.
 setup:
   - A private place, straight after the flight.
@@ -17,12 +26,12 @@ steps:
   - id: redirect
     text: "Redirect: ask where else today's lessons apply, and what they will change next time."
   - id: specific
-    text: "Give your own assessment in facts, with a cause and a cure: \"You were 150 ft low in the steep turn because you looked inside. Hold the cowling on the horizon.\" Be as exact about what went well."
+    text: 'Give your own assessment in facts, with a cause and a cure: "You were 150 ft low in the steep turn because you looked inside. Hold the cowling on the horizon." Be as exact about what went well.'
   - id: few
     text: Choose the two or three points that matter most, with safety first.
     why: A tired learner who is given ten corrections keeps none of them.
   - id: grade
-    text: "Grade each maneuver together: describe, explain, practice or perform. Grade decisions as explain, practice or manage-decide. \"Perform\" means that the learner found and fixed errors without your help."
+    text: 'Grade each maneuver together: describe, explain, practice or perform. Grade decisions as explain, practice or manage-decide. "Perform" means that the learner found and fixed errors without your help.'
   - id: honest
     text: If a standard was not met, say so plainly, and plan the extra practice. Treat a plateau as normal, and try another way of teaching it.
   - id: record

@@ -1,7 +1,8 @@
 title: Endorsements and records
 phase: preflight
 placements: { cfi: 2 }
-keywords: [sign-off, logbook, AC 61-65, solo endorsement, 90 day, IACRA, flight review, instructor records]
+keywords:
+  [sign-off, logbook, AC 61-65, solo endorsement, 90 day, IACRA, flight review, instructor records]
 objective: Give each endorsement only when it is earned, word it correctly, and keep the records that the rules require.
 setup:
   - The current edition of AC 61-65 for wording, and the regulation that each endorsement cites.
@@ -39,7 +40,17 @@ errors:
 acs: [AI.II.K]
 handbooks:
   - { book: AFH, section: Role of the Flight Instructor, page: 1-6 }
-rules: [14 CFR 61.189, 14 CFR 61.195(d), 14 CFR 61.87(n), 14 CFR 61.93(c), 14 CFR 61.39(a), 14 CFR 61.49, 14 CFR 61.51(h), 49 CFR 1552]
+rules:
+  [
+    14 CFR 61.189,
+    14 CFR 61.195(d),
+    14 CFR 61.87(n),
+    14 CFR 61.93(c),
+    14 CFR 61.39(a),
+    14 CFR 61.49,
+    14 CFR 61.51(h),
+    49 CFR 1552,
+  ]
 questions:
   - id: solo-days
     step: ninety
