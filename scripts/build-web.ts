@@ -1,7 +1,7 @@
 import { join } from "node:path";
-import { generateSW } from "workbox-build";
 import { buildContent } from "./buildContent";
 import { copyVendorFiles, runExpo } from "./shared/expo";
+import { makeOffline } from "./shared/makeOffline";
 import { ROOT } from "./shared/paths";
 import { runCommand } from "./shared/runCommand";
 
@@ -11,19 +11,6 @@ runCommand(async () => {
 	await buildContent({ release: process.argv.includes("--release") });
 	copyVendorFiles();
 	runExpo(["export", "--platform", "web", "--output-dir", DIST]);
-	const { count, size } = await generateSW({
-		globDirectory: DIST,
-		swDest: join(DIST, "sw.js"),
-		globPatterns: ["**/*"],
-		// Expo puts fonts and wasm under assets/node_modules, which workbox would leave out.
-		globIgnores: [],
-		maximumFileSizeToCacheInBytes: 100e6,
-		navigateFallback: "/index.html",
-		navigateFallbackDenylist: [/\.json$/],
-		clientsClaim: true,
-		skipWaiting: true,
-		inlineWorkboxRuntime: true,
-		sourcemap: false,
-	});
+	const { count, size } = await makeOffline(DIST);
 	console.log(`dist/ works offline: ${count} files, ${(size / 1e6).toFixed(1)} MB.`);
 });
