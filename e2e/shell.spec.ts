@@ -22,6 +22,7 @@ test("acceptance 1: a fresh install shows Normal takeoff with the C172S's rotati
 	await expect(button(page, "Start")).toBeDisabled();
 	await button(page, /^C172S /).click();
 	await button(page, "Start").click();
+	await page.getByRole("searchbox").fill("normal takeoff");
 	await button(page, /^Normal takeoff/).click();
 	await expect(shown(page, "At 55 KIAS, ease back")).toBeVisible();
 	await expect(shown(page, "Sample data.").last()).toBeVisible();

@@ -8,6 +8,8 @@ export type Preferences = {
 	certificate: Certificate;
 	/** Null until the first run is done. */
 	tail: string | null;
+	/** The last different airplane, which Compare starts from. */
+	previousTail?: string;
 	theme: (typeof themeChoices)[number];
 };
 

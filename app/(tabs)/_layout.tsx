@@ -20,7 +20,12 @@ export default function TabsLayout() {
 			screenOptions={{
 				header: ({ options }) => <AppHeader title={options.title} kind="tab" />,
 				tabBarInactiveTintColor: palette.muted,
-				tabBarLabelStyle: { fontFamily: fonts.semibold, fontWeight: "normal" },
+				tabBarLabelStyle: {
+					fontFamily: fonts.semibold,
+					fontWeight: "normal",
+					lineHeight: 14,
+					flexShrink: 0,
+				},
 			}}
 		>
 			{tabs.map(({ name, title, icon }) => (

@@ -3,11 +3,11 @@ import ProcedurePage from "@/components/procedures/ProcedurePage";
 import { procedureText } from "@/i18n/procedures";
 
 export default function ProcedureRoute() {
-	const { id } = useLocalSearchParams<{ id: string }>();
+	const { id, step } = useLocalSearchParams<{ id: string; step?: string }>();
 	return (
 		<>
 			<Stack.Screen options={{ title: procedureText.procedure }} />
-			<ProcedurePage id={id} />
+			<ProcedurePage id={id} stepId={step} />
 		</>
 	);
 }

@@ -2,19 +2,21 @@ import { useState } from "react";
 import Chip from "@/components/ui/Chip";
 import Sheet from "@/components/ui/Sheet";
 import { variantName } from "@/domain/fleet/airplanes";
-import { chooseAirplane, useAirplane } from "@/hooks/useAirplane";
+import { useAirplane } from "@/hooks/useAirplane";
+import { useAirplaneChange } from "@/hooks/useAirplaneChange";
 import { settingsText } from "@/i18n/settings";
 import AirplanePicker from "./AirplanePicker";
 
 /** Names the airplane whose numbers are on screen, and changes it in two taps. */
 export default function AirplaneChip() {
 	const airplane = useAirplane();
+	const changeAirplane = useAirplaneChange();
 	const [picking, setPicking] = useState(false);
 	const name = variantName(airplane);
 
 	const choose = (tail: string) => {
 		setPicking(false);
-		chooseAirplane(tail);
+		changeAirplane(tail);
 	};
 
 	return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import AppText from "./AppText";
 
-type Props = { title: string; hint?: string; action?: ReactNode; children: ReactNode };
+type Props = { title: string; hint?: string; action?: ReactNode; children?: ReactNode };
 
 export default function Section({ title, hint, action, children }: Props) {
 	return (

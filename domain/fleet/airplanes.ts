@@ -39,3 +39,10 @@ export function airplanesWith(key: string, airplanes: Airplane[]): string[] {
 		.map((airplane) => (airplane.ownFigures[key] ? variantName(airplane) : airplane.model));
 	return [...new Set(names)];
 }
+
+/** One airplane for each name that `variantName` gives. */
+export function distinctAirplanes(airplanes: Airplane[]): Airplane[] {
+	return [...new Set(airplanes.map(variantName))].flatMap(
+		(name) => airplanes.find((airplane) => variantName(airplane) === name) ?? [],
+	);
+}

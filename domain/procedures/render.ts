@@ -1,7 +1,7 @@
 import type { Airplane } from "@/domain/fleet/types";
 import { type Certificate, isCourseFlownIn, type School } from "@/domain/school";
 import { holds } from "@/domain/templates/branching";
-import { type RenderedText, renderLines, renderWording } from "@/domain/templates/render";
+import { type RenderedText, renderLines, renderWording, valuesIn } from "@/domain/templates/render";
 import type { Placement, Procedure } from "./types";
 
 export type RenderedStep = RenderedText & {
@@ -74,4 +74,24 @@ export function renderProcedure(
 			.filter(({ lines }) => lines.length > 0),
 		errors: renderLines(procedure.errors, airplane),
 	};
+}
+
+/** The figures that the page needs and the school has not given for this airplane. */
+export function missingFigures({
+	objective,
+	setup,
+	steps,
+	tolerances,
+	errors,
+}: RenderedProcedure): string[] {
+	const lines = [
+		objective,
+		...setup,
+		...steps,
+		...steps.map(({ why }) => why),
+		...tolerances.flatMap(({ lines: own }) => own),
+		...errors,
+	];
+	const values = lines.flatMap((line) => (line ? valuesIn(line) : []));
+	return [...new Set(values.filter(({ missing }) => missing).map(({ key }) => key))];
 }

@@ -1,0 +1,19 @@
+import { lazy } from "react";
+import SplitView from "@/components/ui/SplitView";
+import { useSelection } from "@/hooks/useSelection";
+import AirplaneSummary from "./AirplaneSummary";
+import ProcedureList from "./ProcedureList";
+
+const ProcedurePage = lazy(() => import("./ProcedurePage"));
+
+export default function ProcedureBrowser() {
+	const selection = useSelection((id) => `/procedure/${id}`);
+	return (
+		<SplitView
+			selection={selection}
+			list={<ProcedureList openId={selection.id} onOpen={selection.open} />}
+			renderDetail={(id) => <ProcedurePage key={id} id={id} />}
+			placeholder={<AirplaneSummary />}
+		/>
+	);
+}

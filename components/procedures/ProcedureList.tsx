@@ -1,0 +1,117 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Button from "@/components/ui/Button";
+import CardList from "@/components/ui/CardList";
+import ListHead from "@/components/ui/ListHead";
+import Loading from "@/components/ui/Loading";
+import SearchBox from "@/components/ui/SearchBox";
+import { space } from "@/constants/layout";
+import {
+	activeFilters,
+	applyFilters,
+	emergencies,
+	type Filters,
+	type Listing,
+	noFilters,
+} from "@/domain/procedures/filters";
+import { useListings } from "@/hooks/useListings";
+import { useProcedureFilters } from "@/hooks/useProcedureFilters";
+import { procedureText as text } from "@/i18n/procedures";
+import ClosedCourseNote from "./ClosedCourseNote";
+import FilterChips from "./FilterChips";
+import ListActions from "./ListActions";
+import NoMatch from "./NoMatch";
+import ProcedureRow from "./ProcedureRow";
+
+type Props = { openId?: string; onOpen: (id: string) => void };
+
+export default function ProcedureList({ openId, onOpen }: Props) {
+	const [filters, setFilters] = useProcedureFilters();
+	const { listings, waiting } = useListings(filters);
+	const [urgent, setUrgent] = useState(false);
+	const [speedsId, setSpeedsId] = useState<string>();
+	const [picked, setPicked] = useState<string[]>();
+	const list = useRef<FlashListRef<Listing>>(null);
+	const shown = urgent ? emergencies(listings) : applyFilters(listings, filters);
+
+	const showList = (asEmergencies: boolean) => {
+		setUrgent(asEmergencies);
+		if (list.current?.getAbsoluteLastScrollOffset())
+			list.current.scrollToOffset({ offset: 0, animated: false });
+	};
+	const change = (next: Filters) => {
+		setFilters(next);
+		showList(false);
+	};
+	const press = (id: string) => {
+		if (!picked) onOpen(id);
+		else setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id]);
+	};
+	const toggleSpeeds = (id: string) => setSpeedsId((open) => (open === id ? undefined : id));
+
+	return (
+		<>
+			<ListHead>
+				<View style={styles.search}>
+					<View style={styles.box}>
+						<SearchBox
+							label={text.search}
+							value={urgent ? "" : filters.query}
+							onChangeText={(query) => change({ ...filters, query })}
+						/>
+					</View>
+					<Button
+						look={urgent ? "secondary" : "danger"}
+						label={urgent ? text.backToFilters : text.emergencies}
+						onPress={() => showList(!urgent)}
+					/>
+				</View>
+				{!urgent && <FilterChips listings={listings} filters={filters} onChange={change} />}
+				{!urgent && <ClosedCourseNote filters={filters} />}
+				<ListActions
+					listings={listings}
+					shown={shown}
+					summary={urgent ? text.allEmergencies : text.count(shown.length)}
+					picked={picked}
+					onPick={setPicked}
+					onClear={
+						!urgent && activeFilters(filters).length > 0 ? () => change(noFilters) : undefined
+					}
+				/>
+			</ListHead>
+			<CardList
+				ref={list}
+				data={shown}
+				// Keyed by position, a row is refilled when the filters change, where a new key would build it again.
+				keyExtractor={(_, index) => String(index)}
+				drawDistance={120}
+				ListEmptyComponent={
+					waiting && !urgent ? (
+						<Loading />
+					) : (
+						<NoMatch listings={listings} filters={filters} onChange={change} />
+					)
+				}
+				renderItem={({ item: { procedure, placements, highlighted, state } }) => (
+					<ProcedureRow
+						procedure={procedure}
+						courses={placements.map(text.placement).join(" · ")}
+						highlighted={highlighted}
+						state={state}
+						open={procedure.id === openId}
+						picked={picked?.includes(procedure.id)}
+						speedsShown={procedure.id === speedsId}
+						onPress={press}
+						onToggleSpeeds={toggleSpeeds}
+					/>
+				)}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	search: { flexDirection: "row", gap: space.sm },
+	box: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import Row from "@/components/ui/Row";
+import RowGroup from "@/components/ui/RowGroup";
+import Section from "@/components/ui/Section";
+import type { Procedure } from "@/domain/procedures/types";
+import { procedureText as text } from "@/i18n/procedures";
+
+function openRule(citation: string): void {
+	const [id = citation, at] = citation.split(/(\(.*)/);
+	router.push({ pathname: "/reg/[id]", params: at ? { id, at } : { id } });
+}
+
+export default function References({
+	procedure: { handbooks, rules, acs },
+}: {
+	procedure: Procedure;
+}) {
+	if (handbooks.length + rules.length + acs.length === 0) return null;
+	return (
+		<Section title={text.references}>
+			<RowGroup>
+				{rules.map((citation) => (
+					<Row
+						key={citation}
+						role="link"
+						icon="book-outline"
+						label={citation}
+						onPress={() => openRule(citation)}
+					/>
+				))}
+				{handbooks.map(({ book, section, page }) => (
+					<Row
+						key={`${book} ${page} ${section}`}
+						icon="library-outline"
+						label={section}
+						hint={`${text.handbookPage(text.handbooks[book], page)} · ${text.downloadToRead}`}
+					/>
+				))}
+				{acs.length > 0 && (
+					<Row icon="ribbon-outline" label={text.acsTasks} hint={acs.join(", ")} />
+				)}
+			</RowGroup>
+		</Section>
+	);
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { space } from "@/constants/layout";
+import AppText from "./AppText";
+
+const TRIGGER = 48;
+const TRAVEL = 120;
+
+type Props = {
+	/** What a swipe does; it shows behind the row as that slides away. */
+	label: string;
+	onSwipe: () => void;
+	onDragChange: (dragging: boolean) => void;
+	children: ReactNode;
+};
+
+/** A row that can be swiped to either side, and then springs back. */
+export default function Swipe({ label, onSwipe, onDragChange, children }: Props) {
+	const shift = useSharedValue(0);
+	const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+
+	const pan = Gesture.Pan()
+		.runOnJS(true)
+		.activeOffsetX([-12, 12])
+		.failOffsetY([-12, 12])
+		.onStart(() => onDragChange(true))
+		.onUpdate(({ translationX }) => shift.set(Math.max(-TRAVEL, Math.min(TRAVEL, translationX))))
+		.onEnd(({ translationX }, completed) => {
+			if (completed && Math.abs(translationX) > TRIGGER) onSwipe();
+			shift.set(withTiming(0, { duration: 160 }));
+			setTimeout(() => onDragChange(false), 50);
+		});
+
+	const hint = (
+		<AppText variant="label" color="accent">
+			{label}
+		</AppText>
+	);
+	return (
+		<GestureHandlerRootView style={styles.root}>
+			<View aria-hidden style={styles.behind}>
+				{hint}
+				{hint}
+			</View>
+			<GestureDetector gesture={pan} touchAction="pan-y">
+				<Animated.View style={sliding}>{children}</Animated.View>
+			</GestureDetector>
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({
+	root: { overflow: "hidden" },
+	behind: {
+		position: "absolute",
+		inset: 0,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "space-between",
+		padding: space.md,
+	},
+});
