@@ -40,7 +40,7 @@ function definedTerm(rich: RichText, inDefinitions: boolean): string | undefined
 	const unmarked = rest.match(/^(?: ?[a-z]+| ?\([A-Z][\w-]+\))(?= means\b)/)?.[0] ?? "";
 	if (!inDefinitions && !DEFINING.test(rest.slice(unmarked.length))) return undefined;
 	const term = (rich.text.slice(0, end) + unmarked).replace(/( means)?[\s,.:—]*$/, "");
-	return /^(note|example|definitions?)\b/i.test(term) || term === "" ? undefined : term;
+	return /^(note|example|definitions?|as|for)\b/i.test(term) || term === "" ? undefined : term;
 }
 
 /** "For the purposes of this section, aerobatic flight means…" */

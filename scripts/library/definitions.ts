@@ -17,7 +17,7 @@ export type FoundDefinition = {
 };
 
 const STATED_REACH =
-	/(?:purposes? of|used (?:in|throughout)|appl(?:y|ies) (?:to|in)|^For|^In|\d of) this (paragraph|section|subpart|part|subchapter|chapter|appendix|SFAR)\b/i;
+	/(?:purposes? of|used (?:in|throughout)|appl(?:y|ies) (?:to|in)|^For|^In|purposes of §§[^:]*? of) this (paragraph|section|subpart|part|subchapter|appendix|SFAR)\b/i;
 
 /** The parts of the two subchapters that have definitions of their own. */
 const subchapters: Record<string, [first: number, last: number]> = {

@@ -7,10 +7,16 @@ export const everydayWords = new Set(
 	large, lighting, maintain, maintenance, maintenance records, marking, minima, minimums, mode, monitor, negative, on, operate, operation,
 	operator, or, out, over, party, performance, person, pilot, position, propeller, provide, radar, radio, rating, receiver, record,
 	report, request, rotorcraft, route, runway, segment, service, show, small, speed, stand by, state, target, taxi, terminal, test,
-	time, tower, track, traffic, transmit, turn, united states, us, verify, weight, year`.split(
+	time, tower, track, traffic, transmit, turn, united states, us, verify, weight, year,
+	acknowledge, advisory, airborne, associated, blocked, broadcast, cfr, connection, continue, coordinates, correction, cruise,
+	dynamic, eligibility, estimated, fleet, immediately, includes, integrity, obstacle, obstruction, owner, quadrant, separation,
+	trajectory, transition, unable`.split(
 		/,\s+/,
 	),
 );
 
 /** Marked only beside one another, as in "category, class, and type"; alone they mostly mean something else. */
 export const ratingWords = new Set(["category", "class", "type"]);
+
+/** The glossary's other abbreviations of two letters mean something else in the AIM: GS is not "ground stop" there. */
+export const trustedPairs = new Set(["DA", "DH", "DP", "HF", "IM", "MM", "OM", "PT", "UA"]);

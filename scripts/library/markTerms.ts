@@ -2,7 +2,7 @@ import { textsOf } from "@/domain/library/plainText";
 import { foldPunctuation } from "@/domain/library/richText";
 import type { Mark, RichText, Section } from "@/domain/library/types";
 import { type FoundDefinition, governs, NARROWEST_FIRST } from "./definitions";
-import { everydayWords, ratingWords } from "./everydayWords";
+import { everydayWords, ratingWords, trustedPairs } from "./everydayWords";
 import { followSee, indexGlossary, isPointer } from "./glossaryIndex";
 
 /** `spelling` is set for an abbreviation, which matches only in its own capitals. */
@@ -23,6 +23,7 @@ function isAbbreviation({ term, section }: FoundDefinition): boolean {
 function buildDictionary(definitions: FoundDefinition[], sections: Section[]): Dictionary {
 	const dictionary: Dictionary = { entries: new Map(), beginnings: new Set() };
 	const add = (phrase: string, entry: Entry) => {
+		if (entry.definition.reach === "aim" && phrase.length === 2 && !trustedPairs.has(phrase)) return;
 		const words = foldPunctuation(phrase).match(WORD) ?? [];
 		const key = keyOfWords(words);
 		dictionary.entries.set(key, [...(dictionary.entries.get(key) ?? []), entry]);

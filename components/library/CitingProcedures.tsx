@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+import Row from "@/components/ui/Row";
+import RowGroup from "@/components/ui/RowGroup";
+import Section from "@/components/ui/Section";
+import { space } from "@/constants/layout";
+import { targetOf } from "@/domain/library/paths";
+import { proceduresFor } from "@/domain/procedures/render";
+import { useAirplane } from "@/hooks/useAirplane";
+import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { readerText } from "@/i18n/reader";
+
+/** The chosen airplane's procedures that cite a section. */
+export default function CitingProcedures({ id }: { id: string }) {
+	const guide = useSchoolDocument("guide").filter(({ rules }) => rules.some((citation) => targetOf(citation).id === id));
+	const citing = proceduresFor(guide, useAirplane(), useSchool());
+	if (citing.length === 0) return null;
+	return (
+		<View style={styles.citing}>
+			<Section title={readerText.citedBy}>
+				<RowGroup>
+					{citing.map((procedure) => (
+						<Row
+							key={procedure.id}
+							role="link"
+							icon="list-outline"
+							label={procedure.title}
+							onPress={() => router.push({ pathname: "/procedure/[id]", params: { id: procedure.id } })}
+						/>
+					))}
+				</RowGroup>
+			</Section>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ citing: { paddingTop: space.xl } });
