@@ -2,7 +2,13 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import type { SqlReader } from "@/db/connection";
 import { listOtherDefinitions, readDefinition } from "@/db/definitions";
 import { libraryDatabase } from "@/db/libraryDatabase";
-import { listContents, listEntries, type Neighbours, readNeighbours, readSection } from "@/db/sections";
+import {
+	listContents,
+	listEntries,
+	type Neighbours,
+	readNeighbours,
+	readSection,
+} from "@/db/sections";
 import type { Definition, Section, SectionEntry } from "@/domain/library/types";
 
 /** The screen suspends while library.db is opened and read. */
@@ -13,7 +19,10 @@ function useLibrary<Data>(key: unknown[], read: (library: SqlReader) => Promise<
 
 export function useSection(id: string): Neighbours & { section?: Section } {
 	return useLibrary(["section", id], async (library) => {
-		const [section, neighbours] = await Promise.all([readSection(library, id), readNeighbours(library, id)]);
+		const [section, neighbours] = await Promise.all([
+			readSection(library, id),
+			readNeighbours(library, id),
+		]);
 		return { section, ...neighbours };
 	});
 }
@@ -28,7 +37,10 @@ export function useEntries(ids: string[]): SectionEntry[] {
 
 export function useDefinition(id: number): { definition?: Definition; others: Definition[] } {
 	return useLibrary(["definition", id], async (library) => {
-		const [definition, others] = await Promise.all([readDefinition(library, id), listOtherDefinitions(library, id)]);
+		const [definition, others] = await Promise.all([
+			readDefinition(library, id),
+			listOtherDefinitions(library, id),
+		]);
 		return { definition, others };
 	});
 }

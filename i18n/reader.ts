@@ -3,8 +3,10 @@ import { counted } from "./common";
 export const readerText = {
 	kinds: { regulation: "Regulation", aim: "AIM", glossary: "Glossary" },
 	edition: (day?: string) => `Unofficial reading copy, edition ${day ?? "unknown"}`,
-	absent: "The full text is not in this build. Run npm run content:fetch to add it, then build again.",
-	absentSource: (names: string) => `Not in this build: ${names}. Run npm run content:fetch, then build again.`,
+	absent:
+		"The full text is not in this build. Run npm run content:fetch to add it, then build again.",
+	absentSource: (names: string) =>
+		`Not in this build: ${names}. Run npm run content:fetch, then build again.`,
 	unknown: (id: string) => `This edition has no ${id}`,
 	unknownHint: "It may have been renumbered or removed. Search for its subject.",
 	noText: "The full text is absent",
@@ -12,7 +14,8 @@ export const readerText = {
 	browse: "Browse",
 	browseHint: "Each source shows its own edition.",
 	readingLists: "Reading lists",
-	readingListsHint: "What each certificate's training draws on most. They are our choice, and not complete.",
+	readingListsHint:
+		"What each certificate's training draws on most. They are our choice, and not complete.",
 	readingList: (certificate: string) => `${certificate} reading list`,
 	sections: (count: number) => counted(count, "section"),
 	bookmarks: "Bookmarks",
@@ -26,7 +29,8 @@ export const readerText = {
 	next: (id = "none") => `Next: ${id}`,
 	contentsOf: (id: string) => `Contents of ${id.replace("PCG-", "glossary ")}`,
 	find: "Find in this section",
-	foundAt: (position: number, count: number) => (count === 0 ? "No match" : `${position} of ${count}`),
+	foundAt: (position: number, count: number) =>
+		count === 0 ? "No match" : `${position} of ${count}`,
 	previousMatch: "Previous match",
 	nextMatch: "Next match",
 	textSize: "Text size",
@@ -36,7 +40,8 @@ export const readerText = {
 	copied: (citation: string) => `Copied ${citation}.`,
 	clipboardRefused: "The clipboard refused the text.",
 	table: "Table",
-	shortRows: "Some rows of this table are short in this copy, so a cell may stand under the wrong heading. Check the publisher's.",
+	shortRows:
+		"Some rows of this table are short in this copy, so a cell may stand under the wrong heading. Check the publisher's.",
 	figure: "The picture or formula here is only in the publisher's copy.",
 	citedBy: "Procedures that cite this",
 	definition: "Definition",

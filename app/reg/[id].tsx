@@ -9,7 +9,11 @@ export default function SectionRoute() {
 	return (
 		<SafeAreaView edges={["bottom", "left", "right"]} style={styles.page}>
 			<Stack.Screen options={{ title: commonText.tabs.library }} />
-			<SectionReader id={id} at={at} onTurn={(next) => router.setParams({ id: next, at: undefined })} />
+			<SectionReader
+				id={id}
+				at={at}
+				onTurn={(next) => router.setParams({ id: next, at: undefined })}
+			/>
 		</SafeAreaView>
 	);
 }

@@ -23,7 +23,11 @@ export default function BlockView({ block, lit, outermost = 0 }: Props) {
 	const { box } = block;
 	const quiet = box === "editorial" || box === "footnote";
 	const boxed = box !== undefined && !quiet;
-	const color = quiet ? "muted" : box === "caution" && block.kind === "heading" ? "caution" : undefined;
+	const color = quiet
+		? "muted"
+		: box === "caution" && block.kind === "heading"
+			? "caution"
+			: undefined;
 	const look = [
 		{ marginLeft: block.kind === "table" ? 0 : Math.max(0, block.depth - outermost) * step },
 		boxed && [styles.boxed, { borderColor: box === "caution" ? palette.caution : palette.border }],
@@ -33,9 +37,20 @@ export default function BlockView({ block, lit, outermost = 0 }: Props) {
 		<View style={[styles.block, lit && { backgroundColor: palette.accentSoft }]}>
 			<View style={[styles.inner, look]}>
 				{block.kind === "table" && <TableView table={block} />}
-				{block.kind === "figure" && <Banner tone="muted" message={`${block.text}\n${readerText.figure}`.trim()} />}
-				{block.kind === "heading" && <MarkedText rich={block} variant={box ? "label" : "strong"} color={color} />}
-				{block.kind === "paragraph" && <MarkedText rich={block} marker={block.marker} variant={box ? "small" : "body"} color={color} />}
+				{block.kind === "figure" && (
+					<Banner tone="muted" message={`${block.text}\n${readerText.figure}`.trim()} />
+				)}
+				{block.kind === "heading" && (
+					<MarkedText rich={block} variant={box ? "label" : "strong"} color={color} />
+				)}
+				{block.kind === "paragraph" && (
+					<MarkedText
+						rich={block}
+						marker={block.marker}
+						variant={box ? "small" : "body"}
+						color={color}
+					/>
+				)}
 			</View>
 		</View>
 	);

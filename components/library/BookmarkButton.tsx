@@ -9,7 +9,11 @@ export default function BookmarkButton({ id, title }: { id: string; title: strin
 	const kept = records.some((record) => record.id === id);
 
 	const toggle = async () => {
-		const question = { title: readerText.confirmRemove(id), confirmLabel: readerText.remove, destructive: true };
+		const question = {
+			title: readerText.confirmRemove(id),
+			confirmLabel: readerText.remove,
+			destructive: true,
+		};
 		if (!kept) await save(id, { title });
 		else if (await askToConfirm(question)) await remove(id);
 	};

@@ -12,7 +12,9 @@ import { readerText } from "@/i18n/reader";
 
 /** The chosen airplane's procedures that cite a section. */
 export default function CitingProcedures({ id }: { id: string }) {
-	const guide = useSchoolDocument("guide").filter(({ rules }) => rules.some((citation) => targetOf(citation).id === id));
+	const guide = useSchoolDocument("guide").filter(({ rules }) =>
+		rules.some((citation) => targetOf(citation).id === id),
+	);
 	const citing = proceduresFor(guide, useAirplane(), useSchool());
 	if (citing.length === 0) return null;
 	return (
@@ -25,7 +27,9 @@ export default function CitingProcedures({ id }: { id: string }) {
 							role="link"
 							icon="list-outline"
 							label={procedure.title}
-							onPress={() => router.push({ pathname: "/procedure/[id]", params: { id: procedure.id } })}
+							onPress={() =>
+								router.push({ pathname: "/procedure/[id]", params: { id: procedure.id } })
+							}
 						/>
 					))}
 				</RowGroup>

@@ -19,7 +19,14 @@ export default function Contents({ section, ...list }: Props) {
 			))}
 		</View>
 	);
-	return <EntryList {...list} entries={useContents(section.id)} head={<SectionHead section={section} />} foot={notes} />;
+	return (
+		<EntryList
+			{...list}
+			entries={useContents(section.id)}
+			head={<SectionHead section={section} />}
+			foot={notes}
+		/>
+	);
 }
 
 const styles = StyleSheet.create({ notes: { paddingTop: space.lg } });

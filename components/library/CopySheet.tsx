@@ -35,7 +35,11 @@ export default function CopySheet({ section, at, onClose }: Props) {
 						key={path}
 						icon="copy-outline"
 						label={citationOf({ id: section.id, at: path })}
-						hint={path === "" ? readerText.wholeSection : `${excerptOf(section, path).slice(0, PREVIEW_LENGTH).replace(/\s+/g, " ")}…`}
+						hint={
+							path === ""
+								? readerText.wholeSection
+								: `${excerptOf(section, path).slice(0, PREVIEW_LENGTH).replace(/\s+/g, " ")}…`
+						}
 						onPress={() => copy(path)}
 					/>
 				))}

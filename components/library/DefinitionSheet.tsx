@@ -19,7 +19,13 @@ export default function DefinitionSheet({ id, onClose }: { id: number; onClose: 
 		<Sheet title={definition?.term ?? readerText.definition} onClose={onClose}>
 			<ReadingContext value={{ query: "", onTerm, onLeave: onClose }}>
 				{trail.length > 0 && (
-					<Button look="quiet" icon="chevron-back" label={readerText.previousTerm} onPress={() => setTrail(trail.slice(0, -1))} style={styles.back} />
+					<Button
+						look="quiet"
+						icon="chevron-back"
+						label={readerText.previousTerm}
+						onPress={() => setTrail(trail.slice(0, -1))}
+						style={styles.back}
+					/>
 				)}
 				{definition && <DefinitionText definition={definition} />}
 				{others.length > 0 && (

@@ -23,15 +23,35 @@ export default function EntryList({ entries, head, foot, selectedId, onOpen }: P
 				{item.headings
 					.filter((heading, level) => heading !== before[level])
 					.map((heading) => (
-						<AppText key={heading} role="heading" aria-level={3} variant="label" color="muted" style={styles.heading}>
+						<AppText
+							key={heading}
+							role="heading"
+							aria-level={3}
+							variant="label"
+							color="muted"
+							style={styles.heading}
+						>
 							{heading}
 						</AppText>
 					))}
-				<ListCard eyebrow={item.kind === "glossary" ? undefined : item.id} title={item.title} selected={item.id === selectedId} onPress={() => onOpen(item)} />
+				<ListCard
+					eyebrow={item.kind === "glossary" ? undefined : item.id}
+					title={item.title}
+					selected={item.id === selectedId}
+					onPress={() => onOpen(item)}
+				/>
 			</View>
 		);
 	};
-	return <CardList data={entries} keyExtractor={({ id }) => id} renderItem={drawEntry} ListHeaderComponent={head} ListFooterComponent={foot} />;
+	return (
+		<CardList
+			data={entries}
+			keyExtractor={({ id }) => id}
+			renderItem={drawEntry}
+			ListHeaderComponent={head}
+			ListFooterComponent={foot}
+		/>
+	);
 }
 
 const styles = StyleSheet.create({ entry: { gap: space.xs }, heading: { paddingTop: space.sm } });

@@ -25,7 +25,11 @@ export default function LibraryBrowser({ selectedId, onOpen, children }: Props) 
 	const enter = (level: Level) => setTrail([...trail, level]);
 
 	const home = (
-		<LibraryHome onOpen={onOpen} onBrowse={(id) => enter({ id })} onReadingList={(certificate) => enter({ id: certificate, certificate })}>
+		<LibraryHome
+			onOpen={onOpen}
+			onBrowse={(id) => enter({ id })}
+			onReadingList={(certificate) => enter({ id: certificate, certificate })}
+		>
 			{children}
 		</LibraryHome>
 	);
@@ -33,14 +37,23 @@ export default function LibraryBrowser({ selectedId, onOpen, children }: Props) 
 		certificate ? (
 			<ReadingList certificate={certificate} selectedId={selectedId} onOpen={onOpen} />
 		) : (
-			<Branch id={id} selectedId={selectedId} onOpen={(entry) => (entry.container ? enter({ id: entry.id }) : onOpen(entry.id))} />
+			<Branch
+				id={id}
+				selectedId={selectedId}
+				onOpen={(entry) => (entry.container ? enter({ id: entry.id }) : onOpen(entry.id))}
+			/>
 		);
 
 	return (
 		<View style={styles.fill}>
 			{trail.length > 0 && (
 				<View style={styles.back}>
-					<Button look="quiet" icon="chevron-back" label={readerText.up(trail.at(-2)?.id ?? commonText.tabs.library)} onPress={() => setTrail(trail.slice(0, -1))} />
+					<Button
+						look="quiet"
+						icon="chevron-back"
+						label={readerText.up(trail.at(-2)?.id ?? commonText.tabs.library)}
+						onPress={() => setTrail(trail.slice(0, -1))}
+					/>
 				</View>
 			)}
 			{[undefined, ...trail].map((level, depth) => (
@@ -55,5 +68,11 @@ export default function LibraryBrowser({ selectedId, onOpen, children }: Props) 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	hidden: { display: "none" },
-	back: { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center", alignItems: "flex-start", paddingHorizontal: space.sm },
+	back: {
+		width: "100%",
+		maxWidth: READING_WIDTH,
+		alignSelf: "center",
+		alignItems: "flex-start",
+		paddingHorizontal: space.sm,
+	},
 });

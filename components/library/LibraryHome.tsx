@@ -33,13 +33,24 @@ export default function LibraryHome({ onOpen, onBrowse, onReadingList, children 
 	return (
 		<Page>
 			{first && <EditionBanner source={first} />}
-			{absent.length > 0 && <Banner tone="caution" message={first ? readerText.absentSource(absent.join(", ")) : readerText.absent} />}
+			{absent.length > 0 && (
+				<Banner
+					tone="caution"
+					message={first ? readerText.absentSource(absent.join(", ")) : readerText.absent}
+				/>
+			)}
 			{children}
 			{first && (
 				<Section title={readerText.browse} hint={readerText.browseHint}>
 					<RowGroup>
 						{roots.map(({ id, title }) => (
-							<Row key={id} icon="book-outline" label={title} hint={id.endsWith("CFR") ? id : undefined} onPress={() => onBrowse(id)} />
+							<Row
+								key={id}
+								icon="book-outline"
+								label={title}
+								hint={id.endsWith("CFR") ? id : undefined}
+								onPress={() => onBrowse(id)}
+							/>
 						))}
 					</RowGroup>
 				</Section>
@@ -52,7 +63,13 @@ export default function LibraryHome({ onOpen, onBrowse, onReadingList, children 
 				) : (
 					<RowGroup>
 						{bookmarks.map(({ id, data: { title } }) => (
-							<Row key={id} label={title} hint={id} onPress={() => onOpen(id)} actions={<BookmarkButton id={id} title={title} />} />
+							<Row
+								key={id}
+								label={title}
+								hint={id}
+								onPress={() => onOpen(id)}
+								actions={<BookmarkButton id={id} title={title} />}
+							/>
 						))}
 					</RowGroup>
 				)}

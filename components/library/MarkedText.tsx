@@ -15,7 +15,10 @@ type Props = { rich: RichText; marker?: string; variant?: TextVariant; color?: k
 
 /** Only a browser can raise or lower text within a line; a device shows an exponent after a caret. */
 const SHIFTS = Platform.OS === "web";
-const shifted = { sub: { verticalAlign: "sub" }, sup: { verticalAlign: "super" } } as unknown as Record<"sub" | "sup", TextStyle>;
+const shifted = {
+	sub: { verticalAlign: "sub" },
+	sup: { verticalAlign: "super" },
+} as unknown as Record<"sub" | "sup", TextStyle>;
 
 export default function MarkedText({ rich, marker, variant = "body", color }: Props) {
 	const palette = usePalette();
@@ -40,20 +43,36 @@ export default function MarkedText({ rich, marker, variant = "body", color }: Pr
 	};
 
 	return (
-		<AppText selectable variant={variant} color={color} style={{ fontSize, lineHeight: textStyles[variant].lineHeight * scale }}>
+		<AppText
+			selectable
+			variant={variant}
+			color={color}
+			style={{ fontSize, lineHeight: textStyles[variant].lineHeight * scale }}
+		>
 			{marker ? <Text style={styles.stressed}>{`${marker} `}</Text> : null}
 			{phrasesOf(rich, query).map(({ from, action, runs }) => {
 				const content = runs.map(drawRun);
 				if (!action) return <Fragment key={from}>{content}</Fragment>;
 				if (action.kind === "link") {
 					return (
-						<Link key={from} push href={sectionRoute(action)} onPress={onLeave} style={{ ...styles.link, color: palette.accent }}>
+						<Link
+							key={from}
+							push
+							href={sectionRoute(action)}
+							onPress={onLeave}
+							style={{ ...styles.link, color: palette.accent }}
+						>
 							{content}
 						</Link>
 					);
 				}
 				return (
-					<Text key={from} role="button" onPress={() => onTerm(action.definition)} style={[styles.term, { textDecorationColor: palette.accent }]}>
+					<Text
+						key={from}
+						role="button"
+						onPress={() => onTerm(action.definition)}
+						style={[styles.term, { textDecorationColor: palette.accent }]}
+					>
 						{content}
 					</Text>
 				);

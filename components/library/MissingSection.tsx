@@ -7,10 +7,15 @@ import { readerText } from "@/i18n/reader";
 
 export default function MissingSection({ id }: { id: string }) {
 	const roots = useContents();
-	const absent = /^(14 CFR|49 CFR|AIM|PCG)/.test(id) && !roots.some((root) => id.startsWith(root.id));
+	const absent =
+		/^(14 CFR|49 CFR|AIM|PCG)/.test(id) && !roots.some((root) => id.startsWith(root.id));
 	return (
 		<Page>
-			<EmptyState icon="book-outline" title={absent ? readerText.noText : readerText.unknown(id)} hint={absent ? readerText.absent : readerText.unknownHint}>
+			<EmptyState
+				icon="book-outline"
+				title={absent ? readerText.noText : readerText.unknown(id)}
+				hint={absent ? readerText.absent : readerText.unknownHint}
+			>
 				<Button label={readerText.openSearch} onPress={() => router.dismissTo("/library")} />
 			</EmptyState>
 		</Page>

@@ -13,13 +13,36 @@ type Props = Neighbours & { parent?: string; onOpen: (id: string) => void };
 export default function NeighbourBar({ previous, next, parent, onOpen }: Props) {
 	return (
 		<View style={[styles.bar, { borderColor: usePalette().border }]}>
-			<IconButton icon="chevron-back" label={readerText.previous(previous?.id)} disabled={!previous} onPress={() => previous && onOpen(previous.id)} />
-			{parent && <Button look="quiet" icon="list-outline" label={readerText.contentsOf(parent)} onPress={() => router.push(sectionRoute({ id: parent }))} />}
-			<IconButton icon="chevron-forward" label={readerText.next(next?.id)} disabled={!next} onPress={() => next && onOpen(next.id)} />
+			<IconButton
+				icon="chevron-back"
+				label={readerText.previous(previous?.id)}
+				disabled={!previous}
+				onPress={() => previous && onOpen(previous.id)}
+			/>
+			{parent && (
+				<Button
+					look="quiet"
+					icon="list-outline"
+					label={readerText.contentsOf(parent)}
+					onPress={() => router.push(sectionRoute({ id: parent }))}
+				/>
+			)}
+			<IconButton
+				icon="chevron-forward"
+				label={readerText.next(next?.id)}
+				disabled={!next}
+				onPress={() => next && onOpen(next.id)}
+			/>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	bar: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", paddingHorizontal: space.sm, borderTopWidth: 1 },
+	bar: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "space-between",
+		paddingHorizontal: space.sm,
+		borderTopWidth: 1,
+	},
 });

@@ -50,11 +50,19 @@ export default function ReaderBar({ section, at, ...find }: Props) {
 				{panel === "size" && (
 					<Cluster role="radiogroup" aria-label={readerText.textSize} style={styles.sizes}>
 						{(Object.keys(textScales) as TextSize[]).map((size) => (
-							<Chip key={size} role="radio" label={readerText.textSizes[size]} active={size === textSize} onPress={() => useReaderStore.setState({ textSize: size })} />
+							<Chip
+								key={size}
+								role="radio"
+								label={readerText.textSizes[size]}
+								active={size === textSize}
+								onPress={() => useReaderStore.setState({ textSize: size })}
+							/>
 						))}
 					</Cluster>
 				)}
-				{panel === "copy" && <CopySheet section={section} at={at} onClose={() => setPanel(undefined)} />}
+				{panel === "copy" && (
+					<CopySheet section={section} at={at} onClose={() => setPanel(undefined)} />
+				)}
 			</View>
 		</View>
 	);
@@ -62,7 +70,13 @@ export default function ReaderBar({ section, at, ...find }: Props) {
 
 const styles = StyleSheet.create({
 	edge: { borderBottomWidth: 1 },
-	bounds: { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center", paddingLeft: space.lg, paddingRight: space.sm },
+	bounds: {
+		width: "100%",
+		maxWidth: READING_WIDTH,
+		alignSelf: "center",
+		paddingLeft: space.lg,
+		paddingRight: space.sm,
+	},
 	tools: { flexDirection: "row", alignItems: "center", paddingVertical: 2 },
 	path: { flex: 1 },
 	sizes: { paddingBottom: space.sm },

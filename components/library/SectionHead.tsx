@@ -10,7 +10,11 @@ export default function SectionHead({ section }: { section: Section }) {
 	return (
 		<View style={styles.head}>
 			<AppText variant="eyebrow" color="accent">
-				{kind === "regulation" ? `${readerText.kinds.regulation} · ${id}` : kind === "aim" ? id : readerText.glossary}
+				{kind === "regulation"
+					? `${readerText.kinds.regulation} · ${id}`
+					: kind === "aim"
+						? id
+						: readerText.glossary}
 			</AppText>
 			<AppText role="heading" aria-level={2} variant="title">
 				{title}
@@ -25,4 +29,6 @@ export default function SectionHead({ section }: { section: Section }) {
 	);
 }
 
-const styles = StyleSheet.create({ head: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+	head: { gap: space.sm, paddingTop: space.lg, paddingBottom: space.sm },
+});

@@ -22,10 +22,18 @@ export default function SectionReader({ id, at, onTurn }: Props) {
 	const shown = turned.asked === asked && turned.to ? { id: turned.to } : { id, at };
 	const { section, previous, next } = useSection(shown.id);
 
-	const turn = (to: string) => startTransition(() => (onTurn ? onTurn(to) : setTurned({ asked, to })));
+	const turn = (to: string) =>
+		startTransition(() => (onTurn ? onTurn(to) : setTurned({ asked, to })));
 
 	if (!section) return <MissingSection id={shown.id} />;
-	if (section.container) return <Contents key={section.id} section={section} onOpen={(entry) => router.push(sectionRoute(entry))} />;
+	if (section.container)
+		return (
+			<Contents
+				key={section.id}
+				section={section}
+				onOpen={(entry) => router.push(sectionRoute(entry))}
+			/>
+		);
 	return (
 		<View style={styles.reader}>
 			<SectionText key={`${section.id} ${shown.at}`} section={section} at={shown.at} />

@@ -47,7 +47,14 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 
 	return (
 		<ReadingContext value={{ query, onTerm: setDefinition }}>
-			<ReaderBar section={section} at={current?.anchor ?? ""} blocks={blocks} query={query} onQuery={setQuery} onShow={show} />
+			<ReaderBar
+				section={section}
+				at={current?.anchor ?? ""}
+				blocks={blocks}
+				query={query}
+				onQuery={setQuery}
+				onShow={show}
+			/>
 			<CardList
 				ref={list}
 				tabIndex={0}

@@ -17,7 +17,9 @@ const span = ({ columns = 1 }: Cell) => columns;
 export default function TableView({ table }: { table: Table }) {
 	const palette = usePalette();
 	const scale = useTextScale();
-	const widths = columnWidths(table).map((characters) => characters * CHARACTER_WIDTH * scale + space.xl);
+	const widths = columnWidths(table).map(
+		(characters) => characters * CHARACTER_WIDTH * scale + space.xl,
+	);
 	const width = sum(widths);
 
 	const drawCell = (cell: Cell, index: number, row: Cell[]) => {
@@ -32,7 +34,11 @@ export default function TableView({ table }: { table: Table }) {
 			backgroundColor: cell.header ? palette.chip : undefined,
 		};
 		return (
-			<View key={column} role={cell.header && cell.text ? "columnheader" : "cell"} style={[styles.cell, look]}>
+			<View
+				key={column}
+				role={cell.header && cell.text ? "columnheader" : "cell"}
+				style={[styles.cell, look]}
+			>
 				{cell.text !== "" && <MarkedText rich={cell} variant={cell.header ? "label" : "small"} />}
 			</View>
 		);
@@ -44,8 +50,18 @@ export default function TableView({ table }: { table: Table }) {
 			{table.rows.length === 0 && <Banner tone="muted" message={readerText.figure} />}
 			{hasShortRows(table) && <Banner tone="caution" message={readerText.shortRows} />}
 			{table.rows.length > 0 && (
-				<ScrollView horizontal persistentScrollbar tabIndex={0} style={[styles.frame, { borderColor: palette.border }]} contentContainerStyle={styles.content}>
-					<View role="table" aria-label={table.caption.text || readerText.table} style={[styles.grid, { width }]}>
+				<ScrollView
+					horizontal
+					persistentScrollbar
+					tabIndex={0}
+					style={[styles.frame, { borderColor: palette.border }]}
+					contentContainerStyle={styles.content}
+				>
+					<View
+						role="table"
+						aria-label={table.caption.text || readerText.table}
+						style={[styles.grid, { width }]}
+					>
 						{table.rows.map((row, index) => (
 							// biome-ignore lint/suspicious/noArrayIndexKey: rows never move
 							<View key={index} role="row" style={styles.row}>

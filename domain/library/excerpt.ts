@@ -11,6 +11,8 @@ export function pathsUpFrom(blocks: Block[], at: string): string[] {
 
 /** A paragraph with all that is under it. */
 export function excerptOf({ blocks }: Section, at: string): string {
-	const chosen = blocks.filter(({ anchor, box }) => box !== "editorial" && (at === "" || isWithin(anchor, at)));
+	const chosen = blocks.filter(
+		({ anchor, box }) => box !== "editorial" && (at === "" || isWithin(anchor, at)),
+	);
 	return sectionText({ blocks: chosen });
 }

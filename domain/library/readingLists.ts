@@ -1,6 +1,7 @@
 import type { Certificate } from "@/domain/school";
 
-const cited = (book: string, numbers: string) => numbers.split(/\s+/).map((number) => `${book} ${number}`);
+const cited = (book: string, numbers: string) =>
+	numbers.split(/\s+/).map((number) => `${book} ${number}`);
 
 /** What each certificate's training draws on most, beyond the lists before it. */
 export const readingLists: Record<Certificate, string[]> = {
@@ -13,14 +14,20 @@ export const readingLists: Record<Certificate, string[]> = {
 			91.205 91.207 91.209 91.211 91.213 91.215 91.225 91.303 91.403 91.409 91.413`,
 		),
 		...cited("49 CFR", "830.2 830.5 830.15"),
-		...cited("AIM", "2-1-2 2-3-5 3-1-4 3-2-3 3-2-4 3-2-5 3-2-6 4-1-9 4-1-13 4-2-3 4-3-3 4-3-13 4-3-18 6-3-2 7-4-6 8-1-1 8-1-2 8-1-5"),
+		...cited(
+			"AIM",
+			"2-1-2 2-3-5 3-1-4 3-2-3 3-2-4 3-2-5 3-2-6 4-1-9 4-1-13 4-2-3 4-3-3 4-3-13 4-3-18 6-3-2 7-4-6 8-1-1 8-1-2 8-1-5",
+		),
 	],
 	instrument: [
 		...cited(
 			"14 CFR",
 			"61.51 61.57 61.65 91.103 91.167 91.169 91.171 91.173 91.175 91.177 91.179 91.181 91.183 91.185 91.187 91.205 91.411 97.3",
 		),
-		...cited("AIM", "1-1-3 1-1-4 1-1-9 1-1-17 1-1-18 4-4-3 4-4-7 5-2-9 5-3-3 5-3-8 5-4-5 5-4-7 5-4-9 5-4-20 5-4-21 5-4-23 5-4-25 6-4-1"),
+		...cited(
+			"AIM",
+			"1-1-3 1-1-4 1-1-9 1-1-17 1-1-18 4-4-3 4-4-7 5-2-9 5-3-3 5-3-8 5-4-5 5-4-7 5-4-9 5-4-20 5-4-21 5-4-23 5-4-25 6-4-1",
+		),
 	],
 	commercial: [
 		...cited(

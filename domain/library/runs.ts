@@ -31,7 +31,12 @@ export function phrasesOf({ text, marks = [] }: RichText, query: string): Phrase
 		const here = marks.filter(covers);
 		const action = here.find((mark) => mark.kind === "term" || mark.kind === "link");
 		const styles = here.flatMap(({ kind }) => (kind === "term" || kind === "link" ? [] : kind));
-		const run = { from, text: text.slice(from, cuts[index + 1]), styles, found: found.some(covers) };
+		const run = {
+			from,
+			text: text.slice(from, cuts[index + 1]),
+			styles,
+			found: found.some(covers),
+		};
 		const last = phrases.at(-1);
 		if (last && last.action === action) last.runs.push(run);
 		else phrases.push({ from, action, runs: [run] });

@@ -10,9 +10,7 @@ export const everydayWords = new Set(
 	time, tower, track, traffic, transmit, turn, united states, us, verify, weight, year,
 	acknowledge, advisory, airborne, associated, blocked, broadcast, cfr, connection, continue, coordinates, correction, cruise,
 	dynamic, eligibility, estimated, fleet, immediately, includes, integrity, obstacle, obstruction, owner, quadrant, separation,
-	trajectory, transition, unable`.split(
-		/,\s+/,
-	),
+	trajectory, transition, unable`.split(/,\s+/),
 );
 
 /** Marked only beside one another, as in "category, class, and type"; alone they mostly mean something else. */

@@ -23,7 +23,8 @@ function isAbbreviation({ term, section }: FoundDefinition): boolean {
 function buildDictionary(definitions: FoundDefinition[], sections: Section[]): Dictionary {
 	const dictionary: Dictionary = { entries: new Map(), beginnings: new Set() };
 	const add = (phrase: string, entry: Entry) => {
-		if (entry.definition.reach === "aim" && phrase.length === 2 && !trustedPairs.has(phrase)) return;
+		if (entry.definition.reach === "aim" && phrase.length === 2 && !trustedPairs.has(phrase))
+			return;
 		const words = foldPunctuation(phrase).match(WORD) ?? [];
 		const key = keyOfWords(words);
 		dictionary.entries.set(key, [...(dictionary.entries.get(key) ?? []), entry]);
