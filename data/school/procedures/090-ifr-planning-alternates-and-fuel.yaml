@@ -19,7 +19,7 @@ steps:
     text: At your ETA there, the alternate needs its published alternate minimums, or else 600 ft and 2 miles with a precision approach and 800 ft and 2 miles with a nonprecision one. With no approach, you must be able to descend from the MEA and land in basic VFR.
     why: These are for planning. If you divert, the approach's own minimums apply.
   - id: gps
-    text: Check that the alternate's approach is not marked NA for alternates. Without WAAS, plan on a GPS approach at the destination or the alternate, not both. With WAAS but no baro-VNAV, plan on the LNAV or circling line and nonprecision alternate minimums.
+    text: Check that the alternate's approach is not marked NA for alternates. Without WAAS, plan on a GPS approach at the destination or the alternate, not both. With WAAS, plan a GPS approach at the alternate on its LNAV or circling line, with nonprecision alternate minimums.
   - id: fuel
     text: Carry fuel to the destination, then to the alternate if one is required, then for 45 minutes at normal cruise. Plan on {fuelBurn} from at most {usableFuel} usable, and add taxi, climb and approaches.
   - id: decision

@@ -23,7 +23,7 @@ steps:
         text: Advance smoothly to full throttle and turn carburetor heat off, as for a go-around.
       - text: Advance smoothly to full throttle, as for a go-around.
   - id: watch
-    text: With a light hold on the wheel, let the nose rise, and point out the yaw to the left. Use enough rudder to keep it from becoming a spin.
+    text: With a light hold on the wheel, let the nose rise, and point out the yaw to the left. Then center the ball with right rudder before the stall warning comes.
     why: The trim was set for low speed and no power. Thrust and slipstream now pitch the nose far above a climb attitude.
   - id: push
     memory: true
@@ -37,7 +37,7 @@ steps:
   - id: climb
     text:
       - when: { gear: retractable }
-        text: With a positive climb, raise the gear below {VloUp} and the remaining flap in stages. Climb at {Vy} and trim again.
+        text: With a positive climb and below {VloUp}, raise the gear, then the remaining flap in stages. Climb at {Vy} and trim again.
       - text: With a positive climb, raise the remaining flap in stages. Climb at {Vy} and trim again.
   - id: lesson
     text: Fly a correct go-around for comparison, holding the attitude against the trim from the moment the power comes in.
