@@ -32,7 +32,7 @@ export function columnWidths({ rows }: Table): number[] {
 		let column = 0;
 		for (const { text, columns = 1 } of row) {
 			const longestWord = Math.max(...text.split(/[ \n/-]/).map(({ length }) => length));
-			const wanted = Math.min(34, Math.max(longestWord, Math.sqrt(text.length) * 2));
+			const wanted = Math.min(34, Math.max(longestWord, Math.sqrt(text.length) * 1.5));
 			if (columns === 1) widths[column] = Math.max(widths[column] ?? 0, wanted);
 			column += columns;
 		}
