@@ -3,9 +3,11 @@ import { button, expect, expectAccessible, openApp, shown, test } from "./suppor
 
 test.skip(!sourcePath("cfr") && !process.env.REQUIRE_SOURCES, "The sources have no cfr/.");
 
-const read = (page, id, at) => openApp(page, `/reg/${encodeURIComponent(id)}${at ? `?at=${at}` : ""}`);
+const read = (page, id, at) =>
+	openApp(page, `/reg/${encodeURIComponent(id)}${at ? `?at=${at}` : ""}`);
 const path = (page) => page.getByTestId("reader-path").filter({ visible: true });
-const link = (page, name) => page.getByRole("link", { name, exact: true }).filter({ visible: true }).first();
+const link = (page, name) =>
+	page.getByRole("link", { name, exact: true }).filter({ visible: true }).first();
 
 async function scroll(page, pixels) {
 	await page.getByTestId("reader-text").filter({ visible: true }).hover();
@@ -16,14 +18,22 @@ test("the 91.155 table is whole, under the edition @phone", async ({ page }) => 
 	await read(page, "14 CFR 91.155");
 	await expect(shown(page, /^Unofficial reading copy, edition .*20\d\d/)).toBeVisible();
 	const row = page.getByRole("row", { name: /^Class C/ });
-	await expect(row.getByRole("cell")).toHaveText(["Class C", "3 statute miles", /500 feet below.\s+1,000 feet above.\s+2,000 feet horizontal/]);
+	await expect(row.getByRole("cell")).toHaveText([
+		"Class C",
+		"3 statute miles",
+		/500 feet below.\s+1,000 feet above.\s+2,000 feet horizontal/,
+	]);
 	await expect(page.getByRole("row").last()).toContainText("5 statute miles");
 	await expectAccessible(page);
 });
 
-test("a term opens its governing definition, and the terms in that open in turn @phone", async ({ page }) => {
+test("a term opens its governing definition, and the terms in that open in turn @phone", async ({
+	page,
+}) => {
 	await read(page, "14 CFR 61.57");
-	await button(page, /^pilot in command$/).first().click();
+	await button(page, /^pilot in command$/)
+		.first()
+		.click();
 	const sheet = page.getByRole("dialog");
 	await expect(sheet).toContainText("Has final authority");
 	await expect(sheet).toContainText("Pilot/Controller Glossary");
@@ -37,7 +47,9 @@ test("a term opens its governing definition, and the terms in that open in turn 
 	await expect(shown(page, "Has final authority")).toBeInViewport();
 });
 
-test("a link opens at its paragraph, and Back returns to the same spot @phone", async ({ page }) => {
+test("a link opens at its paragraph, and Back returns to the same spot @phone", async ({
+	page,
+}) => {
 	await read(page, "14 CFR 61.109", "(b)");
 	await expect(path(page)).toHaveText("61.109(b)");
 	const source = link(page, "61.107(b)(2)");
@@ -48,7 +60,9 @@ test("a link opens at its paragraph, and Back returns to the same spot @phone", 
 	await expect(path(page)).toHaveText("61.107(b)(2)");
 	await button(page, /^Back$/).click();
 	await expect(path(page)).toHaveText("61.109(b)");
-	await expect.poll(async () => Math.abs((await source.boundingBox()).y - before.y)).toBeLessThan(3);
+	await expect
+		.poll(async () => Math.abs((await source.boundingBox()).y - before.y))
+		.toBeLessThan(3);
 	await scroll(page, 2500);
 	await expect(path(page)).toHaveText(/^61\.109\([c-k]\)/);
 });

@@ -5,12 +5,16 @@ export function cfrPart(part, sections, title = "14") {
 	const divisions = sections.map(
 		([number, name, body]) => `<DIV8 N="${number}"><HEAD>§ ${number} ${name}.</HEAD>${body}</DIV8>`,
 	);
-	return parseCfr(`<DIV5 N="${part}"><HEAD>PART ${part}—KITES</HEAD>${divisions.join("")}</DIV5>`, title);
+	return parseCfr(
+		`<DIV5 N="${part}"><HEAD>PART ${part}—KITES</HEAD>${divisions.join("")}</DIV5>`,
+		title,
+	);
 }
 
 export const paragraphs = (...texts) => texts.map((text) => `<P>${text}</P>`).join("");
 
-export const anchorsOf = ({ blocks }) => blocks.filter(({ marker }) => marker).map(({ anchor }) => anchor);
+export const anchorsOf = ({ blocks }) =>
+	blocks.filter(({ marker }) => marker).map(({ anchor }) => anchor);
 
 /** Each mark of one kind in a section, with the text that it covers. */
 export function marksOf({ blocks }, kind) {

@@ -19,7 +19,13 @@ test("a citation splits into section and paragraph, and joins again", () => {
 
 test("a paragraph that does not exist opens at the nearest one above it", () => {
 	const asked = ["(a)(1)(i)(a)", "(a)(7)(ii)", "(z)", "(", undefined];
-	expect(asked.map((at) => indexOfAnchor(blocks, at))).toEqual([3, 0, undefined, undefined, undefined]);
+	expect(asked.map((at) => indexOfAnchor(blocks, at))).toEqual([
+		3,
+		0,
+		undefined,
+		undefined,
+		undefined,
+	]);
 });
 
 test("an excerpt holds a paragraph and what is under it", () => {
@@ -29,11 +35,20 @@ test("an excerpt holds a paragraph and what is under it", () => {
 });
 
 test("marks and a query never change the text", () => {
-	const mark = fc.record({ kind: fc.constantFrom("bold", "sub", "term"), from: fc.nat(30), to: fc.nat(30) });
-	const property = fc.property(fc.string({ maxLength: 40 }), fc.array(mark), fc.string({ maxLength: 2 }), (text, marks, query) => {
-		const runs = phrasesOf({ text, marks }, query).flatMap((phrase) => phrase.runs);
-		expect(runs.map((run) => run.text).join("")).toBe(text);
+	const mark = fc.record({
+		kind: fc.constantFrom("bold", "sub", "term"),
+		from: fc.nat(30),
+		to: fc.nat(30),
 	});
+	const property = fc.property(
+		fc.string({ maxLength: 40 }),
+		fc.array(mark),
+		fc.string({ maxLength: 2 }),
+		(text, marks, query) => {
+			const runs = phrasesOf({ text, marks }, query).flatMap((phrase) => phrase.runs);
+			expect(runs.map((run) => run.text).join("")).toBe(text);
+		},
+	);
 	fc.assert(property, { seed: 4 });
 });
 

@@ -13,7 +13,9 @@ const NUMBERED_HEADING = /^(?:(?:Section|Sec\.) ?[A-Z]?\d+(?:\.\d+)*|§? ?[A-Z]\
 const DEFINING = /^,?(?: ?[^.;:]{0,90}?,)? ?(?:means?|has the (?:same )?meaning|refers to)\b/;
 
 const DEFINED_WITHIN =
-	/this (?:section|paragraph|subpart|part), (?:the (?:term|phrase|word) |an? )?“?([\w -]{3,45}?)”? means\b/;
+	/this (?:section|paragraph(?: \(\w\))?|subpart|part), (?:the (?:term|phrase|word) |an? )?“?([\w -]{3,45}?)”? means\b/;
+
+const QUOTED_TERM = /“([\w -]{3,45}),?”,? as used in this [^.]{0,30}? means\b/;
 
 function isItalic({ marks = [] }: RichText, at: number): boolean {
 	return marks.some(({ kind, from, to }) => kind === "italic" && from <= at && at < to);
@@ -50,7 +52,7 @@ function termWithin(rich: RichText): { defines?: string[] } {
 	);
 	const term = italic
 		? rich.text.slice(italic.from, italic.to)
-		: rich.text.match(DEFINED_WITHIN)?.[1];
+		: (rich.text.match(DEFINED_WITHIN) ?? rich.text.match(QUOTED_TERM))?.[1];
 	return term ? { defines: [term.replace(/[\s,]+$/, "")] } : {};
 }
 
@@ -82,12 +84,21 @@ export function splitParagraph(rich: RichText, setting: Setting, nested = false)
 	);
 }
 
+/** Where a first subparagraph begins within its parent's element, unless its siblings run on in the same sentence. */
+function innerStart(piece: Piece): number | undefined {
+	const { text } = piece;
+	const lead = BRACKETED.test(text) ? 0 : leadInEnd(piece);
+	const joint = lead > 0 ? text.slice(lead).match(/^(?: ?means)?[\s.:—-]*/)?.[0] : "";
+	const afterLead = lead + (joint?.length ?? 0);
+	if (/^\( ?[a1iAI] ?\)/.test(text.slice(afterLead))) return afterLead;
+	const plain = text.match(/^(?:[^.(]{1,60}\. |.*?[—:] ?)(?=\([1i]\) [A-Z])/)?.[0].length;
+	return piece.opening && plain && !/ \((2|ii)\) /.test(text.slice(plain)) ? plain : undefined;
+}
+
 function withInner(piece: Piece, setting: Setting): Piece[] {
-	const lead = BRACKETED.test(piece.text) ? 0 : leadInEnd(piece);
-	const joint = lead > 0 ? piece.text.slice(lead).match(/^(?: ?means)?[\s.:—-]*/)?.[0] : "";
-	const end = lead + (joint?.length ?? 0);
-	const rest = sliceRich(piece, end);
-	if (!/^\( ?[a1iAI] ?\)/.test(rest.text)) return [piece];
+	const start = innerStart(piece);
+	if (start === undefined) return [piece];
 	const { text: _text, marks: _marks, ...head } = piece;
-	return [{ ...head, ...sliceRich(piece, 0, end) }, ...splitParagraph(rest, setting, true)];
+	const inner = splitParagraph(sliceRich(piece, start), setting, true);
+	return [{ ...head, ...sliceRich(piece, 0, start) }, ...inner];
 }

@@ -20,6 +20,12 @@ function isAbbreviation({ term, section }: FoundDefinition): boolean {
 	return !term.includes(" ") && (term.length <= 5 || isPointer(section));
 }
 
+/** The CFR defines two names at once as "fractional owner or owner". */
+function namesOf({ key, reach }: FoundDefinition): string[] {
+	const [first = key, second] = key.split(" or ");
+	return reach !== "aim" && second && first.endsWith(second) ? [first] : [key];
+}
+
 function buildDictionary(definitions: FoundDefinition[], sections: Section[]): Dictionary {
 	const dictionary: Dictionary = { entries: new Map(), beginnings: new Set() };
 	const add = (phrase: string, entry: Entry) => {
@@ -42,7 +48,7 @@ function buildDictionary(definitions: FoundDefinition[], sections: Section[]): D
 		// What is left of "CREWMEMBER (UAS)" or "CROSS (FIX) AT (ALTITUDE)" would claim too much.
 		if (/\((UAS|[A-Z]{3,}\) .*\()/.test(found.term) && !/UNMANNED/.test(found.term)) continue;
 		if (isAbbreviation(found)) add(found.term, { definition, spelling: found.term });
-		else add(found.key, { definition });
+		else for (const name of namesOf(found)) add(name, { definition });
 		for (const spelling of found.abbreviations) add(spelling, { definition, spelling });
 	}
 	return dictionary;

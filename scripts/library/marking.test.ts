@@ -13,7 +13,14 @@ function marked(...texts) {
 	const sections = [
 		cfrPart(1, [["1.1", "General definitions", paragraphs(...definitions)]]),
 		cfrPart(7, [
-			["7.1", "Definitions", paragraphs("As used in this part:", "<I>Gust</I> has the meaning in § 1.1 of this chapter.")],
+			[
+				"7.1",
+				"Definitions",
+				paragraphs(
+					"As used in this part:",
+					"<I>Gust</I> has the meaning in § 1.1 of this chapter.",
+				),
+			],
 			["7.2", "Flying", paragraphs(...texts)],
 			["7.3", "Landing", paragraphs("(a) One.", "(1) Two.", "(2) Three.", "(b) A gust.")],
 		]),
@@ -21,19 +28,24 @@ function marked(...texts) {
 		cfrPart(830, [["830.1", "Reports", paragraphs("A kite in a gust.")]], "49"),
 	].flatMap((part) => part.sections);
 	const found = markSections(sections);
-	const marks = (id, kind) => marksOf(sections.find((section) => section.id === id), kind);
+	const marks = (id, kind) =>
+		marksOf(
+			sections.find((section) => section.id === id),
+			kind,
+		);
 	return {
-		terms: (id = "14 CFR 7.2") => marks(id, "term").map(({ text, definition }) => `${text}: ${found[definition - 1].section.id}`),
+		terms: (id = "14 CFR 7.2") =>
+			marks(id, "term").map(
+				({ text, definition }) => `${text}: ${found[definition - 1].section.id}`,
+			),
 		links: () => marks("14 CFR 7.2", "link").map(({ text, id, at = "" }) => `${text} ${id}${at}`),
 	};
 }
 
 test("the longest phrase is marked, in the plural too, once in a paragraph", () => {
-	expect(marked("Kite lines hold a kite, and a kite line holds kites.", "A KL, not a kl.").terms()).toEqual([
-		"Kite lines: 14 CFR 1.1",
-		"kite: 14 CFR 1.1",
-		"KL: 14 CFR 1.1",
-	]);
+	expect(
+		marked("Kite lines hold a kite, and a kite line holds kites.", "A KL, not a kl.").terms(),
+	).toEqual(["Kite lines: 14 CFR 1.1", "kite: 14 CFR 1.1", "KL: 14 CFR 1.1"]);
 });
 
 test("everyday words and the Class of Class B are left alone", () => {
@@ -42,7 +54,10 @@ test("everyday words and the Class of Class B are left alone", () => {
 
 test("a section's definition governs before its part's, and a part's only within it", () => {
 	expect(marked("A gust.").terms()).toEqual(["gust: 14 CFR 7.1"]);
-	const { terms } = marked("(a) A gust.", "(b) For the purposes of this section, <I>gust</I> means a puff.");
+	const { terms } = marked(
+		"(a) A gust.",
+		"(b) For the purposes of this section, <I>gust</I> means a puff.",
+	);
 	expect(terms()).toEqual(["gust: 14 CFR 7.2"]);
 	expect(terms("14 CFR 7.3")).toEqual(["gust: 14 CFR 7.1"]);
 	expect(terms("14 CFR 8.1")).toEqual(["gust: 14 CFR 1.1"]);
@@ -50,7 +65,8 @@ test("a section's definition governs before its part's, and a part's only within
 });
 
 test("each item of a list of references is a link, if its target exists", () => {
-	const text = "(a) See paragraph (b) of this section, §§ 7.1, 7.99 and 7.3(a)(1) and (2), paragraph (b) of § 7.3, and part 8 of this chapter.";
+	const text =
+		"(a) See paragraph (b) of this section, §§ 7.1, 7.99 and 7.3(a)(1) and (2), paragraph (b) of § 7.3, and part 8 of this chapter.";
 	expect(marked(text, "(b) Not paragraph (a) of the Act, nor 47 CFR 7.1.").links()).toEqual([
 		"(b) 14 CFR 7.2(b)",
 		"7.1 14 CFR 7.1",

@@ -76,7 +76,9 @@ function nextReadings(before: Reading, opening: Opening): Reading[] {
 			if (series.replace("italic ", "") !== level.series.replace("italic ", "")) continue;
 			const step = level.ordinal - ordinal;
 			const jump = COST.gap + (step > 1 ? Math.min(step - 2, 3) : 3);
-			const cost = step === 1 ? 0 : level.ordinal === 1 ? COST.restart : jump;
+			// An appendix's list of contents is followed by the same numbers again.
+			const restart = opening.dotted ? COST.unusual : COST.restart;
+			const cost = step === 1 ? 0 : level.ordinal === 1 ? restart : jump;
 			readings.push(at(depth, level, cost + (series === level.series ? 0 : COST.restart)));
 		}
 		return readings;

@@ -78,7 +78,9 @@ function readBlocks(nodes: AnyNode[], place: Place, findings: Findings): Block[]
 	return groupInline(nodes).flatMap((group): Block[] => {
 		if (!Array.isArray(group)) return readElement(group, place, findings);
 		const rich = readInline(group, findings);
-		return rich.text === "" ? [] : [{ kind: "paragraph", ...rich, ...place }];
+		// A caution without a box of its own must not pass for part of an example.
+		const box = rich.text.startsWith("CAUTION-") ? "caution" : place.box;
+		return rich.text === "" ? [] : [{ kind: "paragraph", ...rich, ...place, box }];
 	});
 }
 

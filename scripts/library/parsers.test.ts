@@ -23,7 +23,9 @@ describe("the paragraph tree", () => {
 		["h 1 2 i 1 2", "(h) (h)(1) (h)(2) (i) (i)(1) (i)(2)"],
 		["h 1 i ii 2", "(h) (h)(1) (h)(1)(i) (h)(1)(ii) (h)(2)"],
 	])("%s", (labels, anchors) => {
-		expect(anchorsOf(listed([..."abcdefg", ...labels.split(" ")])).slice(7)).toEqual(anchors.split(" "));
+		expect(anchorsOf(listed([..."abcdefg", ...labels.split(" ")])).slice(7)).toEqual(
+			anchors.split(" "),
+		);
 	});
 
 	test("any well-formed tree comes back from its designators", () => {
@@ -40,13 +42,17 @@ describe("the paragraph tree", () => {
 			});
 		const property = fc.property(tree(0), (nodes) => {
 			const all = paths(nodes);
-			expect(anchorsOf(listed(all.map((path) => path.at(-1))))).toEqual(all.map((path) => `(${path.join(")(")})`));
+			expect(anchorsOf(listed(all.map((path) => path.at(-1))))).toEqual(
+				all.map((path) => `(${path.join(")(")})`),
+			);
 		});
 		fc.assert(property, { seed: 4, numRuns: 60 });
 	});
 
 	test("one element opens two levels, and flush text returns to the parent", () => {
-		const { blocks } = section(`${paragraphs("(a) <I>Wind.</I> (1) Light;", "(2) Strong.")}<FP>Both count.</FP>`);
+		const { blocks } = section(
+			`${paragraphs("(a) <I>Wind.</I> (1) Light;", "(2) Strong.")}<FP>Both count.</FP>`,
+		);
 		expect(blocks.map(({ anchor, text }) => `${anchor} ${text}`)).toEqual([
 			"(a) Wind.",
 			"(a)(1) Light;",
@@ -57,7 +63,9 @@ describe("the paragraph tree", () => {
 });
 
 test("a fraction or an exponent never runs into the digit before it", () => {
-	const body = paragraphs("2<FR>1/2</FR> miles, 1<sup>1</sup>⁄<sub>4</sub> miles, 10<SU>3</SU> feet");
+	const body = paragraphs(
+		"2<FR>1/2</FR> miles, 1<sup>1</sup>⁄<sub>4</sub> miles, 10<SU>3</SU> feet",
+	);
 	expect(sectionText(section(body))).toBe("2\u00a01/2 miles, 1\u00a01/4 miles, 10³ feet");
 });
 
@@ -91,7 +99,8 @@ describe("faults in a source", () => {
 		writeFileSync(join(process.env.SOURCES_DIR, "cfr/title-14-part-7.xml"), xml);
 		return readSources(problems, ["cfr-14"]);
 	};
-	const part = (body) => `<DIV5 N="7"><HEAD>PART 7—KITES</HEAD><DIV8 N="7.1"><HEAD>§ 7.1 Tails.</HEAD>${body}</DIV8></DIV5>`;
+	const part = (body) =>
+		`<DIV5 N="7"><HEAD>PART 7—KITES</HEAD><DIV8 N="7.1"><HEAD>§ 7.1 Tails.</HEAD>${body}</DIV8></DIV5>`;
 
 	test("a word or a digit that the sections lack is named", () => {
 		const parsed = parse(paragraphs("Stay 500 feet below the cloud."));
@@ -104,7 +113,10 @@ describe("faults in a source", () => {
 		const [usual, release] = [new Problems(), new Problems(true)];
 		expect(sectionText(read(part("<NEW>Kept</NEW>"), usual)[2])).toBe("Kept");
 		read(part("<NEW>Kept</NEW>"), release);
-		expect([usual.errors, usual.warnings]).toEqual([[], [expect.stringContaining("unknown element <NEW>")]]);
+		expect([usual.errors, usual.warnings]).toEqual([
+			[],
+			[expect.stringContaining("unknown element <NEW>")],
+		]);
 		expect(release.errors).toEqual([expect.stringContaining("title-14-part-7.xml")]);
 	});
 

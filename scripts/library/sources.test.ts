@@ -40,10 +40,11 @@ describeWithSource("cfr", "the library's sources", () => {
 		const levels = [/^AIM \d+$/, /^AIM \d+-\d+$/, /^AIM \d+-\d+-/, /^AIM Appendix/];
 		expect(levels.map((level) => matching(level).length)).toEqual([11, 47, 432, 5]);
 		const blocks = matching(/^AIM/).flatMap((section) => section.blocks);
-		const count = (kind, box) => blocks.filter((block) => block.kind === kind && (!box || block.box === box)).length;
+		const count = (kind, box) =>
+			blocks.filter((block) => block.kind === kind && (!box || block.box === box)).length;
 		expect([count("figure"), count("table")]).toEqual([244, 118]);
 		const boxes = ["note", "caution", "example", "reference", "phraseology"];
-		expect(boxes.map((box) => count("heading", box))).toEqual([413, 10, 219, 153, 16]);
+		expect(boxes.map((box) => count("heading", box))).toEqual([414, 9, 219, 153, 16]);
 		expect(library.definitions.filter(({ reach }) => reach === "aim")).toHaveLength(1561);
 	});
 
@@ -66,8 +67,21 @@ describeWithSource("cfr", "the library's sources", () => {
 		expect(anchorsOf(get("14 CFR 61.1"))).toContain("(b) Cross-country time (ii)(B)");
 	});
 
+	test("no paragraph of the rules that pilots train under is at an unusual level", () => {
+		const usual = /^\([a-z]+\)(\(\d+\)(\([ivx]+\)(\([A-Z]\)(\(\d+\)(\([ivx]+\))?)?)?)?)?$| /;
+		const odd = matching(/^14 CFR (43|61|67|68|91|141)\./).flatMap((section) =>
+			anchorsOf(section).flatMap((anchor) => (usual.test(anchor) ? [] : section.id + anchor)),
+		);
+		expect(odd).toEqual([]);
+	});
+
 	test("sections are in the order of their numbers", () => {
-		expect(matching(/^14 CFR (61\.1|61\.101|91\.3|91\.13)$/).map(({ id }) => id.slice(7))).toEqual(["61.1", "61.101", "91.3", "91.13"]);
+		expect(matching(/^14 CFR (61\.1|61\.101|91\.3|91\.13)$/).map(({ id }) => id.slice(7))).toEqual([
+			"61.1",
+			"61.101",
+			"91.3",
+			"91.13",
+		]);
 	});
 
 	test("editorial notes are set apart, and a subscript is kept", () => {
@@ -80,6 +94,7 @@ describeWithSource("cfr", "the library's sources", () => {
 		expect(definedIn("14 CFR 91.155", "flight visibility")).toBe("14 CFR 1.1");
 		expect(definedIn("14 CFR 61.109", "flight training")).toBe("14 CFR 61.1");
 		expect(definedIn("14 CFR 91.303", "aerobatic flight")).toBe("14 CFR 91.303");
+		expect(definedIn("14 CFR 61.93", "solo flight")).toBe("14 CFR 61.87");
 		expect(definedIn("49 CFR 830.5", "aircraft accident")).toBe("49 CFR 830.2");
 		expect(definedIn("AIM 4-1-13", "ATIS")).toBe("PCG AUTOMATIC TERMINAL INFORMATION SERVICE");
 		expect(definedIn("AIM 3-2-3", "CFR")).toBeUndefined();
@@ -87,14 +102,20 @@ describeWithSource("cfr", "the library's sources", () => {
 
 	test("parts 61 and 91 borrow definitions only from themselves and part 1", () => {
 		for (const part of [61, 91]) {
-			const marks = matching(new RegExp(`^14 CFR ${part}\\.`)).flatMap((section) => marksOf(section, "term"));
-			const homes = new Set(marks.map(({ definition }) => library.definitions[definition - 1].section.parent));
+			const marks = matching(new RegExp(`^14 CFR ${part}\\.`)).flatMap((section) =>
+				marksOf(section, "term"),
+			);
+			const homes = new Set(
+				marks.map(({ definition }) => library.definitions[definition - 1].section.parent),
+			);
 			expect([...homes].sort()).toEqual(["14 CFR 1", `14 CFR ${part}`]);
 		}
 	});
 
 	test("every section of a reading list exists", () => {
-		const missing = Object.values(readingLists).flat().filter((id) => !get(id) || /Reserved/.test(get(id).title));
+		const missing = Object.values(readingLists)
+			.flat()
+			.filter((id) => !get(id) || /Reserved/.test(get(id).title));
 		expect(missing).toEqual([]);
 	});
 });
@@ -108,23 +129,46 @@ describeWithSource("samples", "the publishers' own markup", (folder) => {
 
 	test("an eCFR response", () => {
 		const sections = whole((xml) => parseCfr(xml, "14"), "ecfr/title-14-part-135-2025-01.xml");
-		expect(sections).toContainEqual(expect.objectContaining({ id: "14 CFR 135.1", title: "Applicability" }));
+		expect(sections).toContainEqual(
+			expect.objectContaining({ id: "14 CFR 135.1", title: "Applicability" }),
+		);
 	});
 
 	test("AIM pages", () => {
 		const sections = whole(parseAim, "aim_html/chap4_section_1.html");
-		expect(sections.map(({ id }) => id.slice(4))).toEqual(["4-1-1", "4-1-2", "4-1-9", "4-1-15", "4-1-20"]);
+		expect(sections.map(({ id }) => id.slice(4))).toEqual([
+			"4-1-1",
+			"4-1-2",
+			"4-1-9",
+			"4-1-15",
+			"4-1-20",
+		]);
 		expect(sectionText(sections[4])).toContain("IDENT. Engage");
-		expect(whole(parseAim, "aim_html/appendix_1.html")[0].blocks.map(({ kind }) => kind)).toContain("figure");
+		expect(whole(parseAim, "aim_html/appendix_1.html")[0].blocks.map(({ kind }) => kind)).toContain(
+			"figure",
+		);
 		expect(sectionText(whole(parseAim, "aim_html/appendix_3.html")[0])).toContain("AAWU | ");
 	});
 
 	test("glossary pages", () => {
-		const letters = [..."knot"].map((letter) => whole(parseGlossary, `pcg_html/glossary-${letter}.html`));
-		const entries = letters.map((sections) => sections.flatMap(({ blocks }) => blocks.filter(({ defines }) => defines)).length);
+		const letters = [..."knot"].map((letter) =>
+			whole(parseGlossary, `pcg_html/glossary-${letter}.html`),
+		);
+		const entries = letters.map(
+			(sections) =>
+				sections.flatMap(({ blocks }) => blocks.filter(({ defines }) => defines)).length,
+		);
 		expect(entries).toEqual([1, 8, 44, 1]);
 		expect(letters.flat().map(({ id }) => id.slice(4))).toEqual(
-			expect.arrayContaining(["NAT HLA", "NAVSPEC", "NEGATIVE", "NIGHT", "NIGHT [ICAO]", "OFF-ROUTE VECTOR", "OUTER AREA"]),
+			expect.arrayContaining([
+				"NAT HLA",
+				"NAVSPEC",
+				"NEGATIVE",
+				"NIGHT",
+				"NIGHT [ICAO]",
+				"OFF-ROUTE VECTOR",
+				"OUTER AREA",
+			]),
 		);
 	});
 });
