@@ -91,7 +91,7 @@ function innerStart(piece: Piece): number | undefined {
 	const joint = lead > 0 ? text.slice(lead).match(/^(?: ?means)?[\s.:—-]*/)?.[0] : "";
 	const afterLead = lead + (joint?.length ?? 0);
 	if (/^\( ?[a1iAI] ?\)/.test(text.slice(afterLead))) return afterLead;
-	const plain = text.match(/^(?:[^.(]{1,60}\. |.*?[—:] ?)(?=\([1i]\) [A-Z])/)?.[0].length;
+	const plain = text.match(/^.*?[.—:] ?(?=\([1i]\) [A-Z])/)?.[0].length;
 	return piece.opening && plain && !/ \((2|ii)\) /.test(text.slice(plain)) ? plain : undefined;
 }
 
