@@ -10,6 +10,7 @@ import DefinitionSheet from "./DefinitionSheet";
 import ReaderBar from "./ReaderBar";
 import { ReadingContext } from "./readingContext";
 import SectionHead from "./SectionHead";
+import { useKeptSpot } from "./useKeptSpot";
 
 type Item = Block | { kind: "head" | "foot"; anchor: "" };
 
@@ -20,6 +21,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 	const blocks = splitLongTables(section.blocks);
 	const asked = indexOfAnchor(blocks, at);
 	const list = useRef<FlashListRef<Item>>(null);
+	const noteSpot = useKeptSpot(list);
 	const [lit, setLit] = useState(asked === undefined ? undefined : blocks[asked]);
 	const [inView, setInView] = useState<Item[]>();
 	const [query, setQuery] = useState("");
@@ -33,6 +35,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 		list.current?.scrollToIndex({ index: index + 1, animated: false });
 	};
 	const noteView = ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
+		noteSpot();
 		if (viewableItems.length > 0) setInView(viewableItems.map(({ item }) => item));
 	};
 	const drawItem = ({ item }: { item: Item }) => {
@@ -66,6 +69,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 				initialScrollIndex={asked === undefined || asked === 0 ? undefined : asked + 1}
 				viewabilityConfig={IN_VIEW}
 				onViewableItemsChanged={noteView}
+				onScroll={noteSpot}
 			/>
 			{definition !== undefined && (
 				<Suspense>
