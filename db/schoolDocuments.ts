@@ -1,6 +1,7 @@
 import type { Picture } from "@/domain/procedures/pictures";
 import type { Procedure } from "@/domain/procedures/types";
 import type { Question } from "@/domain/questions/types";
+import type { Airport, Outline, RouteBook } from "@/domain/routes/types";
 import type { School, SourceEdition } from "@/domain/school";
 import type { SqlReader } from "./connection";
 
@@ -11,6 +12,9 @@ export type SchoolDocuments = {
 	guide: Procedure[];
 	pictures: Record<string, Picture>;
 	questions: Question[];
+	routes: RouteBook;
+	outlines: Outline[];
+	faaAirports: Airport[];
 };
 
 export async function readSchoolDocument<Name extends keyof SchoolDocuments>(

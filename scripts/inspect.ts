@@ -3,6 +3,7 @@ import { addCountsCommand } from "./inspect/counts";
 import { addLibraryCommands } from "./inspect/library";
 import { addProcedureCommands } from "./inspect/procedures";
 import { addQuestionCommands } from "./inspect/questions";
+import { addRouteCommands } from "./inspect/routes";
 import { addSearchCommand } from "./inspect/search";
 import { runCommand } from "./shared/runCommand";
 
@@ -12,6 +13,7 @@ program
 	.option("--json", "print one JSON value a line");
 
 addProcedureCommands(program);
+addRouteCommands(program);
 addLibraryCommands(program);
 addCountsCommand(program);
 addQuestionCommands(program);

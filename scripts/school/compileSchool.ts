@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import type { SchoolDocuments } from "@/db/schoolDocuments";
 import type { SourceEdition } from "@/domain/school";
+import { compileRoutes } from "@/scripts/routes/compileRoutes";
 import { sourcePath } from "@/scripts/shared/paths";
 import type { Problems } from "@/scripts/shared/problems";
 import { checkHandbookReferences } from "./checkHandbookReferences";
@@ -34,6 +35,7 @@ export function compileSchool(dir: string, problems: Problems): SchoolDocuments 
 	return {
 		school,
 		editions: readEditions(),
+		...compileRoutes(context),
 		guide: guide.map(({ procedure }) => procedure),
 		pictures: readPictures(guide, problems),
 		questions: guide.flatMap(({ questions }) => questions),

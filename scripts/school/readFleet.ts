@@ -9,10 +9,9 @@ import type { Figures, Fleet, Model, Tail } from "@/domain/fleet/types";
 import type { Problems } from "@/scripts/shared/problems";
 import {
 	type CsvRow,
-	type CsvTable,
-	columnKey,
 	readCsv,
 	readOption,
+	refuseOtherColumns,
 	uniqueRows,
 } from "@/scripts/shared/readCsv";
 import { checkFigureOrder, FIGURE_COLUMNS, readFigure, readFigures } from "./readFigures";
@@ -27,17 +26,6 @@ const OPTIONAL_TAIL_COLUMNS = [
 	"surveillance codes",
 	"color",
 ];
-
-/** A misspelt column would otherwise drop a figure without a word. */
-function refuseOtherColumns(table: CsvTable, known: string[], problems: Problems): void {
-	const keys = new Set([...known, "notes"].map(columnKey));
-	for (const column of table.columns.filter((name) => !keys.has(columnKey(name)))) {
-		problems.error(
-			table.header,
-			`the column "${column}" is not known; put remarks in a column named "notes"`,
-		);
-	}
-}
 
 function readEquipment(row: CsvRow, keys: EquipmentKey[], problems: Problems): Partial<Equipment> {
 	return Object.fromEntries(

@@ -105,3 +105,14 @@ export function readOption<Option extends string>(
 		problems.error(row.place, `${column} is "${text}"; use one of: ${options.join(", ")}`);
 	return option;
 }
+
+/** A misspelt column would otherwise drop its values without a word. */
+export function refuseOtherColumns(table: CsvTable, known: string[], problems: Problems): void {
+	const keys = new Set([...known, "notes"].map(columnKey));
+	for (const column of table.columns.filter((name) => !keys.has(columnKey(name)))) {
+		problems.error(
+			table.header,
+			`the column "${column}" is not known; put remarks in a column named "notes"`,
+		);
+	}
+}
