@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
-import CardList from "@/components/ui/CardList";
 import ListCard from "@/components/ui/ListCard";
 import { space } from "@/constants/layout";
 import type { SectionEntry } from "@/domain/library/types";
+import ReturningList from "./ReturningList";
 
 type Props = {
 	entries: SectionEntry[];
@@ -16,6 +17,7 @@ type Props = {
 
 /** Parts, chapters or sections, under their subpart and subject headings. */
 export default function EntryList({ entries, head, foot, selectedId, onOpen }: Props) {
+	const list = useRef<FlashListRef<SectionEntry>>(null);
 	const drawEntry = ({ item, index }: { item: SectionEntry; index: number }) => {
 		const before = entries[index - 1]?.headings ?? [];
 		return (
@@ -44,7 +46,8 @@ export default function EntryList({ entries, head, foot, selectedId, onOpen }: P
 		);
 	};
 	return (
-		<CardList
+		<ReturningList
+			list={list}
 			data={entries}
 			keyExtractor={({ id }) => id}
 			renderItem={drawEntry}

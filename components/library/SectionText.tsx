@@ -1,6 +1,5 @@
 import type { FlashListRef, ViewToken } from "@shopify/flash-list";
 import { Suspense, useRef, useState } from "react";
-import CardList from "@/components/ui/CardList";
 import { indexOfAnchor } from "@/domain/library/paths";
 import { splitLongTables } from "@/domain/library/tables";
 import type { Block, Section } from "@/domain/library/types";
@@ -8,9 +7,9 @@ import BlockView from "./BlockView";
 import CitingProcedures from "./CitingProcedures";
 import DefinitionSheet from "./DefinitionSheet";
 import ReaderBar from "./ReaderBar";
+import ReturningList from "./ReturningList";
 import { ReadingContext } from "./readingContext";
 import SectionHead from "./SectionHead";
-import { useKeptSpot } from "./useKeptSpot";
 
 type Item = Block | { kind: "head" | "foot"; anchor: "" };
 
@@ -21,7 +20,6 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 	const blocks = splitLongTables(section.blocks);
 	const asked = indexOfAnchor(blocks, at);
 	const list = useRef<FlashListRef<Item>>(null);
-	const noteSpot = useKeptSpot(list);
 	const [lit, setLit] = useState(asked === undefined ? undefined : blocks[asked]);
 	const [inView, setInView] = useState<Item[]>();
 	const [query, setQuery] = useState("");
@@ -35,7 +33,6 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 		list.current?.scrollToIndex({ index: index + 1, animated: false });
 	};
 	const noteView = ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
-		noteSpot();
 		if (viewableItems.length > 0) setInView(viewableItems.map(({ item }) => item));
 	};
 	const drawItem = ({ item }: { item: Item }) => {
@@ -58,8 +55,8 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 				onQuery={setQuery}
 				onShow={show}
 			/>
-			<CardList
-				ref={list}
+			<ReturningList
+				list={list}
 				tabIndex={0}
 				testID="reader-text"
 				data={items}
@@ -69,7 +66,6 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 				initialScrollIndex={asked === undefined || asked === 0 ? undefined : asked + 1}
 				viewabilityConfig={IN_VIEW}
 				onViewableItemsChanged={noteView}
-				onScroll={noteSpot}
 			/>
 			{definition !== undefined && (
 				<Suspense>
