@@ -119,6 +119,15 @@ test("the part tree and a reading list lead to sections @phone", async ({ page }
 	await expect(path(page)).toHaveText("49 CFR 830.2");
 });
 
+test("a long part unfolds by subpart", async ({ page }) => {
+	await read(page, "14 CFR 91");
+	await button(page, /Subpart A—General/).click();
+	await button(page, /14 CFR 91\.3 /).click();
+	await expect(path(page)).toHaveText("91.3");
+	await button(page, /^Back$/).click();
+	await expect(button(page, /14 CFR 91\.3 /)).toBeVisible();
+});
+
 test("a section lists the procedures that cite it", async ({ page }) => {
 	await read(page, "14 CFR 91.103", "(b)(2)");
 	await scroll(page, 3000);

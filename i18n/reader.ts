@@ -18,6 +18,8 @@ export const readerText = {
 		"What each certificate's training draws on most. They are our choice, and not complete.",
 	readingList: (certificate: string) => `${certificate} reading list`,
 	sections: (count: number) => counted(count, "section"),
+	startingAt: (count: number, id = "") => `${counted(count, "section")}, from ${id}`,
+	appendices: "Appendices and special regulations",
 	bookmarks: "Bookmarks",
 	noBookmarks: "Tap the bookmark above a section to keep it here.",
 	bookmark: "Bookmark this section",

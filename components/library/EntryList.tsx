@@ -1,10 +1,14 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
 import ListCard from "@/components/ui/ListCard";
+import Touchable from "@/components/ui/Touchable";
 import { space } from "@/constants/layout";
+import { type TreeRow, treeRows } from "@/domain/library/tree";
 import type { SectionEntry } from "@/domain/library/types";
+import { readerText } from "@/i18n/reader";
 import ReturningList from "./ReturningList";
 
 type Props = {
@@ -17,44 +21,69 @@ type Props = {
 
 /** Parts, chapters or sections, under their subpart and subject headings. */
 export default function EntryList({ entries, head, foot, selectedId, onOpen }: Props) {
-	const list = useRef<FlashListRef<SectionEntry>>(null);
-	const drawEntry = ({ item, index }: { item: SectionEntry; index: number }) => {
-		const before = entries[index - 1]?.headings ?? [];
+	const list = useRef<FlashListRef<TreeRow>>(null);
+	const [opened, setOpened] = useState<string[]>([]);
+
+	const drawRow = ({ item }: { item: TreeRow }) => {
+		if (item.kind === "group") {
+			const { name, members, open } = item;
+			const toggle = () =>
+				setOpened(open ? opened.filter((other) => other !== name) : [...opened, name]);
+			return (
+				<Touchable aria-expanded={open} onPress={toggle} style={styles.group}>
+					<Icon name={open ? "chevron-down" : "chevron-forward"} size={18} color="accent" />
+					<View style={styles.name}>
+						<AppText variant="strong">{name || readerText.appendices}</AppText>
+						<AppText variant="small" color="muted">
+							{name
+								? readerText.startingAt(members.length, members[0]?.id)
+								: readerText.sections(members.length)}
+						</AppText>
+					</View>
+				</Touchable>
+			);
+		}
+		const { entry, headings } = item;
 		return (
 			<View style={styles.entry}>
-				{item.headings
-					.filter((heading, level) => heading !== before[level])
-					.map((heading) => (
-						<AppText
-							key={heading}
-							role="heading"
-							aria-level={3}
-							variant="label"
-							color="muted"
-							style={styles.heading}
-						>
-							{heading}
-						</AppText>
-					))}
+				{headings.map((heading) => (
+					<AppText
+						key={heading}
+						role="heading"
+						aria-level={3}
+						variant="label"
+						color="muted"
+						style={styles.heading}
+					>
+						{heading}
+					</AppText>
+				))}
 				<ListCard
-					eyebrow={item.kind === "glossary" ? undefined : item.id}
-					title={item.title}
-					selected={item.id === selectedId}
-					onPress={() => onOpen(item)}
+					eyebrow={entry.kind === "glossary" ? undefined : entry.id}
+					title={entry.title}
+					selected={entry.id === selectedId}
+					onPress={() => onOpen(entry)}
 				/>
 			</View>
 		);
 	};
+
 	return (
 		<ReturningList
 			list={list}
-			data={entries}
-			keyExtractor={({ id }) => id}
-			renderItem={drawEntry}
+			data={treeRows(entries, opened)}
+			keyExtractor={(row) => (row.kind === "group" ? `group ${row.name}` : row.entry.id)}
+			getItemType={({ kind }) => kind}
+			renderItem={drawRow}
 			ListHeaderComponent={head}
 			ListFooterComponent={foot}
 		/>
 	);
 }
 
-const styles = StyleSheet.create({ entry: { gap: space.xs }, heading: { paddingTop: space.sm } });
+const styles = StyleSheet.create({
+	group: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: space.xs },
+	name: { flex: 1 },
+	entry: { gap: space.xs },
+	heading: { paddingTop: space.sm },
+});

@@ -98,7 +98,7 @@ function isWorthMarking(
 ): boolean {
 	const [before, after] = [text.slice(Math.max(0, from - 30), from), text.slice(to, to + 30)];
 	if (everydayWords.has(key) || key.length < 2) return false;
-	if (/\w-$/.test(before) || /^-\w/.test(after)) return false;
+	if (/\w-$/.test(before) || /^(-\w| plans?\b)/.test(after)) return false;
 	if (!ratingWords.has(key)) return true;
 	return (
 		!/^ ([A-G]|[IVX]+|\d)\b/.test(after) && /\b(category|class|type)\b/.test(`${before} ${after}`)
