@@ -33,8 +33,24 @@ errors:
 acs: [PA.I.B, CA.I.B]
 handbooks:
   - { book: PHAK, section: Aircraft Inspections, page: 9-8 }
-  - { book: PHAK, section: Minimum Equipment Lists (MEL) and Operations With Inoperative Equipment, page: 9-9 }
-rules: [14 CFR 91.7, 14 CFR 91.9, 14 CFR 91.203, 14 CFR 91.205(b), 14 CFR 91.207(d), 14 CFR 91.213(d), 14 CFR 91.409, 14 CFR 91.411, 14 CFR 91.413, 14 CFR 21.197]
+  - {
+      book: PHAK,
+      section: Minimum Equipment Lists (MEL) and Operations With Inoperative Equipment,
+      page: 9-9,
+    }
+rules:
+  [
+    14 CFR 91.7,
+    14 CFR 91.9,
+    14 CFR 91.203,
+    14 CFR 91.205(b),
+    14 CFR 91.207(d),
+    14 CFR 91.213(d),
+    14 CFR 91.409,
+    14 CFR 91.411,
+    14 CFR 91.413,
+    14 CFR 21.197,
+  ]
 questions:
   - id: aboard
     step: documents

@@ -1,7 +1,8 @@
 title: Weight, balance and runway performance
 phase: preflight
 placements: { private: 1, commercial: 1 }
-keywords: [W&B, CG, center of gravity, density altitude, takeoff distance, landing distance, loading]
+keywords:
+  [W&B, CG, center of gravity, density altitude, takeoff distance, landing distance, loading]
 objective: Prove that the airplane is within its weight and balance limits for the whole flight, and that each runway is long enough with room to spare.
 setup:
   - Use this tail's current empty weight and moment, and the charts in its own handbook.

@@ -1,7 +1,8 @@
 title: Flight deck setup, passenger briefing and exchange of controls
 phase: preflight
 placements: { private: 1, commercial: 1 }
-keywords: [SAFETY briefing, cockpit management, seat belts, you have the controls, sterile cockpit, pax]
+keywords:
+  [SAFETY briefing, cockpit management, seat belts, you have the controls, sterile cockpit, pax]
 objective: Arrange the flight deck, prepare everyone aboard, and leave no doubt about who is flying.
 setup:
   - Preflight inspection complete, engine off and brakes set.
@@ -24,7 +25,7 @@ steps:
   - id: sterile
     text: Ask for quiet during taxi, takeoff and landing, except to point out traffic or anything that seems wrong. Invite questions.
   - id: exchange
-    text: "Agree who is pilot in command, and rehearse the three-step exchange: \"You have the flight controls\", \"I have the flight controls\", \"You have the flight controls\". Look to see that the other pilot has them."
+    text: 'Agree who is pilot in command, and rehearse the three-step exchange: "You have the flight controls", "I have the flight controls", "You have the flight controls". Look to see that the other pilot has them.'
   - id: fuel
     text:
       - when: { selector: left-right }

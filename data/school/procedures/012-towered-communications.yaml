@@ -17,7 +17,7 @@ steps:
     text: Call the tower when ready at the holding line. "Line up and wait" lets you onto the runway but is not a takeoff clearance.
   - id: inbound
     text: Inbound, copy the ATIS and call about 15 miles out. Enter Class D only after the controller answers with your call sign.
-    why: "\"Aircraft calling, stand by\" does not establish communication; your call sign and \"stand by\" does."
+    why: '"Aircraft calling, stand by" does not establish communication; your call sign and "stand by" does.'
   - id: exit
     text: After landing, taxi wholly past the holding marking, and change to ground when told to.
   - id: failure

@@ -43,7 +43,8 @@ errors:
   - Drifting over the boundary while waiting for a code.
   - Leaving the pattern on code 1234.
 acs: [PA.I.E, CA.I.E]
-rules: [14 CFR 91.161, 14 CFR 93.335, 14 CFR 93.339, 14 CFR 93.341, AIM 3-5-8, AIM 5-6-13, AIM 5-6-16]
+rules:
+  [14 CFR 91.161, 14 CFR 93.335, 14 CFR 93.339, 14 CFR 93.341, AIM 3-5-8, AIM 5-6-13, AIM 5-6-16]
 questions:
   - id: course
     step: training

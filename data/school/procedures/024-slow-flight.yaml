@@ -1,7 +1,8 @@
 title: Slow flight
 phase: maneuvers
 placements: { private: 1, commercial: 2, cfi: 1 }
-keywords: [MCA, minimum controllable airspeed, back side of the power curve, reversed command, stall horn]
+keywords:
+  [MCA, minimum controllable airspeed, back side of the power curve, reversed command, stall horn]
 objective: Fly straight, turn, climb and descend just above the stall warning, without setting it off.
 setup:
   - Pre-maneuver check and clearing turns complete, high enough to finish no lower than 1,500 ft AGL.

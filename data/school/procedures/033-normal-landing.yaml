@@ -1,7 +1,8 @@
 title: Normal landing
 phase: landing
 placements: { private: 1, commercial: 1, cfi: 1 }
-keywords: [flare, round out, stabilized approach, touch and go, full stop, aim point, final approach]
+keywords:
+  [flare, round out, stabilized approach, touch and go, full stop, aim point, final approach]
 objective: Fly a stable approach and touch down on the main wheels, on the centerline, at a chosen point.
 setup:
   - On downwind at pattern altitude and {Vdownwind}.

@@ -1,7 +1,8 @@
 title: Bounce, balloon and porpoise recovery
 phase: landing
 placements: { private: 1, cfi: 1 }
-keywords: [bounced landing, ballooning, porpoising, PIO, hard landing, float, wheelbarrow, bad landing]
+keywords:
+  [bounced landing, ballooning, porpoising, PIO, hard landing, float, wheelbarrow, bad landing]
 objective: Recognize a landing that has gone wrong, and choose at once between landing again and going around.
 setup:
   - Discuss this before flying; do not provoke these faults.
