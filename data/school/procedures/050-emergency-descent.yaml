@@ -1,0 +1,90 @@
+title: Emergency descent
+phase: emergency
+placements: { private: 1, commercial: 2 }
+keywords: [get down fast, rapid descent, spiral down]
+objective: Lose height as fast as the airplane safely allows, for a fire, smoke or a medical emergency.
+setup:
+  - In practice, clear the area below and pick a level-off altitude of at least 1,500 ft AGL.
+  - Where the airplane's handbook gives its own procedure, use that.
+steps:
+  - id: throttle
+    text:
+      - when: { carbHeat: routine }
+        text: Apply carburetor heat, then close the throttle.
+      - when: { pump: takeoff-landing }
+        text: Turn the electric fuel pump on and close the throttle.
+      - text: Close the throttle.
+  - id: drag
+    text:
+      - when: { gear: retractable }
+        text: Move the propeller control full forward and, below {VloDown}, lower the gear.
+    why: Both add drag, so you come down faster at the same speed.
+  - id: bank
+    text: Roll into a bank of 30° to 45° and lower the nose.
+    why: The bank keeps a positive load on the airplane as the nose drops, and lets you look for traffic and a landing site.
+  - id: speed
+    text:
+      - when: { gear: retractable }
+        text: In smooth air, descend at {Vle-10}, which leaves a margin below the gear limit of {Vle}.
+      - text: In smooth air, descend at {Vno-10}, which leaves a margin below the top of the green arc, {Vno}.
+  - id: rough
+    text: "In turbulence, stay below maneuvering speed: {Va} at maximum weight, and less when lighter."
+  - id: call
+    text: Declare the emergency as soon as you can, and complete the checklist for its cause.
+  - id: level
+    text: Start the level-off about 10 percent of the descent rate early. Roll the wings level first, then raise the nose smoothly.
+    why: Rolling and pulling together at high speed overloads the rising wing.
+  - id: recover
+    text: Land, or in practice add power gradually and complete the cruise checklist.
+tolerances:
+  private:
+    - Bank between 30° and 45°.
+    - Hold the chosen airspeed within +0/−10 knots, and level off within ±100 ft.
+  commercial:
+    - Bank between 30° and 45°.
+    - Hold the chosen airspeed within +0/−10 knots, and level off within ±100 ft.
+errors:
+  - Pushing over with wings level.
+  - Letting the speed run past the limit.
+  - Pulling up abruptly while still banked.
+acs: [PA.IX.A, CA.IX.A]
+handbooks:
+  - { book: AFH, section: Emergency Descents, page: 18-8 }
+rules: [14 CFR 91.3(b), AIM 6-3-1]
+questions:
+  - id: bank
+    step: bank
+    prompt: What bank do you use in an emergency descent?
+    answer: 30° to 45°
+    wrong:
+      - 10° to 15°
+      - 55° to 60°
+      - "None: wings level"
+  - id: speed
+    step: speed
+    prompt: What speed does the school use for an emergency descent in smooth air?
+    answer:
+      - when: { gear: retractable }
+        text: "{Vle-10}"
+      - text: "{Vno-10}"
+    typed: true
+  - id: rough
+    step: rough
+    certificate: commercial
+    prompt: In turbulence at maximum weight, what speed must an emergency descent stay below?
+    answer: "{Va}"
+    typed: true
+  - id: throttle
+    step: throttle
+    prompt: What are the first actions of an emergency descent?
+    answer:
+      - when: { carbHeat: routine }
+        text: Carburetor heat on, throttle closed
+      - when: { pump: takeoff-landing }
+        text: Electric fuel pump on, throttle closed
+      - text: Throttle closed
+  - id: level
+    step: level
+    certificate: commercial
+    prompt: Why roll the wings level before pulling out of an emergency descent?
+    answer: Rolling while pulling overloads a wing

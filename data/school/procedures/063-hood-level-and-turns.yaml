@@ -1,0 +1,61 @@
+title: "Hood work: straight-and-level and turns to headings"
+phase: maneuvers
+placements: { private: 2, cfi: 1 }
+keywords: [foggles, basic instrument, simulated instrument]
+objective: Hold altitude and heading, and turn to a heading, by the instruments alone.
+setup:
+  - With an instructor or safety pilot looking out, put on the view-limiting device in level, trimmed flight.
+steps:
+  - id: set
+    text: Set {cruisePower}, put the level attitude on the attitude indicator and trim.
+  - id: scan
+    text: "Look from the attitude indicator to one other instrument and back: altimeter, heading, airspeed, turn rate."
+  - id: correct
+    text: For an error under 100 ft, change pitch by about half a bar. Believe the instruments over your senses.
+  - id: enter
+    text: To turn, roll in on the attitude indicator to a standard rate, 3° a second, and add a little back pressure.
+    why: The bank needed is about 15 percent of true airspeed.
+  - id: small
+    text: For a small heading change, bank no more degrees than you have to turn.
+  - id: rollout
+    text: Start the roll-out half the bank angle before the new heading, and relax the back pressure.
+tolerances:
+  private:
+    - "Straight and level: altitude ±200 ft, heading ±20°, airspeed ±10 knots."
+    - "Turns: standard rate, altitude ±200 ft, roll-out ±10°, airspeed ±10 knots."
+  cfi:
+    - Demonstrate and explain the maneuver by instruments, and correct a learner's errors.
+errors:
+  - Staring at one instrument.
+  - Gripping the control wheel.
+  - Chasing the vertical speed.
+acs: [PA.VIII.A, PA.VIII.D]
+handbooks:
+  - { book: IFH, section: Straight-and-Level Flight, page: 7-2 }
+  - { book: IFH, section: Turns to Predetermined Headings, page: 7-20 }
+rules: [14 CFR 91.109(c), 14 CFR 61.109(a)(3)]
+questions:
+  - id: set
+    step: set
+    prompt: What power do you set for level cruise under the hood?
+    answer: "{cruisePower}"
+  - id: enter
+    step: enter
+    prompt: How many degrees a second is a standard-rate turn?
+    answer: 3°
+    typed: true
+  - id: rollout
+    step: rollout
+    prompt: You are turning right to 090° with 16° of bank. On what heading do you start the roll-out?
+    answer: 082°
+    wrong:
+      - 074°
+      - 090°
+      - 098°
+  - id: scan
+    step: scan
+    prompt: To which instrument does your scan keep returning?
+    answer: The attitude indicator
+    wrong:
+      - The vertical speed indicator
+      - The airspeed indicator

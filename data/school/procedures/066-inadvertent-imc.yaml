@@ -1,0 +1,64 @@
+title: "Inadvertent IMC: 180° turn and ATC help"
+phase: emergency
+placements: { private: 2 }
+keywords: [vfr into imc, in cloud, lost horizon]
+objective: Keep control in cloud and get back to visual conditions.
+setup:
+  - "Turn back or land while you can still see: this procedure is for when that has failed."
+steps:
+  - id: instruments
+    memory: true
+    text: Go to the instruments and stay there. Level the wings, hold altitude and trim.
+  - id: heading
+    memory: true
+    text: Note your heading and its reciprocal. If terrain is near, first climb straight ahead at {Vy}.
+  - id: turn
+    memory: true
+    text: Turn at no more than standard rate, about 15° of bank, to the reciprocal. It takes one minute.
+    why: The last place known to be clear is behind you.
+  - id: autopilot
+    text:
+      - when: { autopilot: fitted }
+        text: If you are trained on the autopilot, let it hold heading and altitude.
+  - id: heat
+    text:
+      - when: { induction: carburetor }
+        text: Turn pitot heat on, and apply carburetor heat if RPM falls.
+      - text: Turn pitot heat on.
+  - id: call
+    text: If you are not soon clear, squawk 7700 and call Mayday on your frequency or 121.5. Say that you are a VFR pilot in cloud.
+  - id: follow
+    text: "Do one thing at a time: turn, or climb, or descend. Keep your head still, and land as soon as you are clear."
+tolerances:
+  private:
+    - Altitude ±200 ft, heading ±20° and airspeed ±10 knots.
+errors:
+  - Looking outside for the ground.
+  - Banking steeply to get out sooner.
+  - Delaying the call for fear of trouble.
+acs: [PA.VIII.F]
+handbooks:
+  - { book: AFH, section: Attitude Control, page: 18-18 }
+rules: [AIM 6-2-1, AIM 6-3-1, AIM 8-1-5]
+questions:
+  - id: instruments
+    step: instruments
+    prompt: You have flown into cloud. What comes first?
+    answer: Wings level on the instruments
+    wrong:
+      - Descend until you see the ground
+      - Call ATC and declare an emergency
+  - id: turn
+    step: turn
+    prompt: How long does a standard-rate 180° turn take?
+    answer: 60 seconds
+    typed: true
+  - id: heading
+    step: heading
+    prompt: In cloud by accident with terrain near, at what speed do you climb?
+    answer: "{Vy}"
+    typed: true
+  - id: call
+    step: call
+    prompt: What do you tell ATC after entering cloud by accident?
+    answer: Mayday, and that you are a VFR pilot in cloud
