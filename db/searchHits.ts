@@ -17,7 +17,6 @@ export type Found = {
 
 /** A passage with less of the query than this is no better a place to start than the top. */
 const TELLING_SHARE = 0.4;
-const WHOLE_TITLE = 0.99;
 
 async function wordsToMark({ database, name }: SearchIndex, concepts: Concept[]) {
 	const rows = await database.getAllAsync<{ word: string }>(
@@ -41,12 +40,11 @@ export async function describeHits(
 	const plans = found.map((one) => {
 		const { document, label, passage, cited } = one;
 		const match = best.get(document);
-		const titled = label && !label.alias && label.share >= WHOLE_TITLE;
-		const telling = match && match.share >= TELLING_SHARE && !titled && !(cited && !label);
+		const telling = match && match.share >= TELLING_SHARE && !(cited && !label);
 		const opened = passage ?? (telling ? match.id : undefined);
-		const alias =
-			opened === undefined && (label?.share ?? 0) > (match?.share ?? 0) ? label?.alias : undefined;
-		const fallback = titled || cited ? undefined : match?.id;
+		const noted = opened === undefined && (label?.share ?? 0) > (match?.share ?? 0);
+		const alias = noted ? label?.alias : undefined;
+		const fallback = cited ? undefined : match?.id;
 		return {
 			one,
 			opened,

@@ -30,7 +30,7 @@ async function citedSection(index: SearchIndex, { readings, rest }: Citation): P
 function longerNumbers({ database, name }: SearchIndex, { readings }: Citation): Promise<Found[]> {
 	return database.getAllAsync(
 		`SELECT document, found.id, title FROM json_each(?) AS start JOIN ${name}_documents AS found
-		ON found.id > start.value AND found.id < start.value || '~' ORDER BY document LIMIT ${LONGER_NUMBERS}`,
+		ON found.id > start.value AND found.id < start.value || '~' ORDER BY +document LIMIT ${LONGER_NUMBERS}`,
 		[JSON.stringify(readings.map(({ id }) => id))],
 	);
 }
@@ -51,5 +51,9 @@ export async function searchLibrary(
 	if (!cited) return searchCollection(index, query, { ...options, last });
 	// The number alone finds the sections that mention it, and 121.5 the frequency.
 	const number = /^\d+ CFR (\d+\.\d+)/.exec(cited.id)?.[1] ?? "";
-	return searchCollection(index, `${citation.rest} ${number}`.trim(), { ...options, first, last });
+	return searchCollection(index, searchWords(citation.rest).length > 0 ? citation.rest : number, {
+		...options,
+		first,
+		last,
+	});
 }

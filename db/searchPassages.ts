@@ -1,12 +1,11 @@
+import { type BestPassage, choosePassages } from "@/domain/search/passages";
 import { PASSAGES_PER_DOCUMENT } from "@/domain/search/postings";
-import { massOf } from "@/domain/search/rank";
 import type { Concept } from "@/domain/search/types";
 import { LIST, type SearchIndex } from "./searchIndex";
 
 /** Passages are stored by falling prior, so stopping early drops only the least likely. */
 const PASSAGES_READ = 300;
 const MAX_CONCEPTS = 6;
-const LEAD_WORTH = 0.6;
 
 // Stems hold only letters, digits and points, so nothing typed can become FTS5 syntax.
 export const phraseOf = (stems: string[]): string => `"${stems.join(" ")}"`;
@@ -27,9 +26,7 @@ export async function documentsMatching(
 	return new Set(JSON.parse(row?.found ?? "[]"));
 }
 
-export type BestPassage = { id: number; share: number };
-
-/** For each document, the passage that holds the most of the query; the earliest, among equals. */
+/** For each document, the passage that best fits the query. */
 export async function bestPassages(
 	{ database, name }: SearchIndex,
 	documents: number[],
@@ -49,29 +46,17 @@ export async function bestPassages(
 			`SELECT lead.id, stems FROM json_each(?) AS document JOIN ${name}_leads AS lead
 			ON lead.id BETWEEN document.value * ${PASSAGES_PER_DOCUMENT} AND (document.value + 1) * ${PASSAGES_PER_DOCUMENT} - 1
 			WHERE EXISTS (SELECT 1 FROM ${LIST} WHERE instr(stems, value))`,
-			[JSON.stringify(documents), JSON.stringify(concepts.map(({ stem }) => ` ${stem} `))],
+			[
+				JSON.stringify(documents),
+				JSON.stringify(concepts.flatMap(({ variants }) => variants.map(({ term }) => ` ${term} `))),
+			],
 		),
 	]);
-	const mass = massOf(concepts);
-	const shares = new Map<number, number>();
-	concepts.forEach(({ rarity }, place) => {
-		for (const id of JSON.parse(rows[place]?.found ?? "[]") as number[]) {
-			shares.set(id, (shares.get(id) ?? 0) + rarity / mass);
-		}
-	});
-	for (const { id, stems } of leads) {
-		const held = concepts.filter(({ stem }) => stems.includes(` ${stem} `));
-		const fit = (massOf(held) / mass) * Math.sqrt(held.length / (stems.split(" ").length - 2));
-		shares.set(id, (shares.get(id) ?? 0) + LEAD_WORTH * fit);
-	}
-	const best = new Map<number, BestPassage>();
-	for (const [id, share] of shares) {
-		const document = Math.floor(id / PASSAGES_PER_DOCUMENT);
-		const rival = best.get(document);
-		const ahead = !rival || share > rival.share || (share === rival.share && id < rival.id);
-		if (ahead && id % PASSAGES_PER_DOCUMENT > 0) best.set(document, { id, share });
-	}
-	return best;
+	return choosePassages(
+		concepts,
+		rows.map(({ found }) => JSON.parse(found)),
+		leads,
+	);
 }
 
 export type StoredPassage = { id: number; anchor: string; text: string; tabular: number };

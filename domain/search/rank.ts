@@ -2,7 +2,7 @@ import { eachPosting, rarityOf } from "./postings";
 import type { Concept, Label } from "./types";
 
 /** What each kind of evidence adds, where every word at full weight gives 1. */
-const WORTH = { pairs: 0.3, onePassage: 0.08, phrase: 0.12, label: 0.45 };
+const WORTH = { pairs: 0.3, onePassage: 0.12, phrase: 0.15, label: 0.45 };
 
 export type Evidence = {
 	concepts: Concept[];
@@ -71,6 +71,7 @@ export function labelMatcher(concepts: Concept[]): (labels: Label[]) => LabelMat
 	);
 	return (labels) => {
 		let best: LabelMatch = { likeness: 0, share: 0 };
+		let titleShare: number | undefined;
 		for (const [labelMass, stems, alias] of labels) {
 			let shared = 0;
 			for (const variants of needles) {
@@ -78,7 +79,10 @@ export function labelMatcher(concepts: Concept[]): (labels: Label[]) => LabelMat
 			}
 			const share = shared / mass;
 			const likeness = share * Math.min(1, shared / labelMass);
-			if (likeness > best.likeness) best = { likeness, share, alias };
+			titleShare ??= share;
+			// An alias is worth showing only where it says more than the title, which is the first label.
+			if (likeness > best.likeness)
+				best = { likeness, share, alias: share > titleShare ? alias : undefined };
 		}
 		return best;
 	};

@@ -7,7 +7,7 @@ written: knowledge; signoff: endorsement; passenger: person occupant; pax: passe
 friend: passenger; family: passenger; kid: child; baby: child; infant: child; doctor: physician; teach: instruction training
 lesson: training; fly: flight operate; gas: fuel; avgas: fuel; broken: inoperative; broke: inoperative; inop: inoperative
 fail: failure; quit: failure; dead: inoperative failure; fix: repair; mechanic: maintenance; check: inspection test
-inspection: test check; old: age; expire: duration expiration; valid: duration; current: currency recent; currency: current recent
+inspection: test check; old: age; expire: duration expiration; valid: duration; good: duration; current: currency recent; currency: current recent
 renew: renewal recent; money: compensation; paid: compensation hire; pay: compensation expenses; cost: expenses; job: hire
 drink: alcohol; drunk: alcohol; beer: alcohol; medicine: medication drug; meds: medication drug; pill: medication drug
 weed: marijuana marihuana; marijuana: marihuana; sick: illness; tired: fatigue; eyesight: vision; glasses: lenses
@@ -18,7 +18,7 @@ wx: weather; vis: visibility; xc: cross; nav: navigation; comm: communications; 
 talk: communications; call: contact; freq: frequency; squawk: transponder code; strobe: anticollision; crash: accident
 paperwork: documents records; papers: documents; tell: notify report; throw: drop; sim: simulator; phone: electronic
 untowered: nontowered uncontrolled; nontowered: untowered uncontrolled; uncontrolled: nontowered; map: chart; plate: chart
-colour: color; bravo: b; charlie: c; delta: d; echo: e; golf: g; definition: defined; define: definition; ice: icing
+under: underlying below; airline: carrier; crop: agricultural; colour: color; bravo: b; charlie: c; delta: d; echo: e; golf: g; definition: defined; define: definition; ice: icing
 one: 1; two: 2; three: 3; four: 4; five: 5; six: 6; 1st: first; 2nd: second; 3rd: third; ft: feet; hr: hour; hrs: hours; kts: knots`;
 
 const entries = SYNONYMS.trim()

@@ -72,6 +72,7 @@ function libraryDocuments(sections: Section[], { notes, keyTerms }: Notes): Sear
 		const parent = kind === "glossary" ? undefined : byId.get(section.parent ?? "");
 		const part = /^\d+ CFR (\d+)/.exec(id)?.[1];
 		const note = noteOn.get(id);
+		// The titles of parts 61 and 91 fit nearly every query, and so tell nothing.
 		return {
 			id,
 			title,
@@ -79,7 +80,7 @@ function libraryDocuments(sections: Section[], { notes, keyTerms }: Notes): Sear
 			prior: priorOf(section, note !== undefined),
 			context: [
 				...(part ? [`part ${part}`] : []),
-				...(kind === "aim" && parent ? [parent.title] : []),
+				...(parent && part !== "61" && part !== "91" ? [parent.title] : []),
 				...headings,
 			],
 			passages: container ? [] : blocks.flatMap((block) => passageOf(block, section)),

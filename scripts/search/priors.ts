@@ -1,7 +1,7 @@
 import type { Section } from "@/domain/library/types";
 
 const NOTED = 1;
-const OTHER_OPERATORS = 0.55;
+const OTHER_OPERATORS = 0.6;
 
 /** How much of a student pilot's reading each stretch of the library is. The first pattern that fits decides. */
 const PRIORS: [RegExp, number][] = [
@@ -11,6 +11,7 @@ const PRIORS: [RegExp, number][] = [
 	[/^PCG .*\[ICAO\]/, 0.65],
 	[/^PCG/, 0.8],
 	[/^(14 CFR (21|39|45|47|71|73|93|95|97|99|105|119)|49 CFR 1540)\b/, 0.7],
+	[/^14 CFR (2[5-9]|3[1-8])\b/, 0.5],
 ];
 
 export function priorOf({ id, title }: Pick<Section, "id" | "title">, noted: boolean): number {
