@@ -16,3 +16,6 @@ export type KeyTerm = {
 	/** The id of the section that defines it. */
 	definedIn: string;
 };
+
+/** A note as the app shows it. The summary is null while its section's changed wording awaits review. */
+export type ShownNote = Pick<StudyNote, "id" | "title"> & { summary: string | null };

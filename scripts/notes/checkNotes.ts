@@ -1,0 +1,50 @@
+import type { Section } from "@/domain/library/types";
+import type { Place, Problems } from "@/scripts/shared/problems";
+import { type Approvals, isApproved } from "./approvals";
+import { missingFigures } from "./figures";
+import type { NoteFiles } from "./readNotes";
+import { wordingOf } from "./wording";
+
+/** A summary or a key term's definition, with the id of the section that it rests on. */
+export type Statement = { id: string; text: string; place: Place };
+
+export function statementsOf({ notes, keyTerms }: NoteFiles): Statement[] {
+	return [
+		...notes.map(({ id, summary, place }) => ({ id, text: summary, place })),
+		...keyTerms.map(({ definedIn, definition, place }) => ({
+			id: definedIn,
+			text: definition,
+			place,
+		})),
+	];
+}
+
+export function checkFigures({ text, place }: Statement, section: Section, problems: Problems): void {
+	for (const figure of missingFigures(text, wordingOf(section)))
+		problems.error(place, `the figure "${figure}" does not occur in ${section.id}`);
+}
+
+/** Returns the ids of the sections whose summary and key terms must be withheld. */
+export function checkNotes(
+	files: NoteFiles,
+	sections: Section[],
+	approvals: Approvals,
+	problems: Problems,
+): Set<string> {
+	const byId = new Map(sections.map((section) => [section.id, section]));
+	const withheld = new Set<string>();
+	for (const statement of statementsOf(files)) {
+		const { id, place } = statement;
+		const section = byId.get(id);
+		const sourceIsAbsent = !byId.has(id.slice(0, id.lastIndexOf(" ")));
+		if (sourceIsAbsent || withheld.has(id)) continue;
+		if (section && isApproved(section, approvals)) {
+			checkFigures(statement, section, problems);
+			continue;
+		}
+		withheld.add(id);
+		const cause = section ? "is not approved in its present wording" : "is not in the sources";
+		problems.warn(place, `${id} ${cause}, so its note is withheld: run npm run notes -- review`);
+	}
+	return withheld;
+}
