@@ -12,7 +12,10 @@ import {
 import type { Definition, Section, SectionEntry } from "@/domain/library/types";
 
 /** The screen suspends while library.db is opened and read. */
-function useLibrary<Data>(key: unknown[], read: (library: SqlReader) => Promise<Data>): Data {
+export function useLibrary<Data>(
+	key: unknown[],
+	read: (library: SqlReader) => Promise<Data>,
+): Data {
 	const queryFn = async () => read(await libraryDatabase());
 	return useSuspenseQuery({ queryKey: ["library", ...key], queryFn }).data;
 }

@@ -14,6 +14,7 @@ import { commonText } from "@/i18n/common";
 import { readerText } from "@/i18n/reader";
 import BookmarkButton from "./BookmarkButton";
 import EditionBanner from "./EditionBanner";
+import NoteShortcuts from "./NoteShortcuts";
 
 type Props = {
 	onOpen: (id: string) => void;
@@ -87,6 +88,7 @@ export default function LibraryHome({ onOpen, onBrowse, onReadingList, children 
 					))}
 				</RowGroup>
 			</Section>
+			{!first && <NoteShortcuts onOpen={onOpen} />}
 		</Page>
 	);
 }

@@ -3,12 +3,16 @@ import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import Page from "@/components/ui/Page";
 import { useContents } from "@/hooks/useLibrary";
+import { useNote } from "@/hooks/useNotes";
 import { readerText } from "@/i18n/reader";
+import NotePage from "./NotePage";
 
 export default function MissingSection({ id }: { id: string }) {
 	const roots = useContents();
+	const note = useNote(id);
 	const absent =
 		/^(14 CFR|49 CFR|AIM|PCG)/.test(id) && !roots.some((root) => id.startsWith(root.id));
+	if (absent && note) return <NotePage note={note} />;
 	return (
 		<Page>
 			<EmptyState

@@ -4,6 +4,7 @@ import { space } from "@/constants/layout";
 import type { Section } from "@/domain/library/types";
 import { readerText } from "@/i18n/reader";
 import EditionBanner from "./EditionBanner";
+import StudyNoteCard from "./StudyNoteCard";
 
 export default function SectionHead({ section }: { section: Section }) {
 	const { id, kind, source, title, headings } = section;
@@ -25,6 +26,7 @@ export default function SectionHead({ section }: { section: Section }) {
 				</AppText>
 			)}
 			<EditionBanner source={source} />
+			<StudyNoteCard id={id} />
 		</View>
 	);
 }

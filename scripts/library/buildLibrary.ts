@@ -1,4 +1,7 @@
+import { readApprovals } from "@/scripts/notes/approvals";
+import { checkNotes } from "@/scripts/notes/checkNotes";
 import { readNotes } from "@/scripts/notes/readNotes";
+import { writeNotes } from "@/scripts/notes/writeNotes";
 import { writeLibraryIndex } from "@/scripts/search/libraryIndex";
 import { writeDatabase } from "@/scripts/shared/nodeDatabase";
 import type { Problems } from "@/scripts/shared/problems";
@@ -9,11 +12,13 @@ import { writeDefinitions, writeSections } from "./writeSections";
 export function buildLibrary(file: string, problems: Problems): void {
 	const sections = readSources(problems);
 	const notes = readNotes(problems);
+	const withheld = checkNotes(notes, sections, readApprovals(problems), problems);
 	if (problems.errors.length > 0) return;
 	const definitions = markSections(sections);
 	writeDatabase(file, (database) => {
 		writeSections(database, sections);
 		writeDefinitions(database, definitions);
+		writeNotes(database, notes, withheld);
 		writeLibraryIndex(database, sections, notes);
 	});
 }

@@ -10,6 +10,7 @@ export const libraryTarget: ContentTarget = {
 		join(ROOT, "scripts/library"),
 		join(ROOT, "domain/search"),
 		join(ROOT, "scripts/search"),
+		join(ROOT, "scripts/notes"),
 		join(REFERENCE_DIR, "notes"),
 	],
 	build: async (file, problems) => (await import("./buildLibrary")).buildLibrary(file, problems),

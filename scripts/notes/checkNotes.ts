@@ -19,7 +19,11 @@ export function statementsOf({ notes, keyTerms }: NoteFiles): Statement[] {
 	];
 }
 
-export function checkFigures({ text, place }: Statement, section: Section, problems: Problems): void {
+export function checkFigures(
+	{ text, place }: Statement,
+	section: Section,
+	problems: Problems,
+): void {
 	for (const figure of missingFigures(text, wordingOf(section)))
 		problems.error(place, `the figure "${figure}" does not occur in ${section.id}`);
 }

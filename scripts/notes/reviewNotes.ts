@@ -32,7 +32,9 @@ export function describeChange(id: string, { statements, sections, approvals }: 
 		.filter((statement) => statement.id === id)
 		.flatMap(({ text }) => [
 			`Ours: ${text}`,
-			...missingFigures(text, wordingOf(section)).map((figure) => `! "${figure}" is not in the text`),
+			...missingFigures(text, wordingOf(section)).map(
+				(figure) => `! "${figure}" is not in the text`,
+			),
 		]);
 	const changes = wordingChanges(section, approvals.get(id)?.paragraphs ?? []);
 	return [`${id} ${section.title}`, ...ours, ...changes.flatMap(changeLines)].join("\n");

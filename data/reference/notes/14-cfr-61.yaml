@@ -171,7 +171,7 @@ notes:
     questions: Can a student pilot carry passengers? What visibility does a student need? Can a student fly above a cloud layer? Can a student fly to another country?
   - id: 14 CFR 61.93
     title: Solo cross-country
-    summary: A student needs cross-country training and endorsements to fly more than 25 nautical miles from the home airport or to land anywhere else, and an instructor reviews the planning of each cross-country. Separate endorsements allow practice at an airport within 25 nautical miles, or repeated trips to one within 50.
+    summary: A student needs cross-country training and endorsements to fly more than 25 nautical miles from the home airport or to land at any other airport, and an instructor reviews the planning of each cross-country. Separate endorsements allow practice at an airport within 25 nautical miles, or repeated trips to one within 50.
     terms: solo XC, student cross-country endorsement, repeated solo cross-country, solo to another airport
     questions: What endorsements do I need for a solo cross-country? How far can a student fly solo? Can I land solo at another airport? Must my instructor check my flight planning each time?
   - id: 14 CFR 61.95

@@ -296,7 +296,7 @@ notes:
     questions: Can I fly with something broken? What is a minimum equipment list? How do I placard inoperative equipment? Can I fly with a burned-out light?
   - id: 14 CFR 91.215
     title: Transponders
-    summary: An altitude-reporting transponder is required in Class A, B and C, within 30 nautical miles of listed Class B airports, above Class B and C up to 10,000 feet MSL, and at or above 10,000 feet MSL except at or below 2,500 feet above the surface. A working one must be on in controlled airspace.
+    summary: An altitude-reporting transponder is generally required in Class A, B and C, within 30 nautical miles of listed Class B airports, above Class B and C up to 10,000 feet MSL, and at or above 10,000 feet MSL except at or below 2,500 feet above the surface. A working one must be on in controlled airspace.
     terms: Mode C veil, Mode C, Mode S, xpdr, altitude encoder
     questions: Where do I need a transponder? What is the Mode C veil? Can I fly with a broken transponder? Must my transponder be on?
   - id: 14 CFR 91.225

@@ -211,7 +211,7 @@ notes:
     questions: What is IMSAFE? Can I fly on cold medicine? How does fatigue affect flying? How long should I wait after drinking?
   - id: AIM 8-1-2
     title: Hypoxia, ears and diving
-    summary: Oxygen is encouraged above 10,000 feet by day and 5,000 at night. After scuba diving wait at least 12 hours, or 24 after a dive needing a controlled ascent or before flying above 8,000 feet.
+    summary: Oxygen is encouraged above 10,000 feet by day and 5,000 at night. After scuba diving wait at least 12 hours, or 24 if the dive needed a controlled ascent or the flight goes above 8,000 feet.
     terms: hypoxia symptoms, scuba, the bends, decompression sickness, ear block, sinus block, Valsalva
     questions: What are the symptoms of hypoxia? How long after scuba diving can I fly? How do I clear my ears? When is oxygen recommended at night?
   - id: AIM 8-1-3
