@@ -26,6 +26,11 @@ steps:
     text: Score the flight on the risk assessment, reduce what you can, and decide. If any one item is outside your minimums, change the plan or stay on the ground.
   - id: triggers
     text: Set the conditions that will turn you back, and repeat the decision at the run-up and in flight.
+tolerances:
+  private:
+    - Assess your own fitness, name the day's hazards and explain your decision.
+  commercial:
+    - Assess your own fitness, name the day's hazards and explain your decision.
 errors:
   - Lowering a personal minimum on the day to fit the weather.
   - Treating legal currency as proficiency.

@@ -26,6 +26,11 @@ steps:
     text: If it is not required, have it removed or deactivated and placarded "Inoperative", with any maintenance recorded. Then decide that its loss is no hazard to this flight.
   - id: permit
     text: Report every defect to dispatch. An airplane that is unairworthy but safe to fly needs a special flight permit to go for repair.
+tolerances:
+  private:
+    - Find the required documents and inspections, and decide correctly about inoperative equipment.
+  commercial:
+    - Find the required documents and inspections, and decide correctly about inoperative equipment.
 errors:
   - Checking 91.205 alone and missing the equipment list.
   - Placarding an item without deactivating it.

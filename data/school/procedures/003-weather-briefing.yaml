@@ -30,6 +30,11 @@ steps:
     why: A TFR can appear or grow at short notice, above all around Washington.
   - id: decide
     text: Decide, and name the direction in which better weather lies and the airport you would divert to.
+tolerances:
+  private:
+    - Get a complete briefing, relate it to the flight and make a sound go or no-go decision.
+  commercial:
+    - Get a complete briefing, relate it to the flight and make a sound go or no-go decision.
 errors:
   - Reading only the METARs at each end.
   - Confusing UTC with local time, or cloud heights above ground with altitudes above sea level.

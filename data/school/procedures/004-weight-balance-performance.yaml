@@ -32,6 +32,11 @@ steps:
   - id: margin
     text: Add 50% to the book distances and compare them with the runway available. Check that the climb clears the terrain.
     why: The charts assume a sound airplane flown exactly, from a dry, level, paved runway.
+tolerances:
+  private:
+    - Compute weight, balance and performance from the handbook, and correct a loading that is out of limits.
+  commercial:
+    - Compute weight, balance and performance from the handbook, and correct a loading that is out of limits.
 errors:
   - Using the handbook's sample empty weight.
   - Entering a chart with density altitude when it asks for pressure altitude and temperature.

@@ -46,6 +46,11 @@ steps:
       - text: Check the tires for wear and inflation, the brakes for pad thickness and leaks, and strut extension.
   - id: last-look
     text: Remove tie-downs, chocks, covers and the tow bar, latch the baggage door, and stand back for one last look.
+tolerances:
+  private:
+    - Inspect by the checklist, and confirm that the airplane is airworthy and safe to fly.
+  commercial:
+    - Inspect by the checklist, and confirm that the airplane is airworthy and safe to fly.
 errors:
   - Trusting the fuel gauges without looking in the tanks.
   - Resuming after an interruption without going back a few items.

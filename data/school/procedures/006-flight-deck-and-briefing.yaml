@@ -39,6 +39,11 @@ steps:
   - id: autopilot
     when: { autopilot: fitted }
     text: Find the autopilot disconnect switch and circuit breaker.
+tolerances:
+  private:
+    - Secure all items, set up the avionics and give a complete passenger briefing.
+  commercial:
+    - Secure all items, set up the avionics and give a complete passenger briefing.
 errors:
   - Letting go of the controls before the other pilot confirms.
   - Describing the door latch without having the passenger try it.

@@ -65,6 +65,11 @@ steps:
     why: This proves the engine-driven pump.
   - id: after
     text: Check that the alternator is charging, turn on the avionics, raise the flaps and lean for taxi.
+tolerances:
+  private:
+    - Position the airplane safely, clear the area and start by the checklist.
+  commercial:
+    - Position the airplane safely, clear the area and start by the checklist.
 errors:
   - Calling "Clear" while already cranking.
   - Pumping the throttle, which can pool fuel and start a fire.

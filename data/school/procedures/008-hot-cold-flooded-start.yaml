@@ -42,6 +42,11 @@ steps:
     why: Cranking draws the flames into the engine.
   - id: running
     text: Once it runs, set {groundRpm} and confirm oil pressure. Let a cold engine warm before the run-up.
+tolerances:
+  private:
+    - Choose the start that fits the conditions, and respect the starter's limits.
+  commercial:
+    - Choose the start that fits the conditions, and respect the starter's limits.
 errors:
   - Adding prime to a flooded engine.
   - Being slow on the throttle after a flooded start, so that the airplane lunges.

@@ -25,6 +25,11 @@ steps:
     text: Stop short of the solid lines of a runway holding marking. At a towered airport you need an explicit clearance for each runway you cross, active or not. Look both ways even when cleared.
   - id: lost
     text: If unsure of your position, get clear of any runway, stop, tell ground control and ask for progressive taxi.
+tolerances:
+  private:
+    - Check the brakes, hold the controls for the wind, and obey every marking, sign and clearance.
+  commercial:
+    - Check the brakes, hold the controls for the wind, and obey every marking, sign and clearance.
 errors:
   - Riding the brakes against power.
   - Looking down at a checklist or screen while moving.

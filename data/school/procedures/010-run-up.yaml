@@ -55,6 +55,11 @@ steps:
     text: Test the autopilot and its disconnect as its supplement directs, leave it off and recheck the trim.
   - id: final
     text: Set radios and transponder, latch doors and windows, check belts and lights, and give the takeoff briefing.
+tolerances:
+  private:
+    - Complete the checklist with attention inside and out, and confirm that the engine is fit for takeoff.
+  commercial:
+    - Complete the checklist with attention inside and out, and confirm that the engine is fit for takeoff.
 errors:
   - Taking off with the key on one magneto.
   - Leaving the mixture leaned for taxi.

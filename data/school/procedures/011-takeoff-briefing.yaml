@@ -29,6 +29,11 @@ steps:
     why: No one height is safe. It depends on the airplane, weight, wind, runway and your practice.
   - id: departure
     text: State the first heading and altitude, any airspace to avoid, and who flies in an emergency.
+tolerances:
+  private:
+    - Review takeoff performance and the plan for a failure before taking the runway.
+  commercial:
+    - Review takeoff performance and the plan for a failure before taking the runway.
 errors:
   - Reciting the same words for every runway.
   - Briefing a height above ground without converting it to an altimeter reading.

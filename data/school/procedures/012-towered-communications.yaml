@@ -28,6 +28,11 @@ steps:
     text: On the ground, steady green is cleared for takeoff; flashing green, cleared to taxi; steady red, stop; flashing red, taxi clear of the runway; flashing white, return to your starting point.
   - id: acknowledge
     text: Alternating red and green always means use extreme caution. Acknowledge by rocking the wings in flight, moving the ailerons or rudder on the ground, or flashing a light at night.
+tolerances:
+  private:
+    - Use the right frequencies and standard phrases, and read back and follow instructions.
+  commercial:
+    - Use the right frequencies and standard phrases, and read back and follow instructions.
 errors:
   - Answering a hold-short instruction with "roger".
   - Acting on the clearance you expected, or on one for a similar call sign.

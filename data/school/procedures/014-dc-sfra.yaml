@@ -37,6 +37,11 @@ steps:
     text: For pattern work without an operating tower, file an SFRA plan for it, get and squawk a discrete code, announce on the CTAF and monitor 121.5 if able.
   - id: intercept
     text: If you are intercepted, follow the interceptor and call on 121.5. If red and green warning lights are aimed at you, turn away from the center of the zone and call ATC at once.
+tolerances:
+  private:
+    - Identify the special flight rules area and meet each of its requirements.
+  commercial:
+    - Identify the special flight rules area and meet each of its requirements.
 errors:
   - Pressing the transponder's VFR button from habit.
   - Filing only the outbound plan.

@@ -38,6 +38,11 @@ steps:
     text: Once under control, tell the tower or traffic and leave the runway at taxi speed. For fire or smoke, stop, shut down and get out.
   - id: cause
     text: Find the cause and let the brakes cool before another attempt, from the full length.
+tolerances:
+  private:
+    - Recognize the need to stop, and do so promptly with directional control.
+  commercial:
+    - Recognize the need to stop, and do so promptly with directional control.
 errors:
   - Trying to diagnose the fault while still accelerating.
   - Braking with power still on.

@@ -28,6 +28,11 @@ steps:
     text: If speed or sink rate changes sharply near the ground, apply full power, level the wings and pitch to climb, easing off at any stall warning. Clean up only once climbing away, then hold {Vy}.
   - id: report
     text: Report the shear with its height and the knots gained or lost.
+tolerances:
+  private:
+    - Identify the hazard, and choose a path and timing that avoid it.
+  cfi:
+    - Identify the hazard, and choose a path and timing that avoid it.
 errors:
   - Sinking below a larger aircraft's glidepath.
   - Accepting an immediate takeoff when you would rather wait.

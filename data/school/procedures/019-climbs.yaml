@@ -31,6 +31,11 @@ steps:
         text: Let the airplane accelerate, then set {cruisePower}, throttle first and then propeller. Trim and lean.
       - text: Let the airplane accelerate, then set {cruisePower}. Trim and lean.
     why: Reducing power first leaves you slow and retrimming for minutes.
+tolerances:
+  private:
+    - Enter, hold and leave a coordinated climb at a constant airspeed, in trim.
+  cfi:
+    - Enter, hold and leave a coordinated climb at a constant airspeed, in trim.
 errors:
   - Chasing the airspeed needle.
   - Holding the heading with right aileron instead of rudder.

@@ -24,6 +24,11 @@ steps:
   - id: slow
     text: To slow to {Vdownwind}, set about {downwindPower}, raise the nose gradually to hold altitude, and retrim.
     why: A slower wing needs a greater angle of attack for the same lift.
+tolerances:
+  private:
+    - Hold altitude and heading by outside references, coordinated and in trim.
+  cfi:
+    - Hold altitude and heading by outside references, coordinated and in trim.
 errors:
   - Sighting over the center of the cowling instead of straight ahead.
   - Flying one wing low and holding the heading with rudder.

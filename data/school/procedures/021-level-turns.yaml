@@ -26,6 +26,11 @@ steps:
     text: "Remember that bank in a level turn raises the stall speed above the wings-level {Vs1}: by about 7% at 30° and 19% at 45°."
   - id: rollout
     text: Lead the rollout by half the bank angle. Use aileron and rudder together and release the back pressure as the wings level.
+tolerances:
+  private:
+    - Clear the area, then enter, hold and leave a coordinated level turn.
+  cfi:
+    - Clear the area, then enter, hold and leave a coordinated level turn.
 errors:
   - Leaning away from the turn.
   - Climbing in right turns and descending in left ones, because the nose looks different from one seat.

@@ -39,6 +39,11 @@ steps:
       - when: { induction: carburetor }
         text: About 100 ft above the target, add power and raise the nose to level. Set carburetor heat off and {cruisePower}, then trim.
       - text: About 100 ft above the target, add power and raise the nose to level. Set {cruisePower}, then trim.
+tolerances:
+  private:
+    - Enter, hold and leave a coordinated descent at a constant airspeed, in trim.
+  cfi:
+    - Enter, hold and leave a coordinated descent at a constant airspeed, in trim.
 errors:
   - Raising the nose to stretch a glide.
   - Lowering the nose at once and wasting the spare speed.

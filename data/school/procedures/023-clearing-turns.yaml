@@ -28,6 +28,13 @@ steps:
     why: The turns uncover what the wings and nose hide, and make you easier to see.
   - id: begin
     text: Pick an outside reference, note heading and altitude, and begin at once. Clear again before the next maneuver.
+tolerances:
+  private:
+    - Clear the area before each maneuver, and keep looking for traffic during it.
+  commercial:
+    - Clear the area before each maneuver, and keep looking for traffic during it.
+  cfi:
+    - Clear the area before each maneuver, and keep looking for traffic during it.
 errors:
   - Turning without really looking.
   - Forgetting to look below before a stall.

@@ -73,6 +73,11 @@ steps:
     text: Ease out of the dive, without a second stall and before the speed nears {Vne}. Retract the flaps if they are down.
   - id: after
     text: Add power once the nose is above the horizon and the speed is falling. Land, and report the spin so that the airplane can be inspected.
+tolerances:
+  private:
+    - Explain how a spin begins, its phases and the recovery for this airplane. No spin is flown on this test.
+  commercial:
+    - Explain how a spin begins, its phases and the recovery for this airplane. No spin is flown on this test.
 errors:
   - Using aileron against the rotation.
   - Holding the wheel back because the nose is low.

@@ -46,6 +46,11 @@ steps:
     why: It is already near the landing attitude, so a normal pull balloons or strikes the tail.
   - id: rollout
     text: Go around if you will not touch down in the first third of the runway. Once down, lower the nosewheel and brake steadily.
+tolerances:
+  private:
+    - Recognize the malfunction, complete the checklist and land from a stable approach.
+  cfi:
+    - Recognize the malfunction, complete the checklist and land from a stable approach.
 errors:
   - Flying the full-flap speed.
   - Diving to lose height.

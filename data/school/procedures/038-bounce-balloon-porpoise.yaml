@@ -38,6 +38,11 @@ steps:
   - id: report
     text: Report any hard or nosewheel-first landing before the airplane flies again.
     why: A bent firewall or mount may not show on a walkaround.
+tolerances:
+  private:
+    - Go around promptly whenever the landing cannot be made safely.
+  cfi:
+    - Go around promptly whenever the landing cannot be made safely.
 errors:
   - Pushing forward to make the airplane land.
   - Trying to save a second bounce.

@@ -1,7 +1,8 @@
 title: Forced landing without power
 phase: emergency
 placements: { private: 1, commercial: 1 }
-keywords: [engine out, dead stick, off airport, off field, emergency landing, mayday, field selection]
+keywords:
+  [engine out, dead stick, off airport, off field, emergency landing, mayday, field selection]
 objective: Glide to a chosen field, secure the airplane and touch down into the wind, slowly and under control.
 setup:
   - The restart has failed, or there is no height to try one.

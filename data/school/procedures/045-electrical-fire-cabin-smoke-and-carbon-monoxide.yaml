@@ -1,7 +1,8 @@
 title: Electrical fire, cabin smoke and carbon monoxide
 phase: emergency
 placements: { private: 1, commercial: 1 }
-keywords: [smoke in cockpit, fumes, burning smell, co, exhaust leak, headache, cabin fire, extinguisher]
+keywords:
+  [smoke in cockpit, fumes, burning smell, co, exhaust leak, headache, cabin fire, extinguisher]
 objective: Tell an electrical fire from an exhaust leak, remove the source, clear the air and land.
 setup:
   - "Burning insulation smells sharp and acrid. Carbon monoxide has no smell: its signs are a detector warning, headache, drowsiness or dizziness, often with the heater on."

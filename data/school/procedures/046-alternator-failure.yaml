@@ -1,7 +1,8 @@
 title: Alternator failure
 phase: emergency
 placements: { private: 1, commercial: 1 }
-keywords: [low voltage, electrical failure, low volts, dead battery, ammeter, load shed, overvoltage]
+keywords:
+  [low voltage, electrical failure, low volts, dead battery, ammeter, load shed, overvoltage]
 objective: Recognize that the battery is carrying the load, try one reset, and land while it still has charge.
 setup:
   - The engine does not depend on the electrical system. How long the battery lasts depends on its age and the load, so count on minutes.

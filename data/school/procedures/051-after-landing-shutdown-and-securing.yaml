@@ -51,7 +51,8 @@ errors:
   - Keeping quiet about a fault or a hard landing.
 acs: [PA.XII.A, CA.XI.A]
 handbooks:
-  - { book: AFH, section: Taxiing, page: 2-18 }
+  - { book: AFH, section: After Landing, page: 2-22 }
+  - { book: AFH, section: Engine Shutdown, page: 2-23 }
 rules: [AIM 4-3-21]
 questions:
   - id: clear

@@ -35,7 +35,7 @@ errors:
   - Guessing instead of looking it up.
 acs: [PA.I.A, IR.I.A, CA.I.A, AI.III.A]
 handbooks:
-  - { book: AFH, section: Role of the FAA, page: 1-2 }
+  - { book: PHAK, section: Practical Test, page: 1-22 }
 rules: [14 CFR 61.39, 14 CFR 61.43, 14 CFR 61.45]
 questions:
   - id: knowledge
