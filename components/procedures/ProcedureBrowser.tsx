@@ -1,10 +1,8 @@
-import { lazy } from "react";
 import SplitView from "@/components/ui/SplitView";
 import { useSelection } from "@/hooks/useSelection";
 import AirplaneSummary from "./AirplaneSummary";
 import ProcedureList from "./ProcedureList";
-
-const ProcedurePage = lazy(() => import("./ProcedurePage"));
+import ProcedurePage from "./ProcedurePage";
 
 export default function ProcedureBrowser() {
 	const selection = useSelection((id) => `/procedure/${id}`);

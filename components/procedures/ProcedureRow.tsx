@@ -17,7 +17,7 @@ import { procedureText as text } from "@/i18n/procedures";
 import HighlightButton from "./HighlightButton";
 import QuickSpeeds from "./QuickSpeeds";
 
-const Swipe = lazy(() => import("@/components/ui/Swipe"));
+const Swipe = lazy(async () => ({ default: (await import("@/components/ui/animated")).Swipe }));
 
 type Props = {
 	procedure: Procedure;

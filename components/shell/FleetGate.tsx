@@ -1,10 +1,9 @@
-import { lazy, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import FirstRun from "@/components/settings/FirstRun";
 import { listAirplanes } from "@/domain/fleet/airplanes";
 import { FleetContext } from "@/hooks/useAirplane";
 import { useSchool } from "@/hooks/useSchool";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
-
-const FirstRun = lazy(() => import("@/components/settings/FirstRun"));
 
 /** Shows the app once an airplane of the fleet is chosen. It never picks one for the user. */
 export default function FleetGate({ children }: { children: ReactNode }) {

@@ -29,6 +29,7 @@ export default function Startup({ children }: { children: ReactNode }) {
 			storedSettingsLoaded(),
 			queryClient.prefetchQuery(schoolDocumentQuery("school")),
 			queryClient.prefetchQuery(schoolDocumentQuery("guide")),
+			queryClient.prefetchQuery(schoolDocumentQuery("pictures")),
 		]).then(() => setRead(true));
 	}, []);
 

@@ -14,7 +14,7 @@ const text = studyText.home;
 const RING_SIZE = 92;
 
 /** It brings the animation library, so it is drawn after the rest. */
-const Ring = lazy(() => import("./Ring"));
+const Ring = lazy(async () => ({ default: (await import("@/components/ui/animated")).Ring }));
 
 export default function StateSummary({ states }: { states: StudyState[] }) {
 	const countOf = (wanted: StudyState) => states.filter((state) => state === wanted).length;

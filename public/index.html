@@ -1,0 +1,22 @@
+<!doctype html>
+<html lang="en">
+	<head>
+		<meta charset="utf-8">
+		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
+		<title>%WEB_TITLE%</title>
+		<script>
+			// SQLite loads while the app's script does; the first database to open takes this worker.
+			window.spareWorkers = [new Worker("/database-worker.js", { type: "module" })];
+		</script>
+		<style>
+			html, body, #root { height: 100%; margin: 0; }
+			body { overflow: hidden; }
+			#root { display: flex; }
+			@media (prefers-color-scheme: dark) { body { background: #091017; } }
+		</style>
+	</head>
+	<body>
+		<noscript>This app needs JavaScript.</noscript>
+		<div id="root"></div>
+	</body>
+</html>
