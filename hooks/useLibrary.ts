@@ -2,32 +2,22 @@ import { useSuspenseQuery } from "@tanstack/react-query";
 import type { SqlReader } from "@/db/connection";
 import { listOtherDefinitions, readDefinition } from "@/db/definitions";
 import { libraryDatabase } from "@/db/libraryDatabase";
-import {
-	listContents,
-	listEntries,
-	type Neighbours,
-	readNeighbours,
-	readSection,
-} from "@/db/sections";
+import { listContents, listEntries, readSection } from "@/db/sections";
 import type { Definition, Section, SectionEntry } from "@/domain/library/types";
 
-/** The screen suspends while library.db is opened and read. */
-export function useLibrary<Data>(
-	key: unknown[],
-	read: (library: SqlReader) => Promise<Data>,
-): Data {
-	const queryFn = async () => read(await libraryDatabase());
-	return useSuspenseQuery({ queryKey: ["library", ...key], queryFn }).data;
+type Read<Data> = (library: SqlReader) => Promise<Data>;
+
+export function libraryQuery<Data>(key: unknown[], read: Read<Data>) {
+	return { queryKey: ["library", ...key], queryFn: async () => read(await libraryDatabase()) };
 }
 
-export function useSection(id: string): Neighbours & { section?: Section } {
-	return useLibrary(["section", id], async (library) => {
-		const [section, neighbours] = await Promise.all([
-			readSection(library, id),
-			readNeighbours(library, id),
-		]);
-		return { section, ...neighbours };
-	});
+/** The screen suspends while library.db is opened and read. */
+export function useLibrary<Data>(key: unknown[], read: Read<Data>): Data {
+	return useSuspenseQuery(libraryQuery(key, read)).data;
+}
+
+export function useSection(id: string): Section | null {
+	return useLibrary(["section", id], async (library) => (await readSection(library, id)) ?? null);
 }
 
 export function useContents(parent?: string): SectionEntry[] {

@@ -7,6 +7,6 @@ export default function Branch({
 	id,
 	...list
 }: Omit<ComponentProps<typeof Contents>, "section"> & { id: string }) {
-	const { section } = useSection(id);
+	const section = useSection(id);
 	return section && <Contents section={section} {...list} />;
 }

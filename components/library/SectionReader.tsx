@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import { startTransition, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import Loading from "@/components/ui/Loading";
 import type { Target } from "@/domain/library/paths";
-import { useSection } from "@/hooks/useLibrary";
+import { useOpenSection } from "@/hooks/useOpenSection";
 import Contents from "./Contents";
 import MissingSection from "./MissingSection";
 import NeighbourBar from "./NeighbourBar";
@@ -19,12 +20,13 @@ export default function SectionReader({ id, at, onTurn }: Props) {
 	const asked = `${id} ${at}`;
 	const [turned, setTurned] = useState<{ asked: string; to?: string }>({ asked });
 	if (turned.asked !== asked) setTurned({ asked });
-	const shown = turned.asked === asked && turned.to ? { id: turned.to } : { id, at };
-	const { section, previous, next } = useSection(shown.id);
+	const shown = useOpenSection(
+		turned.asked === asked && turned.to ? { id: turned.to } : { id, at },
+	);
+	const turn = onTurn ?? ((to: string) => setTurned({ asked, to }));
 
-	const turn = (to: string) =>
-		startTransition(() => (onTurn ? onTurn(to) : setTurned({ asked, to })));
-
+	if (!shown) return <Loading />;
+	const { section, previous, next } = shown;
 	if (!section) return <MissingSection id={shown.id} />;
 	if (section.container)
 		return (
