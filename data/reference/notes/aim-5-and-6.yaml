@@ -166,7 +166,7 @@ notes:
     questions: What does it mean when a fighter rocks its wings? How do I answer an interceptor? How do I signal that I cannot comply?
   - id: AIM 5-6-16
     title: Visual warning system
-    summary: Alternating red and green lights aimed at you near Washington mean that ATC has not identified you. Call ATC, or 121.5, at once, and if not in contact turn directly away from the center of the restricted zone.
+    summary: Alternating red and green lights aimed at you near Washington mean that ATC has not identified you. Call ATC, or 121.5, at once, and if not in contact turn directly away from the center of the DC SFRA.
     terms: VWS, red green laser, SFRA laser
     questions: What do red and green lights near Washington mean? What do I do if the warning system lights me? Is the warning laser harmful?
   - id: AIM 6-1-1
