@@ -58,6 +58,8 @@ export const studyText = {
 		reportHint: "How often and how well you studied",
 		differences: "Airplane differences",
 		differencesHint: "Only what changes from another airplane",
+		highlights: "Highlights",
+		highlightsHint: (count: number) => `Study the ${counted(count, "procedure")} you highlighted`,
 		comingFrom: "Which airplane do you know already?",
 		readiness: (certificate: string) => `${certificate} progress checks`,
 		readinessHint: "Each check includes the stages before it. Weakest procedures first.",

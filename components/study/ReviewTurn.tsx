@@ -54,29 +54,32 @@ export default function ReviewTurn({
 					<Button look="primary" label={text.reveal} onPress={() => onAnswer("")} />
 				</>
 			)}
+			{verdict && asked.format !== "choice" && (
+				<Card role="status" accessibilityLiveRegion="polite" tone={verdict.tone}>
+					<AppText variant="eyebrow" color={verdict.tone}>
+						{verdict.label}
+					</AppText>
+					<AppText variant="heading">
+						{verdict.tone === "danger" ? text.answerIs(asked.answer) : asked.answer}
+					</AppText>
+					{given ? <AppText variant="small">{text.youAnswered(given)}</AppText> : null}
+				</Card>
+			)}
 			{verdict && (
-				<>
-					<Card role="status" accessibilityLiveRegion="polite" tone={verdict.tone}>
-						<AppText variant="eyebrow" color={verdict.tone}>
+				<Card>
+					{asked.format === "choice" && (
+						<AppText
+							role="status"
+							accessibilityLiveRegion="polite"
+							variant="eyebrow"
+							color={verdict.tone}
+						>
 							{verdict.label}
 						</AppText>
-						<AppText variant="heading">
-							{verdict.tone === "danger" ? text.answerIs(asked.answer) : asked.answer}
-						</AppText>
-						{asked.format === "number" && given ? (
-							<AppText variant="small">{text.youAnswered(given)}</AppText>
-						) : null}
-					</Card>
-					<Card>
-						<StepLine step={step} />
-						<StepLink
-							procedureId={procedureId}
-							title={title}
-							stepId={step.id}
-							number={step.number}
-						/>
-					</Card>
-				</>
+					)}
+					<StepLine step={step} />
+					<StepLink procedureId={procedureId} title={title} stepId={step.id} number={step.number} />
+				</Card>
 			)}
 		</>
 	);

@@ -3,6 +3,7 @@ import { useState } from "react";
 import AirplanePicker from "@/components/fleet/AirplanePicker";
 import Cluster from "@/components/ui/Cluster";
 import Sheet from "@/components/ui/Sheet";
+import { useHighlights } from "@/hooks/useHighlights";
 import { studyText } from "@/i18n/study";
 import ActionTile from "./ActionTile";
 
@@ -10,6 +11,7 @@ const text = studyText.home;
 
 export default function StudyActions() {
 	const [comparing, setComparing] = useState(false);
+	const highlights = [...useHighlights().ids];
 	const compareWith = (tail: string) => {
 		setComparing(false);
 		router.push(`/review?differentFrom=${encodeURIComponent(tail)}`);
@@ -34,6 +36,14 @@ export default function StudyActions() {
 				hint={text.differencesHint}
 				onPress={() => setComparing(true)}
 			/>
+			{highlights.length > 0 && (
+				<ActionTile
+					icon="bookmark-outline"
+					title={text.highlights}
+					hint={text.highlightsHint(highlights.length)}
+					onPress={() => router.push(`/review?procedures=${highlights.join()}`)}
+				/>
+			)}
 			{comparing && (
 				<Sheet title={text.comingFrom} onClose={() => setComparing(false)}>
 					<AirplanePicker onChoose={compareWith} />

@@ -3,7 +3,7 @@ import { type RenderedQuestion, readQuantity } from "./render";
 /** A question as it is put to a student. With no choices, the answer is typed or revealed. */
 export type Asked = Pick<RenderedQuestion, "format" | "prompt" | "answer"> & { choices: string[] };
 
-/** Fisher–Yates: every order is equally likely. */
+/** Draws without replacement, so every order is equally likely. */
 export function shuffled<Item>(items: Item[], random: () => number = Math.random): Item[] {
 	const left = [...items];
 	return items.flatMap(() => left.splice(Math.floor(random() * left.length), 1));
