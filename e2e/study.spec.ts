@@ -81,7 +81,8 @@ test("acceptance 7: seven of ten scores 70% and passes, across a restart", async
 		}
 		await expect(shown(page, `Question ${number} of 10`)).toBeVisible();
 		const asked = await prompt(page).textContent();
-		const question = questions.find((one) => one.prompt === asked && one.certificate === "private");
+		const format = (await choices(page).count()) > 0 ? "choice" : "number";
+		const question = questions.find((one) => one.prompt === asked && one.format === format);
 		if (question.choices) {
 			const name = question.choices.find((choice) => (choice === question.answer) === number <= 7);
 			await page.getByRole("radio", { name, exact: true }).click();

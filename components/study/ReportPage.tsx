@@ -2,9 +2,9 @@ import { useState } from "react";
 import Button from "@/components/ui/Button";
 import Cluster from "@/components/ui/Cluster";
 import Page from "@/components/ui/Page";
-import { sharePdf } from "@/device/sharePdf";
+import type { School } from "@/domain/school";
 import { studyDayAt } from "@/domain/study/days";
-import { reportPrintout } from "@/domain/study/reportPrintout";
+import type { PracticeReport } from "@/domain/study/report";
 import { lastDays } from "@/domain/study/reportRange";
 import { attempt } from "@/hooks/attempt";
 import { usePracticeReport } from "@/hooks/usePracticeReport";
@@ -13,6 +13,15 @@ import { commonText } from "@/i18n/common";
 import ReportRangeChoice, { USUAL_SPAN } from "./ReportRangeChoice";
 import ReportView from "./ReportView";
 import Waiting from "./Waiting";
+
+/** The printing code loads on demand, since it would slow the screen's first opening. */
+async function exportReport(report: PracticeReport, school: School): Promise<void> {
+	const [{ sharePdf }, { reportPrintout }] = await Promise.all([
+		import("@/device/sharePdf"),
+		import("@/domain/study/reportPrintout"),
+	]);
+	await sharePdf(reportPrintout(report, school, new Date()));
+}
 
 export default function ReportPage() {
 	const school = useSchool();
@@ -28,7 +37,7 @@ export default function ReportPage() {
 						<Button
 							icon="mail-outline"
 							label={commonText.exportPdf}
-							onPress={() => attempt(() => sharePdf(reportPrintout(report, school, new Date())))}
+							onPress={() => attempt(() => exportReport(report, school))}
 						/>
 					</Cluster>
 					<ReportView report={report} />

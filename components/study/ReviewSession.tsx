@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useRef } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
@@ -31,10 +32,15 @@ export default function ReviewSession({ deck, airplane, scope, initial, applyGra
 	const sitting = useSitting(deck, airplane, initial);
 	const { turn, graded, left, queue, progress, plannedAt: at } = useStore(sitting.store);
 	const right = turn?.given === undefined ? undefined : isRight(turn.asked, turn.given);
-	const save = (work: () => Promise<void>) => attempt(work, commonText.notSaved);
+	const page = useRef<ScrollView>(null);
+	const save = (work: () => Promise<void>) =>
+		attempt(async () => {
+			await work();
+			page.current?.scrollTo({ y: 0, animated: false });
+		}, commonText.notSaved);
 	return (
 		<View style={styles.screen}>
-			<Page key={turn?.id}>
+			<Page ref={page}>
 				<View>
 					<View style={styles.status}>
 						<AppText variant="label" color="muted" style={styles.left}>
@@ -51,7 +57,7 @@ export default function ReviewSession({ deck, airplane, scope, initial, applyGra
 					<ProgressBar label={text.progress} done={graded.length} total={graded.length + left} />
 				</View>
 				{turn ? (
-					<ReviewTurn turn={turn} airplane={airplane} onAnswer={sitting.answer} />
+					<ReviewTurn key={turn.id} turn={turn} airplane={airplane} onAnswer={sitting.answer} />
 				) : (
 					<ReviewEnd
 						deck={deck}
