@@ -1,4 +1,5 @@
-import { readFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import Papa from "papaparse";
 import type { Airport, Runway } from "@/domain/routes/types";
 import { routeText } from "@/i18n/routes";
@@ -31,9 +32,13 @@ const SURFACES: Record<string, string> = {
 	TRTD: "treated",
 };
 
-function readRows<Column extends string>(name: string, columns: readonly Column[]) {
-	const file = sourcePath("airports", name);
-	if (!file) throw new Error(`${name} is absent`);
+function readRows<Column extends string>(
+	dir: string | undefined,
+	name: string,
+	columns: readonly Column[],
+) {
+	const file = dir && join(dir, name);
+	if (!file || !existsSync(file)) throw new Error(`${name} is absent`);
 	const { data, meta } = Papa.parse<Record<Column, string>>(readFileSync(file, "utf8"), {
 		header: true,
 		skipEmptyLines: true,
@@ -41,12 +46,13 @@ function readRows<Column extends string>(name: string, columns: readonly Column[
 	});
 	const lacking = columns.filter((column) => !meta.fields?.includes(column));
 	if (lacking.length > 0) throw new Error(`${name} lacks ${lacking.join(", ")}`);
+	if (data.length === 0) throw new Error(`${name} has no rows`);
 	return data;
 }
 
-function readAirports(): Airport[] {
+export function readAirports(dir: string | undefined): Airport[] {
 	const runways = new Map<string, Runway[]>();
-	for (const row of readRows("APT_RWY.csv", RUNWAY)) {
+	for (const row of readRows(dir, "APT_RWY.csv", RUNWAY)) {
 		const lengthFt = Number(row.RWY_LEN);
 		if (!/^(\d|[NSEW])/.test(row.RWY_ID) || !(lengthFt > 0)) continue;
 		const site = row.SITE_NO + row.SITE_TYPE_CODE;
@@ -56,7 +62,7 @@ function readAirports(): Airport[] {
 		);
 		runways.set(site, [...(runways.get(site) ?? []), { id: row.RWY_ID, lengthFt, surface }]);
 	}
-	return readRows("APT_BASE.csv", BASE).flatMap((row) => {
+	return readRows(dir, "APT_BASE.csv", BASE).flatMap((row) => {
 		const [lat, lon] = [Number.parseFloat(row.LAT_DECIMAL), Number.parseFloat(row.LONG_DECIMAL)];
 		if (!row.ARPT_ID || Number.isNaN(lat + lon)) return [];
 		const otherSite = OTHER_SITES[row.SITE_TYPE_CODE];
@@ -76,7 +82,7 @@ function readAirports(): Airport[] {
 /** The FAA's airports, or none when the source is absent or damaged. */
 export function readFaaAirports(problems: Problems): Airport[] {
 	try {
-		return readAirports();
+		return readAirports(sourcePath("airports"));
 	} catch (error) {
 		const cause = (error as Error).message;
 		problems.sourceFault({ file: "sources/airports" }, `${cause}; run npm run content:fetch`);

@@ -28,6 +28,11 @@ export function sourcesDir(): string | undefined {
 	return [join(ROOT, "sources"), resolve(ROOT, "../shared/sources")].find(existsSync);
 }
 
+/** Where downloads go: never the mirror that `sourcesDir` falls back on. */
+export function downloadDir(): string | undefined {
+	return process.env.SOURCES_DIR === undefined ? join(ROOT, "sources") : sourcesDir();
+}
+
 /** A file or folder of the sources, if it is there. */
 export function sourcePath(...parts: string[]): string | undefined {
 	const dir = sourcesDir();
