@@ -1,13 +1,13 @@
 type Point = { code: string; kind: string };
 
-const spell = ({ code, kind }: Point) => (kind === "stop" ? code : `over ${code}`);
+const spell = ({ code, kind }: Point) => (kind === "stop" ? code : `over\u00a0${code}`);
 
 export const routePlanText = {
 	legs: "Legs",
 	leg: "Leg",
 	legsHint:
 		"Courses are taken at the middle of each leg. The VFR cruising altitudes of 91.159 apply above 3,000 ft AGL; under IFR, ATC assigns altitudes.",
-	legTitle: (from: Point, to: Point) => `${spell(from)} → ${spell(to)}`,
+	path: (points: Point[]) => points.map(spell).join(" → "),
 	columns: {
 		distance: "NM",
 		trueCourse: "True course",

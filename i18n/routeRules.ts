@@ -5,7 +5,7 @@ const commercialLong =
 
 export const routeRuleText = {
 	title: "What it counts for",
-	hint: "Distance rules for airplane single-engine. Reach is the straight line from the first airport to the farthest landing.",
+	hint: "Distance rules for airplane single-engine. Reach is the straight line from the first airport to the farthest landing. Overflown points count only as routed.",
 	names: {
 		"solo-within-25": "Solo within 25 NM",
 		"solo-within-50": "Repeated solo within 50 NM",

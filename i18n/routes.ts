@@ -35,6 +35,7 @@ export const routeText = {
 	nm: (amount: string | number) => `${amount} NM`,
 	totalNm: (amount: string) => `${amount} NM total`,
 	fromTo: (from: string, to: string) => `${from} to ${to}`,
+	favorite: "Favorite",
 	addFavorite: (name: string) => `Add ${name} to favorites`,
 	removeFavorite: (name: string) => `Remove ${name} from favorites`,
 	remove: "Remove",

@@ -1,15 +1,14 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
 import Banner from "@/components/ui/Banner";
 import StatStrip from "@/components/ui/StatStrip";
-import { describeEncounter, isForbidden } from "@/domain/routes/airspace";
 import { formatNm, judgeAll } from "@/domain/routes/credit";
 import { measureRoute } from "@/domain/routes/measure";
 import { spellRoute } from "@/domain/routes/parseRoute";
 import { planFlight } from "@/domain/routes/plan";
 import type { Airport, Flight, Route } from "@/domain/routes/types";
+import { warningsFor } from "@/domain/routes/warnings";
 import { useAirplane } from "@/hooks/useAirplane";
 import { useSchoolDocument } from "@/hooks/useSchool";
-import { routePlanText } from "@/i18n/routePlan";
 import { routeText } from "@/i18n/routes";
 import AirportCards from "./AirportCards";
 import AirspaceNotes from "./AirspaceNotes";
@@ -43,17 +42,14 @@ export default function FlightReport({ route, flight, airports, children }: Prop
 	const verdicts = judgeAll(measures);
 	const plan = planFlight(flight, book, airplane, wind, today);
 	const encounters = plan.legs.flatMap((leg) => leg.encounters);
-	const forbidden = encounters.filter(isForbidden).map(describeEncounter);
+	const warnings = warningsFor(route, plan, airplane.model);
 	const stops = [...new Set(measures.stops)].flatMap(
 		(stop) => airports.find(({ code }) => code === stop) ?? [],
 	);
 
 	return (
 		<>
-			{forbidden.length > 0 && <Banner tone="danger" message={forbidden.join("\n")} />}
-			{plan.fuel.some(({ enough }) => !enough) && (
-				<Banner tone="danger" message={routePlanText.fuelShort(airplane.model)} />
-			)}
+			{warnings.length > 0 && <Banner tone="danger" message={warnings.join("\n")} />}
 			<StatStrip
 				stats={[
 					{ label: routeText.stats.total, value: formatNm(measures.totalNm) },

@@ -7,7 +7,7 @@ import { altitudeLine, legFigures, type Plan } from "@/domain/routes/plan";
 import { routePlanText } from "@/i18n/routePlan";
 
 export default function LegRow({ leg, plan }: { leg: Plan["legs"][number]; plan: Plan }) {
-	const title = routePlanText.legTitle(leg.from, leg.to);
+	const title = routePlanText.path([leg.from, leg.to]);
 	return (
 		<View role="group" aria-label={title} style={styles.row}>
 			<AppText variant="label" color="accent">

@@ -6,7 +6,7 @@ import EmptyState from "@/components/ui/EmptyState";
 import Hero from "@/components/ui/Hero";
 import Page from "@/components/ui/Page";
 import TextField from "@/components/ui/TextField";
-import { indexPlaces, parseRoute, spellRoute } from "@/domain/routes/parseRoute";
+import { indexPlaces, parseRoute } from "@/domain/routes/parseRoute";
 import { useSchoolDocument } from "@/hooks/useSchool";
 import { routePlanText } from "@/i18n/routePlan";
 import { routeText } from "@/i18n/routes";
@@ -36,7 +36,7 @@ export default function RouteCheck() {
 				tone="caution"
 				eyebrow={routeText.notApproved}
 				title={routeText.check}
-				hint={points && spellRoute(points)}
+				hint={points && routePlanText.path(points)}
 			>
 				<TextField
 					label={routeText.checkLabel}

@@ -5,7 +5,7 @@ import Button from "@/components/ui/Button";
 import CardList from "@/components/ui/CardList";
 import Cluster from "@/components/ui/Cluster";
 import EmptyState from "@/components/ui/EmptyState";
-import { space } from "@/constants/layout";
+import { space, TOUCH_TARGET } from "@/constants/layout";
 import { CHECK_ID, type Route } from "@/domain/routes/types";
 import type { Selection } from "@/hooks/useSelection";
 import { routeText } from "@/i18n/routes";
@@ -66,6 +66,6 @@ export default function RouteList({ routes, countAtBase, selection, overview, on
 }
 
 const styles = StyleSheet.create({
-	head: { gap: space.sm, paddingBottom: space.sm },
-	count: { justifyContent: "space-between" },
+	head: { gap: space.xs },
+	count: { minHeight: TOUCH_TARGET, justifyContent: "space-between" },
 });

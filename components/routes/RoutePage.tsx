@@ -1,19 +1,16 @@
 import { useState } from "react";
 import AppText from "@/components/ui/AppText";
-import Banner from "@/components/ui/Banner";
 import Chip from "@/components/ui/Chip";
 import Cluster from "@/components/ui/Cluster";
 import Hero from "@/components/ui/Hero";
 import Page from "@/components/ui/Page";
 import { flownAs } from "@/domain/routes/describe";
-import { allowsModel } from "@/domain/routes/filters";
 import { reverseFlight } from "@/domain/routes/legs";
-import { spellRoute } from "@/domain/routes/parseRoute";
 import type { Route } from "@/domain/routes/types";
-import { useAirplane } from "@/hooks/useAirplane";
+import { useFavoriteRoutes } from "@/hooks/useFavoriteRoutes";
 import { useSchoolDocument } from "@/hooks/useSchool";
+import { routePlanText } from "@/i18n/routePlan";
 import { routeText } from "@/i18n/routes";
-import FavoriteButton from "./FavoriteButton";
 import FlightReport from "./FlightReport";
 import SameCredit from "./SameCredit";
 
@@ -25,7 +22,7 @@ export default function RoutePage({
 	onOpen: (id: string) => void;
 }) {
 	const { airports } = useSchoolDocument("routes");
-	const { model } = useAirplane();
+	const favorites = useFavoriteRoutes();
 	const [reversed, setReversed] = useState(false);
 	const flight = reversed ? reverseFlight(route) : route;
 	const oneWay = !route.reversible && route.measures.landingPoints > 2;
@@ -35,10 +32,15 @@ export default function RoutePage({
 				tone={route.suspended ? "danger" : "accent"}
 				eyebrow={route.suspended ? routeText.suspendedBanner : flownAs(route)}
 				title={route.name}
-				hint={spellRoute(flight.points)}
+				hint={routePlanText.path(flight.points)}
 			>
 				<Cluster>
-					<FavoriteButton route={route} />
+					<Chip
+						icon="star-outline"
+						label={routeText.favorite}
+						active={favorites.ids.includes(route.id)}
+						onPress={() => favorites.toggle(route)}
+					/>
 					{route.reversible && (
 						<Chip
 							icon="swap-horizontal"
@@ -54,9 +56,6 @@ export default function RoutePage({
 					)}
 				</Cluster>
 			</Hero>
-			{!allowsModel(route, model) && (
-				<Banner tone="danger" message={routeText.modelNotAllowed(model, route.models)} />
-			)}
 			<FlightReport route={route} flight={flight} airports={airports}>
 				<SameCredit route={route} onOpen={onOpen} />
 			</FlightReport>

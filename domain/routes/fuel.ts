@@ -21,7 +21,7 @@ export type FuelSpan = {
 	enough: boolean;
 };
 
-export function roundUpGallons(gallons: number): number {
+function roundUpGallons(gallons: number): number {
 	return Math.ceil(gallons * 10 - 1e-9) / 10;
 }
 

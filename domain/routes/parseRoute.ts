@@ -2,7 +2,7 @@ import { routeText } from "@/i18n/routes";
 import { pairsOf } from "./measure";
 import type { Airport, RoutePoint, Waypoint } from "./types";
 
-export const MAX_POINTS = 50;
+const MAX_POINTS = 50;
 
 export type Places = { airports: Map<string, Airport>; waypoints: Map<string, Waypoint> };
 

@@ -17,14 +17,13 @@ import {
 	standingOf,
 	verdictWord,
 } from "./describe";
-import { allowsModel } from "./filters";
 import { measureRoute } from "./measure";
-import { spellRoute } from "./parseRoute";
 import { altitudeLine, basisLine, fuelLines, legFigures, type Plan, totalLine } from "./plan";
 import { requirements } from "./requirements";
 import { drawSketch, type Sketch } from "./sketch";
 import { LABEL_SIZE } from "./sketchMarks";
 import type { Airport, Outline, Route, RouteBook } from "./types";
+import { warningsFor } from "./warnings";
 
 const [WIDTH, HEIGHT] = [660, 320];
 const LOG_ROWS = 18;
@@ -71,7 +70,7 @@ function legTable(plan: Plan): Markup {
 	const [first] = plan.legs;
 	const head = first ? legFigures(first, plan).map(({ label }) => label) : [];
 	const rows = plan.legs.map((leg) => [
-		planText.legTitle(leg.from, leg.to),
+		planText.path([leg.from, leg.to]),
 		...legFigures(leg, plan).map(({ value }) => value),
 		html`${[altitudeLine(leg, plan), ...leg.encounters.map(legNote)].map((line) => html`<div>${line}</div>`)}`,
 	]);
@@ -86,12 +85,14 @@ function fuelFacts(plan: Plan): Fact[] {
 	});
 }
 
-function creditFact(verdict: Verdict): Fact {
-	const { id, results } = verdict;
+function creditFact(verdict: Verdict, route?: Route): Fact {
+	const { id, met, results } = verdict;
+	const unapproved =
+		met && !route?.approvedFor.includes(id) ? ` ${routeRuleText.notApprovedFor}.` : "";
 	const sums = results.map(arithmetic).join("; ");
 	return {
 		label: `${routeRuleText.names[id]}, ${requirements[id].links.map(citation).join(", ")}`,
-		text: `${verdictWord(verdict)}. ${sums}. ${routeRuleText.cannotCheck} ${routeRuleText.conditions[id]}`,
+		text: `${verdictWord(verdict)}.${unapproved} ${sums}. ${routeRuleText.cannotCheck} ${routeRuleText.conditions[id]}`,
 	};
 }
 
@@ -116,12 +117,12 @@ export function routeSheet(input: SheetInput, now: Date): Printout {
 	const blankRow = planText.logColumns.map(() => html`<div style="height:22pt"></div>`);
 	const name = exportName(route, plan);
 	const body = html`<section class="new-page"><h1>${route?.name ?? name}</h1>
-<p>${spellRoute(points)}${route && ` · ${flownAs(route)}`}</p>
-${route && !allowsModel(route, airplane.model) && html`<p><b>${text.modelNotAllowed(airplane.model, route.models)}</b></p>`}
+<p>${planText.path(points)}${route && ` · ${flownAs(route)}`}</p>
+${warningsFor(route, plan, airplane.model).map((line) => html`<p><b>${line}</b></p>`)}
 ${factLines(standing)}${sketch && drawing(sketch)}<p class="muted">${text.notChecked}</p>
 <h2>${planText.legs}</h2><p class="muted">${basisLine(plan, airplane)} ${planText.legsHint}</p>${legTable(plan)}<p>${totalLine(plan)}</p>
 <h2>${planText.fuel}</h2><p class="muted">${planText.fuelHint}</p>${factLines(fuelFacts(plan))}
-<h2>${routeRuleText.title}</h2>${factLines(verdicts.filter(({ met, marginal }) => met || marginal).map(creditFact))}
+<h2>${routeRuleText.title}</h2>${factLines(verdicts.filter(({ met, marginal }) => met || marginal).map((verdict) => creditFact(verdict, route)))}
 <h2>${text.fromSchool}</h2>${route && factLines(routeFacts(route, book.airports))}${book.policy && factLines(policyFacts(book.policy))}
 ${factLines(touched.flatMap(({ name, note }) => (note ? [{ label: name, text: note }] : [])))}
 <h2>${text.airports}</h2>${factLines(airports.map(airportFact))}</section>

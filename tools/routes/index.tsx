@@ -23,13 +23,15 @@ export default function RoutesTool() {
 	const { baseCode, model } = useAirplane();
 	const favorites = useFavoriteRoutes();
 	const selection = useSelection((id) => `/route/${id}`);
-	const [pickedBase, setPickedBase] = useState(String(params.base).toUpperCase());
+	const [pickedBase, setPickedBase] = useState<string>();
 	const [filters, setFilters] = useState<RouteFilters>({});
 
-	const ownFirst = [...bases].sort(
-		(a, b) => Number(b.code === baseCode) - Number(a.code === baseCode),
+	const opening =
+		bases.find(({ code }) => code === String(params.base).toUpperCase())?.code ?? baseCode;
+	const ordered = [...bases].sort(
+		(a, b) => Number(b.code === opening) - Number(a.code === opening),
 	);
-	const base = bases.find(({ code }) => code === pickedBase) ?? ownFirst[0];
+	const base = bases.find(({ code }) => code === pickedBase) ?? ordered[0];
 	const atBase = routes.filter((route) => route.base === base?.code);
 	const found = filterRoutes(atBase, filters, { model, favoriteIds: favorites.ids });
 	const drawn = useDeferredValue(found);
@@ -50,7 +52,7 @@ export default function RoutesTool() {
 			list={
 				<>
 					<RouteFilterBar
-						bases={ownFirst}
+						bases={ordered}
 						base={base.code}
 						onBase={chooseBase}
 						filters={filters}
