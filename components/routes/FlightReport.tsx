@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import Banner from "@/components/ui/Banner";
 import StatStrip from "@/components/ui/StatStrip";
 import { formatNm, judgeAll } from "@/domain/routes/credit";
@@ -7,6 +7,7 @@ import { spellRoute } from "@/domain/routes/parseRoute";
 import { planFlight } from "@/domain/routes/plan";
 import type { Airport, Flight, Route } from "@/domain/routes/types";
 import { warningsFor } from "@/domain/routes/warnings";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useAirplane } from "@/hooks/useAirplane";
 import { useSchoolDocument } from "@/hooks/useSchool";
 import { routeText } from "@/i18n/routes";
@@ -36,7 +37,7 @@ export default function FlightReport({ route, flight, airports, children }: Prop
 	const [wind, setWind] = useState({ from: "", speed: "" });
 	const [today] = useState(() => new Date());
 	// The first screenful is painted before the long sections below it are built.
-	const whole = useDeferredValue(true, false);
+	const whole = useAfterPaint(true, false);
 
 	const measures = measureRoute(flight.points);
 	const verdicts = judgeAll(measures);

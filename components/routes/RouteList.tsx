@@ -56,7 +56,7 @@ export default function RouteList({ routes, countAtBase, selection, overview, on
 	return (
 		<CardList
 			data={routes}
-			drawDistance={100}
+			drawDistance={50}
 			keyExtractor={(route) => route.id}
 			ListHeaderComponent={head}
 			ListEmptyComponent={empty}

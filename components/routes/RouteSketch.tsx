@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import { corner, space } from "@/constants/layout";
 import { drawSketch, type Track } from "@/domain/routes/sketch";
@@ -10,11 +10,19 @@ import SketchPicture from "./SketchPicture";
 
 type Props = { name: string; tracks: Track[]; height: number };
 
+/** A new drawing starts from the width of the last, and so need not wait to be measured. */
+let lastWidth = 0;
+
+function rememberWidth({ nativeEvent }: LayoutChangeEvent): number {
+	lastWidth = Math.floor(nativeEvent.layout.width);
+	return lastWidth;
+}
+
 export default function RouteSketch({ name, tracks, height }: Props) {
 	const palette = usePalette();
 	const { areas } = useSchoolDocument("routes");
 	const outlines = useSchoolDocument("outlines");
-	const [width, setWidth] = useState(0);
+	const [width, setWidth] = useState(() => lastWidth);
 	const sketch = drawSketch({ tracks, areas, outlines }, width, height);
 	const legend = [
 		routeText.legend,
@@ -26,7 +34,7 @@ export default function RouteSketch({ name, tracks, height }: Props) {
 				accessible
 				role="img"
 				aria-label={routeText.drawing(name)}
-				onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
+				onLayout={(event) => setWidth(rememberWidth(event))}
 				style={[
 					styles.frame,
 					{ height, backgroundColor: palette.card, borderColor: palette.border },

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import NoRoutes from "@/components/routes/NoRoutes";
 import RouteDetail from "@/components/routes/RouteDetail";
 import RouteFilterBar from "@/components/routes/RouteFilterBar";
@@ -34,7 +34,6 @@ export default function RoutesTool() {
 	const base = bases.find(({ code }) => code === pickedBase) ?? ordered[0];
 	const atBase = routes.filter((route) => route.base === base?.code);
 	const found = filterRoutes(atBase, filters, { model, favoriteIds: favorites.ids });
-	const drawn = useDeferredValue(found);
 
 	const chooseBase = (code: string) => {
 		setPickedBase(code);
@@ -43,7 +42,7 @@ export default function RoutesTool() {
 
 	if (routes.length === 0 || !base)
 		return <NoRoutes onCheck={() => router.push(`/route/${CHECK_ID}`)} />;
-	const overview = <RouteOverview baseName={base.name} routes={drawn} tall={selection.wide} />;
+	const overview = <RouteOverview baseName={base.name} routes={found} tall={selection.wide} />;
 	return (
 		<SplitView
 			selection={selection}
