@@ -8,7 +8,7 @@ import { type ReadQuery, readQuery } from "./searchQuery";
 export const MAX_QUERY_LENGTH = 300;
 export const FIRST_PAGE = 8;
 /** These are ranked again by their titles and aliases. The number is fixed so that asking for more never reorders. */
-const RERANKED = 24;
+const RERANKED = 16;
 const EVERY_PASSAGE = -1;
 
 async function allowedPriors(index: SearchIndex, { quoted }: ReadQuery, scope?: string) {

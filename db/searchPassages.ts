@@ -4,8 +4,8 @@ import type { Concept } from "@/domain/search/types";
 import { LIST, type SearchIndex } from "./searchIndex";
 
 /** Passages are stored by falling prior, so stopping early drops only the least likely. */
-const PASSAGES_READ = 300;
-const MAX_CONCEPTS = 6;
+const PASSAGES_READ = 120;
+const MAX_CONCEPTS = 5;
 
 // Stems hold only letters, digits and points, so nothing typed can become FTS5 syntax.
 export const phraseOf = (stems: string[]): string => `"${stems.join(" ")}"`;

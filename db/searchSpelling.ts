@@ -1,6 +1,7 @@
 import {
 	baseForms,
 	type KnownWord,
+	letterBits,
 	likelySpellings,
 	mayBeMisspelt,
 	splits,
@@ -43,11 +44,15 @@ export async function postingsOf(
 
 /** Words of about the same length and letters that begin as `typed` does, or else end as it does. */
 async function spellingsOf({ database, name }: SearchIndex, typed: string): Promise<KnownWord[]> {
+	const bits = letterBits(typed);
 	const lookAmong = async (where: string, params: string[]) => {
+		// x & (x - 1) clears a bit: the word may lack two of the typed letters, or add two.
 		const near = await database.getAllAsync<KnownWord>(
-			`SELECT word, stem, weight FROM ${name}_words WHERE ${where}
-			AND length(word) BETWEEN ? AND ? AND length(trim(word, ?)) <= length(word) - ?`,
-			[...params, typed.length - 2, typed.length + 2, typed, Math.min(3, typed.length - 2)],
+			`SELECT word, stem, weight FROM (
+				SELECT *, added & (added - 1) AS more, lacking & (lacking - 1) AS fewer FROM (
+					SELECT *, letters & ~? AS added, ~letters & ? AS lacking FROM ${name}_words WHERE ${where}))
+			WHERE more & (more - 1) = 0 AND fewer & (fewer - 1) = 0 AND (more = 0 OR fewer = 0) AND length(word) BETWEEN ? AND ?`,
+			[bits, bits, ...params, typed.length - 2, typed.length + 2],
 		);
 		return likelySpellings(typed, near);
 	};

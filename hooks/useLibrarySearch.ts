@@ -16,6 +16,7 @@ function search(query: string, options: SearchOptions) {
 			...(await searchLibrary(await libraryIndex(), query, options)),
 		}),
 		gcTime: 30_000,
+		structuralSharing: false,
 	});
 }
 

@@ -32,15 +32,15 @@ export default function SearchPane({ selectedId, onOpen }: Props) {
 		setQuery(text);
 		setLimit(FIRST_PAGE);
 	};
-	const open = ({ id, at }: SearchHit) => {
-		rememberSearch(query);
+	const open = ({ id, at }: SearchHit, searched: string) => {
+		rememberSearch(searched);
 		Keyboard.dismiss();
 		onOpen({ id, at });
 	};
 	const submit = async () => {
 		if (!searching) return;
 		const hit = await firstHit(query, options);
-		if (hit?.cited) open(hit);
+		if (hit?.cited) open(hit, query);
 		else if (hit) rememberSearch(query);
 	};
 

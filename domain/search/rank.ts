@@ -49,13 +49,17 @@ export function shortlist(
 	for (const document of onePassage) add(document, WORTH.onePassage);
 	for (const document of phrase) add(document, WORTH.phrase);
 
+	// Documents are numbered by falling prior, so the floor rises early and few are inserted.
 	const top: Scored[] = [];
 	let floor = 0;
-	for (let document = 0; document < priors.length; document++) {
-		const score = (scores[document] ?? 0) * (priors[document] ?? 0);
+	for (let document = 0; document < scores.length; document++) {
+		const words = scores[document] ?? 0;
+		if (words <= floor) continue;
+		const score = words * (priors[document] ?? 0);
 		if (score <= floor) continue;
-		const place = top.findIndex((other) => other.score < score);
-		top.splice(place < 0 ? top.length : place, 0, { document, score });
+		let place = top.length;
+		while (place > 0 && (top[place - 1]?.score ?? 0) < score) place--;
+		top.splice(place, 0, { document, score });
 		if (top.length > count) floor = top.pop()?.score ?? 0;
 	}
 	return top;

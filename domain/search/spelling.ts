@@ -23,6 +23,14 @@ function slips(typed: string, word: string): number {
 	return Math.min(edits, distance(sound(typed), sound(word)) + 0.75);
 }
 
+/** A bit for each letter that the word has, so that SQL can pass over unlike words cheaply. */
+export function letterBits(word: string): number {
+	return [...word.replace(/[^a-z]/g, "")].reduce(
+		(bits, letter) => bits | (1 << (letter.charCodeAt(0) - 97)),
+		0,
+	);
+}
+
 export function mayBeMisspelt(word: string): boolean {
 	return /^[a-z]{3,24}$/.test(word);
 }

@@ -9,41 +9,50 @@ const STOP_WORDS = new Set(
 	),
 );
 
-const LETTERED = /^(class|mode|category|cat|appendix|subpart|type|group)$/;
+const LETTERED = new Set([
+	"class",
+	"mode",
+	"category",
+	"cat",
+	"appendix",
+	"subpart",
+	"type",
+	"group",
+]);
 const PHONETIC = ["alpha", "bravo", "charlie", "delta", "echo", "golf"];
 const WORD = /\d+(?:,\d{3})*(?:\.\d+)?(?![a-zà-ÿ\d])|[a-zà-ÿ\d]+(?:['’‘ʼ`][a-z]+|&[a-z]\b)?/gi;
 
+const FOLDED = /^[a-z0-9]+$/;
+const DESIGNATOR = /^([a-z]|\d{1,3}|[ivx]{1,3})$/;
+
 function fold(spelling: string): string {
 	const lower = spelling.toLowerCase();
-	if (/^[a-z0-9]+$/.test(lower)) return lower;
+	if (FOLDED.test(lower)) return lower;
 	return lower
 		.replace(/['’‘ʼ`]s$/, "")
 		.normalize("NFD")
 		.replace(/[^a-z0-9.]/g, "");
 }
 
-/** Every word of a text, folded. "10,000", "29.92" and "pilot’s" are one word each; a hyphen separates. */
-export function allTokens(text: string): Token[] {
+/**
+ * The words that carry meaning, folded. "10,000", "29.92" and "pilot’s" are one word each, and a hyphen
+ * separates. The letter of "Class A" is kept, and that of "paragraph (b)" is not.
+ */
+export function searchTokens(text: string): Token[] {
 	const tokens: Token[] = [];
-	for (const match of text.matchAll(WORD)) {
+	let previous = "";
+	WORD.lastIndex = 0;
+	for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
 		const word = fold(match[0]);
-		if (word) tokens.push({ word, from: match.index, to: match.index + match[0].length });
+		const from = match.index;
+		const to = WORD.lastIndex;
+		const designator = text[from - 1] === "(" && text[to] === ")" && DESIGNATOR.test(word);
+		const letter = LETTERED.has(previous) && (word.length === 1 || PHONETIC.includes(word));
+		if (word && !designator && (letter || !STOP_WORDS.has(word)))
+			tokens.push({ word: letter ? word.charAt(0) : word, from, to });
+		previous = word;
 	}
 	return tokens;
-}
-
-/** The words that carry meaning. The letter of "Class A" does, and that of "paragraph (b)" does not. */
-export function searchTokens(text: string): Token[] {
-	const tokens = allTokens(text);
-	return tokens.flatMap((token, index) => {
-		const { word, from, to } = token;
-		if (LETTERED.test(tokens[index - 1]?.word ?? "") && text[from - 1] !== "(") {
-			if (word.length === 1 || PHONETIC.includes(word)) return { from, to, word: word.charAt(0) };
-		}
-		const designator =
-			word.length <= 3 && /^\(([a-z]|\d+|[ivx]+)\)$/i.test(text.slice(from - 1, to + 1));
-		return designator || STOP_WORDS.has(word) ? [] : token;
-	});
 }
 
 export function searchWords(text: string): string[] {

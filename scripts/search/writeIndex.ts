@@ -1,5 +1,6 @@
 import type { Database } from "better-sqlite3";
 import { MAX_DOCUMENTS, PASSAGES_PER_DOCUMENT, posting, rarityOf } from "@/domain/search/postings";
+import { letterBits } from "@/domain/search/spelling";
 import { searchWords } from "@/domain/search/tokens";
 import type { Label, SearchDocument } from "@/domain/search/types";
 import { type Abbreviation, type Analysed, makeAnalyser } from "./analyse";
@@ -8,7 +9,7 @@ import { weighTerms } from "./weigh";
 const schema = (name: string) => `
 	CREATE TABLE ${name}_documents (document INTEGER PRIMARY KEY, id TEXT UNIQUE, title TEXT, labels TEXT);
 	CREATE TABLE ${name}_runs (prior REAL, scope TEXT, size INTEGER, UNIQUE (prior, scope));
-	CREATE TABLE ${name}_words (word TEXT PRIMARY KEY, stem TEXT, weight REAL) WITHOUT ROWID;
+	CREATE TABLE ${name}_words (word TEXT PRIMARY KEY, letters INTEGER, stem TEXT, weight REAL) WITHOUT ROWID;
 	CREATE INDEX ${name}_stems ON ${name}_words (stem);
 	CREATE TABLE ${name}_terms (term TEXT PRIMARY KEY, postings TEXT);
 	CREATE TABLE ${name}_passages (id INTEGER PRIMARY KEY, anchor TEXT, text TEXT, tabular INTEGER);
@@ -69,9 +70,9 @@ export function writeIndex(
 
 	const addTerm = into("terms", "VALUES (?, ?)");
 	for (const [term, list] of postings) addTerm.run(term, list);
-	const addWord = into("words", "VALUES (?, ?, ?)");
+	const addWord = into("words", "VALUES (?, ?, ?, ?)");
 	for (const { word, stem, weight } of analyser.words) {
-		if (postings.has(stem)) addWord.run(word, stem, weight);
+		if (postings.has(stem)) addWord.run(word, letterBits(word), stem, weight);
 	}
 
 	const labelOf = (text: string, ...alias: [string?]): Label => {
