@@ -1,4 +1,4 @@
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import type { Palette } from "@/constants/palette";
 import { type TextVariant, textStyles } from "@/constants/type";
 import { usePalette } from "@/hooks/usePalette";
@@ -16,12 +16,9 @@ export default function AppText({
 	return (
 		<Text
 			{...rest}
-			style={[
-				textStyles[variant],
-				{ color: palette[color] },
-				centered && { textAlign: "center" },
-				style,
-			]}
+			style={[styles[variant], { color: palette[color] }, centered && styles.centered, style]}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: "center" } });

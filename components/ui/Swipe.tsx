@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -21,17 +21,25 @@ export default function Swipe({ label, onSwipe, onDragChange, children }: Props)
 	const shift = useSharedValue(0);
 	const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
-	const pan = Gesture.Pan()
-		.runOnJS(true)
-		.activeOffsetX([-12, 12])
-		.failOffsetY([-12, 12])
-		.onStart(() => onDragChange(true))
-		.onUpdate(({ translationX }) => shift.set(Math.max(-TRAVEL, Math.min(TRAVEL, translationX))))
-		.onEnd(({ translationX }, completed) => {
-			if (completed && Math.abs(translationX) > TRIGGER) onSwipe();
-			shift.set(withTiming(0, { duration: 160 }));
-			setTimeout(() => onDragChange(false), 50);
-		});
+	// A list refills its rows on every filter tap, and attaching a gesture again is slow.
+	const handlers = useRef({ onSwipe, onDragChange });
+	useEffect(() => {
+		handlers.current = { onSwipe, onDragChange };
+	});
+
+	const [pan] = useState(() =>
+		Gesture.Pan()
+			.runOnJS(true)
+			.activeOffsetX([-12, 12])
+			.failOffsetY([-12, 12])
+			.onStart(() => handlers.current.onDragChange(true))
+			.onUpdate(({ translationX }) => shift.set(Math.max(-TRAVEL, Math.min(TRAVEL, translationX))))
+			.onEnd(({ translationX }, completed) => {
+				if (completed && Math.abs(translationX) > TRIGGER) handlers.current.onSwipe();
+				shift.set(withTiming(0, { duration: 160 }));
+				setTimeout(() => handlers.current.onDragChange(false), 50);
+			}),
+	);
 
 	const hint = (
 		<AppText variant="label" color="accent">

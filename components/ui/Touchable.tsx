@@ -1,34 +1,16 @@
-import { useState } from "react";
-import {
-	Animated,
-	Platform,
-	Pressable,
-	type PressableProps,
-	type StyleProp,
-	StyleSheet,
-	type ViewStyle,
-} from "react-native";
+import { StyleSheet } from "react-native";
 import { TOUCH_TARGET } from "@/constants/layout";
+import SpringPressable, { type SpringPressableProps } from "@/device/SpringPressable";
 
-const SpringPressable = Animated.createAnimatedComponent(Pressable);
-
-export type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+export type TouchableProps = SpringPressableProps;
 
 /** The base of everything that can be tapped: a button role, a thumb's height and a spring. */
-export default function Touchable({ style, disabled, ...rest }: TouchableProps) {
-	const [scale] = useState(() => new Animated.Value(1));
-
-	const springTo = (toValue: number) =>
-		Animated.spring(scale, { toValue, speed: 40, useNativeDriver: Platform.OS !== "web" }).start();
-
+export default function Touchable({ style, ...rest }: TouchableProps) {
 	return (
 		<SpringPressable
 			role="button"
 			{...rest}
-			disabled={disabled}
-			onPressIn={() => springTo(0.97)}
-			onPressOut={() => springTo(1)}
-			style={[styles.target, style, disabled && styles.disabled, { transform: [{ scale }] }]}
+			style={[styles.target, style, rest.disabled && styles.disabled]}
 		/>
 	);
 }

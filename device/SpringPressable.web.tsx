@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet, type ViewStyle } from "react-native";
+import { PRESSED_SCALE } from "@/constants/layout";
+import type { SpringPressableProps } from "./SpringPressable";
+
+/** A browser has no native driver, so CSS springs it and no script runs on each frame. */
+export default function SpringPressable({ style, ...rest }: SpringPressableProps) {
+	return (
+		<Pressable
+			{...rest}
+			style={({ pressed }) => [style, styles.spring, pressed && styles.pressed]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	spring: {
+		transitionProperty: "transform",
+		transitionDuration: "160ms",
+		transitionTimingFunction: "cubic-bezier(0.3, 1.5, 0.6, 1)",
+	} as ViewStyle,
+	pressed: { transform: [{ scale: PRESSED_SCALE }] },
+});
