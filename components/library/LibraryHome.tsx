@@ -75,19 +75,21 @@ export default function LibraryHome({ onOpen, onBrowse, onReadingList, children 
 					</RowGroup>
 				)}
 			</Section>
-			<Section title={readerText.readingLists} hint={readerText.readingListsHint}>
-				<RowGroup>
-					{certificates.map((certificate) => (
-						<Row
-							key={certificate}
-							icon="school-outline"
-							label={commonText.certificates[certificate]}
-							hint={readerText.sections(readingLists[certificate].length)}
-							onPress={() => onReadingList(certificate)}
-						/>
-					))}
-				</RowGroup>
-			</Section>
+			{first && (
+				<Section title={readerText.readingLists} hint={readerText.readingListsHint}>
+					<RowGroup>
+						{certificates.map((certificate) => (
+							<Row
+								key={certificate}
+								icon="school-outline"
+								label={commonText.certificates[certificate]}
+								hint={readerText.sections(readingLists[certificate].length)}
+								onPress={() => onReadingList(certificate)}
+							/>
+						))}
+					</RowGroup>
+				</Section>
+			)}
 			{!first && <NoteShortcuts onOpen={onOpen} />}
 		</Page>
 	);
