@@ -14,10 +14,10 @@ export const progressQuery = {
 	gcTime: Number.POSITIVE_INFINITY,
 };
 
-/** The questions of one airplane. Tails that have their model's figures share one deck. */
+/** The questions of one airplane. Tails of one base that have their model's figures share a deck. */
 export function deckQuery(airplane: Airplane) {
 	return {
-		queryKey: ["deck", variantName(airplane)],
+		queryKey: ["deck", variantName(airplane), airplane.baseCode],
 		queryFn: async () => {
 			const [questions, guide, school] = await Promise.all([
 				queryClient.ensureQueryData(schoolDocumentQuery("questions")),

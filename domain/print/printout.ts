@@ -1,4 +1,5 @@
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import type { School } from "@/domain/school";
 import { commonText } from "@/i18n/common";
 import { html, type Markup } from "./html";
