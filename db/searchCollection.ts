@@ -9,6 +9,8 @@ export const MAX_QUERY_LENGTH = 300;
 export const FIRST_PAGE = 8;
 /** These are ranked again by their titles and aliases. The number is fixed so that asking for more never reorders. */
 const RERANKED = 16;
+/** A longer query is a question, whose words seldom share a paragraph and are costly to intersect. */
+const MAX_WORDS_TOGETHER = 4;
 const EVERY_PASSAGE = -1;
 
 async function allowedPriors(index: SearchIndex, { quoted }: ReadQuery, scope?: string) {
@@ -26,7 +28,7 @@ async function allowedPriors(index: SearchIndex, { quoted }: ReadQuery, scope?: 
 async function rank(index: SearchIndex, query: ReadQuery, count: number, scope?: string) {
 	const { concepts, pairs } = query;
 	if (concepts.length === 0) return [];
-	const several = concepts.length > 1;
+	const several = concepts.length > 1 && concepts.length <= MAX_WORDS_TOGETHER;
 	const none = new Set<number>();
 	const [priors, onePassage] = await Promise.all([
 		allowedPriors(index, query, scope),

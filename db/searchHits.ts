@@ -17,6 +17,7 @@ export type Found = {
 
 /** A passage with less of the query than this is no better a place to start than the top. */
 const TELLING_SHARE = 0.4;
+const QUESTION_WORDS = 4;
 
 async function wordsToMark({ database, name }: SearchIndex, concepts: Concept[]) {
 	const rows = await database.getAllAsync<{ word: string }>(
@@ -40,7 +41,9 @@ export async function describeHits(
 	const plans = found.map((one) => {
 		const { document, label, passage, cited } = one;
 		const match = best.get(document);
-		const telling = match && match.share >= TELLING_SHARE && !(cited && !label);
+		// Half a question matches the wrong case as easily as the right one, and would read as the answer.
+		const outdone = concepts.length >= QUESTION_WORDS && (label?.share ?? 0) > (match?.share ?? 0);
+		const telling = match && !outdone && match.share >= TELLING_SHARE && !(cited && !label);
 		const opened = passage ?? (telling ? match.id : undefined);
 		const noted = opened === undefined && (label?.share ?? 0) > (match?.share ?? 0);
 		const alias = noted ? label?.alias : undefined;

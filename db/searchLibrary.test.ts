@@ -155,8 +155,15 @@ describeWithSource("cfr", "on the FAR/AIM", () => {
 		["91.205 night", "14 CFR 91.205", "(c)"],
 		["what is flight time", "14 CFR 1.1", "Flight time"],
 		["class a", "AIM 3-2-2", undefined],
+		["altitude over a city", "14 CFR 91.119", "(b)"],
 	])("%s opens %s at %s", async (query, id, at) => {
 		expect((await search(query)).hits).toContainEqual(expect.objectContaining({ id, at }));
+	});
+
+	test("a question is not answered with the paragraph on the opposite case", async () => {
+		const [hit] = (await search("how low can I fly over a city")).hits;
+		expect(hit.id).toBe("14 CFR 91.119");
+		expect([undefined, "(b)"]).toContain(hit.at);
 	});
 
 	test("asking for more keeps the order", async () => {

@@ -8,6 +8,9 @@ const TITLE_WORD_WORTH = 0.25;
 /** The general rule comes before its exceptions, so a late paragraph loses up to this share. */
 const LATENESS = 0.3;
 const HALF_LATE = 25;
+/** "Over other than congested areas" holds the words of the case that it leaves out. */
+const EXCLUDING = / (other|except|non) /;
+const EXCLUDING_WORTH = 0.5;
 
 /** `share` is how much of the query the passage holds. */
 export type BestPassage = { id: number; share: number };
@@ -44,8 +47,12 @@ export function choosePassages(
 			? own.filter(({ variants }) => variants.some(({ term }) => lead.includes(` ${term} `)))
 			: [];
 		const leadFit = lead ? worth(led) * Math.sqrt(led.length / (lead.split(" ").length - 2)) : 0;
+		const excludes =
+			lead && EXCLUDING.test(lead) && !led.some(({ stem }) => EXCLUDING.test(` ${stem} `));
 		const score =
-			(worth(own) + LEAD_WORTH * leadFit) * (1 - (LATENESS * position) / (position + HALF_LATE));
+			(excludes ? EXCLUDING_WORTH : 1) *
+			(worth(own) + LEAD_WORTH * leadFit) *
+			(1 - (LATENESS * position) / (position + HALF_LATE));
 		if (score > (best.get(document)?.score ?? 0))
 			best.set(document, {
 				id,

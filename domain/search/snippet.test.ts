@@ -10,7 +10,7 @@ test("marks the words, and shows where it cut", () => {
 		"pilot’s",
 		"ceiling",
 	]);
-	expect(joined(parts)).toMatch(/^… .* …$/);
+	expect(joined(parts)).toMatch(/^… .*\s…$/);
 });
 
 test("never cuts a figure from its fraction or its unit", () => {

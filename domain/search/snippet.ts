@@ -34,6 +34,6 @@ export function snippetOf(text: string, words: ReadonlySet<string>): SnippetPart
 		parts.push({ text: text.slice(from, to), marked: true });
 		cursor = to;
 	}
-	plain(end, end < text.length ? " …" : "");
+	plain(end, end < text.length ? "\u00a0…" : "");
 	return parts.filter((part) => part.text !== "");
 }
