@@ -79,7 +79,6 @@ export const procedureText = {
 	},
 	handbookPage: (book: string, page: string) => `${book}, page ${page}`,
 	downloadToRead: "Download to read",
-	acsTasks: "ACS tasks",
 	study: "Study",
 	notForAirplane: (airplane: string) => `This procedure is not for the ${airplane}`,
 	appliesTo: (names: string[]) =>

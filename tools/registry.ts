@@ -1,5 +1,7 @@
 import { lazy } from "react";
 import type { Role } from "@/domain/school";
+import { acsText } from "@/i18n/acs";
+import { contractionsText } from "@/i18n/contractions";
 import { toolsText } from "@/i18n/tools";
 import type { Tool } from "./types";
 
@@ -10,6 +12,22 @@ const tools: Tool[] = [
 		icon: "map-outline",
 		...toolsText.routes,
 		Screen: lazy(() => import("./routes")),
+	},
+	{
+		id: "acs",
+		group: "reference",
+		icon: "ribbon-outline",
+		title: acsText.title,
+		hint: acsText.hint,
+		Screen: lazy(() => import("./acs")),
+	},
+	{
+		id: "contractions",
+		group: "reference",
+		icon: "text-outline",
+		title: contractionsText.title,
+		hint: contractionsText.hint,
+		Screen: lazy(() => import("./contractions")),
 	},
 ];
 

@@ -1,9 +1,8 @@
-import type { SourceId } from "@/domain/library/types";
 import { formatDay } from "@/domain/print/printout";
 import { useSchoolDocument } from "@/hooks/useSchool";
 import { readerText } from "@/i18n/reader";
 
-export function useEdition(source: SourceId): { notice: string; note?: string } {
+export function useEdition(source: string): { notice: string; note?: string } {
 	const found = useSchoolDocument("editions").find(({ id }) => id === source);
 	return { notice: readerText.edition(found && formatDay(found.edition)), note: found?.note };
 }

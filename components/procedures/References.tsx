@@ -3,6 +3,7 @@ import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import type { Procedure } from "@/domain/procedures/types";
+import { acsText } from "@/i18n/acs";
 import { procedureText as text } from "@/i18n/procedures";
 
 function openRule(citation: string): void {
@@ -36,9 +37,15 @@ export default function References({
 						hint={`${text.handbookPage(text.handbooks[book], page)} · ${text.downloadToRead}`}
 					/>
 				))}
-				{acs.length > 0 && (
-					<Row icon="ribbon-outline" label={text.acsTasks} hint={acs.join(", ")} />
-				)}
+				{acs.map((code) => (
+					<Row
+						key={code}
+						role="link"
+						icon="ribbon-outline"
+						label={acsText.task(code)}
+						onPress={() => router.push(`/acs/${code}`)}
+					/>
+				))}
 			</RowGroup>
 		</Section>
 	);

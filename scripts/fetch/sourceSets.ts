@@ -3,6 +3,7 @@ import { findAll, textContent } from "domutils";
 import { unzipSync } from "fflate";
 import { parseDocument } from "htmlparser2";
 import { z } from "zod";
+import { readAcs } from "@/scripts/acs/readAcs";
 import { parseContractions } from "@/scripts/contractions/parseContractions";
 import { type Parsed, required } from "@/scripts/library/markup";
 import { parseAim } from "@/scripts/library/parseAim";
@@ -147,6 +148,7 @@ export const sourceSets: SourceSet[] = [
 		id: "acs",
 		title: "Airman Certification Standards",
 		folder: "acs",
+		check: readAcs,
 		owns: /_airplane_acs_\d+\.pdf$/,
 		plan: async ({ addresses }) => ({
 			edition: ACS_EDITION,

@@ -19,8 +19,10 @@ async function readCounts(): Promise<Record<string, number>> {
 		cfrAppendices: await rowsIn("sections WHERE id GLOB '* CFR * *' AND kind = 'regulation'"),
 		aimParagraphs: await rowsIn("sections WHERE id GLOB 'AIM *-*-*'"),
 		glossaryTerms: await rowsIn("definitions WHERE reach = 'aim'"),
-		acsElements: 0,
-		contractions: 0,
+		acsElements: await rowsIn(
+			"acs_tasks, json_each(acs_tasks.json, '$.lines') WHERE value ->> 'kind' = 'element'",
+		),
+		contractions: await rowsIn("contractions"),
 		endorsements: 0,
 		safetyReports: 0,
 		airplanes: fleet.tails.length,

@@ -1,3 +1,7 @@
+import { readAcs } from "@/scripts/acs/readAcs";
+import { writeAcs } from "@/scripts/acs/writeAcs";
+import { readContractions } from "@/scripts/contractions/readContractions";
+import { writeContractions } from "@/scripts/contractions/writeContractions";
 import { readApprovals } from "@/scripts/notes/approvals";
 import { checkNotes } from "@/scripts/notes/checkNotes";
 import { readNotes } from "@/scripts/notes/readNotes";
@@ -5,6 +9,7 @@ import { writeNotes } from "@/scripts/notes/writeNotes";
 import { writeLibraryIndex } from "@/scripts/search/libraryIndex";
 import { writeDatabase } from "@/scripts/shared/nodeDatabase";
 import type { Problems } from "@/scripts/shared/problems";
+import { readSourceFolder } from "@/scripts/shared/readSourceFolder";
 import { markSections } from "./markSections";
 import { readSources } from "./readSources";
 import { writeDefinitions, writeSections } from "./writeSections";
@@ -13,12 +18,16 @@ export function buildLibrary(file: string, problems: Problems): void {
 	const sections = readSources(problems);
 	const notes = readNotes(problems);
 	const withheld = checkNotes(notes, sections, readApprovals(problems), problems);
+	const acs = readSourceFolder("acs", readAcs, problems);
+	const contractions = readSourceFolder("contractions", readContractions, problems);
 	if (problems.errors.length > 0) return;
 	const definitions = markSections(sections);
 	writeDatabase(file, (database) => {
 		writeSections(database, sections);
 		writeDefinitions(database, definitions);
 		writeNotes(database, notes, withheld);
+		writeAcs(database, acs);
+		writeContractions(database, contractions);
 		writeLibraryIndex(database, sections, notes);
 	});
 }

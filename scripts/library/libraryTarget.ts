@@ -5,12 +5,14 @@ import { REFERENCE_DIR, ROOT, sourcePath } from "@/scripts/shared/paths";
 export const libraryTarget: ContentTarget = {
 	file: "library.db",
 	inputs: () => [
-		...["cfr", "aim", "pcg"].map((folder) => sourcePath(folder)),
+		...["cfr", "aim", "pcg", "acs", "contractions"].map((folder) => sourcePath(folder)),
 		join(ROOT, "domain/library"),
 		join(ROOT, "scripts/library"),
 		join(ROOT, "domain/search"),
 		join(ROOT, "scripts/search"),
 		join(ROOT, "scripts/notes"),
+		join(ROOT, "scripts/acs"),
+		join(ROOT, "scripts/contractions"),
 		join(REFERENCE_DIR, "notes"),
 	],
 	build: async (file, problems) => (await import("./buildLibrary")).buildLibrary(file, problems),

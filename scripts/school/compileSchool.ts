@@ -4,6 +4,7 @@ import type { SourceEdition } from "@/domain/school";
 import { compileRoutes } from "@/scripts/routes/compileRoutes";
 import { sourcePath } from "@/scripts/shared/paths";
 import type { Problems } from "@/scripts/shared/problems";
+import { checkAcsCodes } from "./checkAcsCodes";
 import { checkHandbookReferences } from "./checkHandbookReferences";
 import { checkProcedure } from "./checkProcedure";
 import { checkQuestions } from "./checkQuestions";
@@ -30,6 +31,7 @@ export function compileSchool(dir: string, problems: Problems): SchoolDocuments 
 		checkQuestions(entry, context);
 	}
 	checkHandbookReferences(guide, problems);
+	checkAcsCodes(guide, problems);
 	checkRuleCitations(guide, problems);
 
 	return {

@@ -1,0 +1,11 @@
+import EmptyState from "@/components/ui/EmptyState";
+import Page from "@/components/ui/Page";
+import { lookupText as text } from "@/i18n/lookup";
+
+export default function AbsentSource({ name }: { name: string }) {
+	return (
+		<Page>
+			<EmptyState icon="cloud-download-outline" title={text.absent(name)} hint={text.absentHint} />
+		</Page>
+	);
+}

@@ -1,0 +1,25 @@
+export const acsText = {
+	title: "Airman Certification Standards",
+	hint: "What each checkride asks, by task, word or code",
+	taskTitle: "ACS task",
+	search: "Search by word or code",
+	standard: "Standard",
+	all: "All",
+	books: {
+		private: "Private",
+		instrument: "Instrument",
+		commercial: "Commercial",
+		cfi: "Flight Instructor",
+	},
+	noMatchHint: "Try other words, choose All, or type a code such as PA.IV.A.K1.",
+	choose: "Choose a task",
+	chooseHint: "Its objective, knowledge, risk management and skills appear here.",
+	area: (number: string, title: string) => `Area ${number}. ${title}`,
+	areaNote: "Note on this area",
+	task: (code: string) => `ACS task ${code}`,
+	unknown: (code: string) => `This edition has no ${code}`,
+	unknownHint: "Check the code, or search for the task by its name.",
+	browse: "Browse the standards",
+	appendices: (document: string) =>
+		`From ${document}. Its appendices are not shown here; they add limits such as minimum altitudes.`,
+};
