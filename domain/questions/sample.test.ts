@@ -50,6 +50,17 @@ test("the longest choice is not usually the right one", () => {
 	expect(Math.max(...shares)).toBeLessThan(0.4);
 });
 
+test("the shortest choice is right in under 40%", () => {
+	const shares = decks.map((deck) => {
+		const choices = deck.filter(({ format }) => format === "choice");
+		const shortest = choices.filter(({ answer, wrong }) =>
+			wrong.every(({ length }) => answer.length < length),
+		);
+		return shortest.length / choices.length;
+	});
+	expect(Math.max(...shares)).toBeLessThan(0.4);
+});
+
 test("one prompt never has two answers in one airplane", () => {
 	const clashing = decks.flatMap((deck) => {
 		const answerTo = new Map(deck.map(({ prompt, answer }) => [prompt, answer]));

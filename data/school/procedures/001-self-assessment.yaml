@@ -75,6 +75,6 @@ questions:
     prompt: The risk score is low, but the ceiling is under your personal minimum and a customer is waiting. What do you do?
     answer: Change the plan or cancel
     wrong:
-      - Go, since the total score governs
-      - Go, if the weather is legal VFR
-      - Lower the minimum for this flight
+      - Go, as the score is low
+      - Go if it is legal VFR
+      - Lower your minimum

@@ -72,8 +72,8 @@ questions:
     prompt: When may an airplane used for hire overrun its 100-hour inspection by up to 10 hours?
     answer: To reach the place of inspection
     wrong:
-      - To finish a lesson already booked
-      - Whenever its annual is still current
+      - To finish a booked lesson
+      - Whenever it is in annual
   - id: gauges
     step: equipment
     prompt: Besides the tachometer, which engine and system indicators does 91.205 require in this airplane by day?
@@ -86,13 +86,13 @@ questions:
     prompt: An item that nothing requires has failed, and there is no MEL. What must happen before flight?
     answer: Deactivate or remove it, and placard it
     wrong:
-      - Note it on the dispatch sheet and nothing more
-      - Obtain a special flight permit for each flight
+      - Note it on the dispatch sheet only
+      - Get a special flight permit
   - id: ferry
     step: permit
     certificate: commercial
     prompt: The annual has expired and the shop is at another airport. What lets you fly there?
     answer: A special flight permit
     wrong:
-      - The 10-hour overrun allowance
-      - A mechanic's spoken approval
+      - The 10-hour allowance
+      - A mechanic's word

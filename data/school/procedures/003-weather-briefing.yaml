@@ -82,5 +82,5 @@ questions:
     prompt: You briefed three hours ago and the sky is still clear. Why check NOTAMs again before start?
     answer: A TFR can appear at short notice
     wrong:
-      - A briefing legally expires after two hours
-      - NOTAMs are reissued at the top of each hour
+      - A briefing expires in two hours
+      - NOTAMs are reissued hourly

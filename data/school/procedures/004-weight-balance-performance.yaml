@@ -63,8 +63,8 @@ questions:
     prompt: What is the chief danger of loading behind the aft limit?
     answer: A stall may be unrecoverable
     wrong:
-      - The stall speed rises sharply
-      - The nose is too heavy to flare
+      - The stall speed rises
+      - The nose is too heavy
   - id: va
     step: maneuvering
     prompt: Loaded to maximum weight, what is this airplane's maneuvering speed?
@@ -79,8 +79,8 @@ questions:
     prompt: Why is maneuvering speed lower when the airplane is light?
     answer: It reaches limit load at a lower speed
     wrong:
-      - Its wing stalls at a smaller angle of attack
-      - Its controls lose authority at a higher speed
+      - It stalls at a smaller angle of attack
+      - Its controls lose authority sooner
   - id: chart
     step: distances
     certificate: commercial

@@ -74,8 +74,8 @@ questions:
     prompt: A fuel sample has a clear bubble at the bottom. What do you do?
     answer: Drain until no more appears
     wrong:
-      - Fly, since the strainer will catch it
-      - Top off the tank so as to dilute it
+      - Trust the fuel strainer
+      - Top off to dilute it
   - id: full
     step: quantity
     prompt: On the walkaround you find the tanks full. How much of that fuel is usable?
@@ -94,8 +94,8 @@ questions:
     prompt: Why treat the propeller as live with the key out?
     answer: A magneto ground wire may be broken
     wrong:
-      - The battery still feeds the spark plugs
-      - The alternator holds a residual charge
+      - The battery feeds the plugs
+      - The alternator holds a charge
   - id: wheels
     step: wheels
     certificate: commercial

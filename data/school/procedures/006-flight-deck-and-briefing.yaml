@@ -59,16 +59,16 @@ questions:
     prompt: Why rock the seat after adjusting it?
     answer: It could slide back on takeoff
     wrong:
-      - It sets the harness inertia reel
-      - It settles the center of gravity
+      - It sets the harness reel
+      - It settles the balance
   - id: belts
     step: belts
     certificate: commercial
     prompt: What must the pilot in command of a light trainer see that every passenger is briefed on?
     answer: Working the belt and harness
     wrong:
-      - Operating the radio and the ELT
-      - The route and the alternate airport
+      - Operating the radio
+      - The planned route
   - id: exits
     step: exits
     prompt: What do you show a passenger about getting out of this airplane?
@@ -81,8 +81,8 @@ questions:
     prompt: You said "You have the flight controls" and heard "I have the flight controls". What comes next?
     answer: Say it again, and look to check
     wrong:
-      - Nothing, as the exchange is complete
-      - Follow through lightly for a minute
+      - Nothing more is needed
+      - Follow through lightly
   - id: shutoff
     step: fuel
     prompt: During flight deck setup, which control do you locate for shutting off the fuel?

@@ -126,5 +126,5 @@ questions:
     prompt: Why keep the RPM low just after start?
     answer: The oil has not yet circulated
     wrong:
-      - The magnetos are not yet grounded
-      - The alternator would overcharge
+      - The magnetos are still cold
+      - The battery would overcharge

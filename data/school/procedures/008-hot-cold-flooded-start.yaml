@@ -96,5 +96,5 @@ questions:
     prompt: An overprimed engine backfires and catches fire while you crank. Why keep cranking?
     answer: It draws the flames inside
     wrong:
-      - It pumps oil over the hot parts
-      - It keeps the battery from shorting
+      - It pumps oil to the fire
+      - It protects the battery

@@ -65,7 +65,7 @@ questions:
     answer: Hold short and ask
     wrong:
       - Cross, since it is closed
-      - Cross after looking both ways
+      - Look, then cross
   - id: readback
     step: clearance
     prompt: Which parts of a taxi clearance must you always read back?
@@ -75,5 +75,5 @@ questions:
     prompt: You lose track of your position on a taxiway at a towered airport. What do you do?
     answer: Stop clear of runways and tell ground
     wrong:
-      - Keep rolling until you can read a sign
-      - Turn around and retrace your route to the ramp
+      - Roll on until you can read a sign
+      - Turn around and retrace your route

@@ -68,7 +68,7 @@ questions:
     answer: Lower the nose
     wrong:
       - Turn back to the runway
-      - Try to restart the engine
+      - Try a restart
   - id: turn-back
     step: turn-back
     certificate: commercial

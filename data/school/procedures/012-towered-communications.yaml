@@ -54,7 +54,7 @@ questions:
     prompt: The tower says "line up and wait". What may you do?
     answer: Enter the runway and stop
     wrong:
-      - Take off when the runway is clear
+      - Take off when ready
       - Move up to the holding line only
   - id: standby
     step: inbound
@@ -76,7 +76,7 @@ questions:
     prompt: While taxiing you see a flashing white light from the tower. What does it mean?
     answer: Return to your starting point
     wrong:
-      - Taxi clear of the runway in use
+      - Taxi clear of the runway
       - Continue taxiing with extreme caution
   - id: code
     step: failure

@@ -68,8 +68,8 @@ questions:
     prompt: You will cross midfield and descend clear to join on the 45. How high do you cross?
     answer: At least 500 ft above the pattern
     wrong:
-      - About 200 ft above pattern altitude
-      - At least 500 ft below pattern altitude
+      - About 200 ft above the pattern
+      - Exactly at pattern altitude
   - id: blind
     step: blind-spot
     prompt: In the pattern, what does this airplane's wing hide from you?

@@ -68,7 +68,7 @@ questions:
     prompt: You will leave the SFRA for the practice area and then return. How many SFRA flight plans do you file?
     answer: Two, one each way
     wrong:
-      - One for the round trip
+      - One for both
       - None, if under an hour
   - id: pattern
     step: towered
@@ -81,8 +81,8 @@ questions:
     prompt: You have your SFRA code and Potomac says "transponder observed". May you enter Class B?
     answer: No, that needs its own clearance
     wrong:
-      - Yes, the code serves as the clearance
-      - Yes, along the route that you filed
+      - Yes, the code is the clearance
+      - Yes, on your filed route
   - id: change
     step: code
     certificate: commercial

@@ -71,8 +71,8 @@ questions:
     prompt: What does a demonstrated crosswind figure tell you?
     answer: What was shown in certification
     wrong:
-      - The legal limit for every takeoff
-      - The wind at which the rudder stalls
+      - The legal limit for takeoff
+      - Where the rudder stalls
   - id: aileron
     step: aileron
     prompt: The wind is from the right as you start the takeoff roll. Where is the wheel?

@@ -58,7 +58,7 @@ questions:
     prompt: The engine runs rough halfway through the takeoff roll. What is your first action?
     answer: Close the throttle
     wrong:
-      - Call the tower at once
+      - Call the tower
       - Check each magneto in turn
   - id: speed
     step: decide

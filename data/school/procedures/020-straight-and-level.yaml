@@ -51,7 +51,7 @@ questions:
     answer: Hold the attitude and trim nose up
     wrong:
       - Hold the attitude and trim nose down
-      - Let go and find the altitude with trim
+      - Let go and fly it by trim
   - id: bank
     step: bank
     prompt: In level flight the heading creeps left with the ball centered. What is the likely cause?

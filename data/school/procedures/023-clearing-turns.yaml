@@ -68,7 +68,7 @@ questions:
     prompt: Which turns clear the area before a maneuver?
     answer: Two of 90°, or one of 180°
     wrong:
-      - One of 45° toward the maneuver
+      - One of 45°, either way
       - Two of 30°, one in each direction
   - id: weight
     step: speed
@@ -76,5 +76,5 @@ questions:
     prompt: Flying solo with little fuel, why might you enter a maneuver below the usual speed?
     answer: Maneuvering speed falls with weight
     wrong:
-      - Stall speed rises as the weight falls
-      - The flap limit speed falls with weight
+      - Stall speed rises when light
+      - The flap limit falls with weight

@@ -72,8 +72,8 @@ questions:
     prompt: The stall warning sounds in a slow flight turn. What do you do?
     answer: Lower the nose and add power
     wrong:
-      - Hold it, as the maneuver requires
-      - Raise the flaps and keep on turning
+      - Hold it, with the horn on
+      - Raise the flaps and turn on
   - id: sinking
     step: hold
     prompt: In slow flight you are on speed but sinking. What corrects it?

@@ -68,8 +68,8 @@ questions:
     prompt: The airplane stalls with full flap and the throttle closed. What comes first?
     answer: Reduce the angle of attack
     wrong:
-      - Apply full power and hold the nose up
-      - Level the wings with the ailerons
+      - Add power, nose held up
+      - Level the wings first
   - id: speed
     step: stall
     prompt: Near what speed does this airplane stall with full flap, wings level, at maximum weight?
@@ -91,8 +91,8 @@ questions:
     prompt: A wing drops at the stall. Why not lift it with aileron straight away?
     answer: It can deepen that wing's stall
     wrong:
-      - It would overstress the aileron hinges
-      - It would blank the airflow to the rudder
+      - It would overstress the hinges
+      - It would blank the rudder
   - id: bank
     step: stall
     certificate: commercial

@@ -86,8 +86,8 @@ questions:
     prompt: The airplane stalls at full power. What ends the stall?
     answer: Moving the wheel forward
     wrong:
-      - Holding the attitude with power
-      - Extending the first stage of flap
+      - Holding the attitude
+      - Extending some flap
   - id: climb
     step: climb
     prompt: At what speed do you climb away, clean, after a power-on stall?

@@ -127,7 +127,7 @@ questions:
     prompt: In a spin recovery the rotation has just stopped. What comes next?
     answer: Center the rudder
     wrong:
-      - Apply full power at once
+      - Add full power
       - Pull fully back on the wheel
   - id: limit
     step: dive

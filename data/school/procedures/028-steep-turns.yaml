@@ -83,5 +83,5 @@ questions:
     prompt: Why does the bank tend to increase in a steep turn?
     answer: The outer wing moves faster
     wrong:
-      - The inner wing makes more lift
-      - The fuel runs to the lower tank
+      - The inner wing lifts more
+      - Fuel runs to the low tank

@@ -52,7 +52,7 @@ questions:
     answer: At 45° to the downwind leg
     wrong:
       - At 90° to the upwind boundary
-      - Straight along the crosswind leg
+      - On the crosswind leg
   - id: steepest
     step: to-base
     prompt: Where in a rectangular course is the bank steepest?

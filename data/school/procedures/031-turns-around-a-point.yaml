@@ -49,8 +49,8 @@ questions:
     prompt: Why enter a turn around a point downwind?
     answer: The steepest bank comes first
     wrong:
-      - The groundspeed is lowest there
-      - The stall speed is lowest there
+      - Groundspeed is lowest there
+      - Stall speed is lowest there
   - id: limit
     step: steepest
     prompt: What is the steepest bank to use in a turn around a point?
@@ -61,7 +61,7 @@ questions:
     prompt: Where in a turn around a point is the bank shallowest?
     answer: Heading into the wind
     wrong:
-      - Heading directly downwind
+      - Heading downwind
       - Crosswind, on the upwind side
   - id: exit
     step: exit

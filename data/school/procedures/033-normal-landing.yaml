@@ -111,5 +111,5 @@ questions:
     prompt: Where do you look during the round out?
     answer: Well down the runway
     wrong:
-      - Just ahead of the cowling
+      - At the cowling
       - At the airspeed indicator

@@ -85,7 +85,7 @@ questions:
     answer: The upwind main
     wrong:
       - The downwind main
-      - Both mains together
+      - Both mains
   - id: gust
     step: speed
     prompt: You are landing flaps up in a crosswind of 6 knots gusting 16. What speed do you fly on final?
@@ -112,5 +112,5 @@ questions:
     prompt: What do you do with the ailerons as you slow after a crosswind landing?
     answer: Turn further into the wind
     wrong:
-      - Return them smoothly to neutral
+      - Center them smoothly
       - Turn gradually away from the wind

@@ -94,8 +94,8 @@ questions:
     prompt: Why fly a slip by attitude?
     answer: The airspeed may misread
     wrong:
-      - The altimeter stops moving
-      - The stall warning is disabled
+      - The altimeter freezes
+      - The horn is disabled
   - id: speed
     step: speed
     prompt: What approach speed do you hold in a forward slip with the flaps up?

@@ -89,7 +89,7 @@ questions:
     answer: Apply full power
     wrong:
       - Raise the flaps a stage
-      - Tell the tower or traffic
+      - Tell the tower
   - id: controls
     step: power
     certificate: commercial
@@ -128,5 +128,5 @@ questions:
     prompt: Why not raise all the flap at once in a go-around?
     answer: The airplane would sink
     wrong:
-      - The flap limit would be exceeded
-      - The engine would overspeed
+      - The flaps would jam
+      - The RPM would rise

@@ -83,5 +83,5 @@ questions:
     prompt: You landed hard on the nosewheel but see no damage. What next?
     answer: Report it before the next flight
     wrong:
-      - Fly one circuit to check the airplane
-      - Mention it at the next 100-hour inspection
+      - Fly a circuit to check it
+      - Wait for the next inspection

@@ -98,8 +98,8 @@ questions:
     prompt: You lose all power at 400 ft AGL with no runway left. Where do you land?
     answer: Ahead, with only shallow turns
     wrong:
-      - On the departure runway, after a steep turn
-      - On the best field in sight, even behind you
+      - Back on the departure runway
+      - In the best field behind you
   - id: fuel
     step: secure
     prompt: You are committed to landing ahead after an engine failure on takeoff. With the mixture at cutoff, how do you shut off the fuel supply?
@@ -120,6 +120,6 @@ questions:
     prompt: From what height is a turn back to the runway always safe after an engine failure?
     answer: There is no such height
     wrong:
-      - 500 ft AGL, if you bank at 45°
+      - 500 ft AGL
       - 700 ft AGL, if you turn into the wind
       - Pattern altitude, in any trainer

@@ -112,9 +112,9 @@ questions:
     prompt: The engine has failed at 4,000 ft AGL and you are trimmed for best glide. What comes next?
     answer: Turn toward a landing site
     wrong:
-      - Read the restart checklist aloud
-      - Call Mayday and give your position
-      - Shut off the fuel and the magnetos
+      - Read the restart list
+      - Make a Mayday call
+      - Shut off the fuel
   - id: fuel
     step: fuel
     prompt: How do you set the fuel supply when trying to restart in flight?
@@ -143,8 +143,8 @@ questions:
     prompt: When does a restart in flight need the starter?
     answer: When the propeller has stopped
     wrong:
-      - Whenever the propeller is windmilling
-      - Whenever you have moved the fuel control
+      - Whenever it is windmilling
+      - After any fuel change
   - id: tolerance
     step: glide
     certificate: commercial

@@ -101,8 +101,8 @@ questions:
     prompt: Where do you aim to be at about 1,000 ft AGL in a forced landing?
     answer: Downwind, abeam the touchdown point
     wrong:
-      - On a two-mile final, lined up with the field
-      - Directly over the far end, heading upwind
+      - On a straight two-mile final
+      - Over the far end, heading upwind
   - id: master
     step: master
     certificate: commercial
@@ -123,6 +123,6 @@ questions:
     prompt: Why unlatch the door before an off-airport touchdown?
     answer: A bent frame could jam it
     wrong:
-      - Its drag shortens the landing roll
-      - It lets fuel vapor out of the cabin
-      - It arms the ELT before the impact
+      - It adds useful drag
+      - It vents fuel vapor
+      - It arms the ELT

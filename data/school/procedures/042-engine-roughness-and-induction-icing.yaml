@@ -93,7 +93,7 @@ questions:
     prompt: You apply carburetor heat for suspected ice and the engine runs rougher. What now?
     answer: Leave full heat on
     wrong:
-      - Turn the heat off at once
+      - Turn the heat off
       - Reduce to about half heat
       - Cycle the heat on and off
   - id: slowest
@@ -115,5 +115,5 @@ questions:
     prompt: How do you plan the arrival with an engine that is still running rough?
     answer: Stay high until within gliding range
     wrong:
-      - Descend early to keep the engine cool
-      - Fly a long, shallow final with power on
+      - Descend early to cool the engine
+      - Fly a long, shallow final

@@ -83,8 +83,8 @@ questions:
     prompt: Why does turning the engine over help with an intake fire during start?
     answer: It draws the fire into the engine
     wrong:
-      - It pumps oil over the hot cylinders
-      - It drains the battery so that nothing sparks
+      - It pumps oil over the cylinders
+      - It drains the battery
   - id: controls
     step: mixture
     prompt: An engine on fire during start has not started. In what order do you set the engine controls as you crank?
@@ -115,5 +115,5 @@ questions:
     prompt: A brief start fire went out and you see no damage. What must happen before the next start?
     answer: A mechanic inspects it
     wrong:
-      - The engine cools for ten minutes
+      - Ten minutes' cooling
       - You drain and sample the fuel again

@@ -98,14 +98,14 @@ questions:
     prompt: Why shut off the cabin heat in an engine fire?
     answer: Its duct would let smoke in
     wrong:
-      - It draws power from the alternator
-      - It takes cooling air from the cylinders
+      - It loads the alternator
+      - It robs cooling air
   - id: restart
     step: no-restart
     prompt: An engine fire goes out at 3,000 ft AGL, with an airport 8 NM away. What do you do?
     answer: Land without power
     wrong:
-      - Restart and fly there at low power
+      - Restart and go on
       - Restart on one magneto and watch for smoke
   - id: rough-limit
     step: descend

@@ -96,7 +96,7 @@ questions:
     wrong:
       - Master off, vents closed
       - Descend and turn up the heat
-      - Breathe slowly into a paper bag
+      - Turn up the heat
   - id: landing
     step: land
     certificate: commercial

@@ -56,7 +56,7 @@ questions:
     answer: Land at the nearest airport
     wrong:
       - Continue and report the gauge afterward
-      - Add power to raise the pressure
+      - Add power to raise it
   - id: field
     step: field
     prompt: While you divert with low oil pressure, the engine seizes. What speed do you pitch for?

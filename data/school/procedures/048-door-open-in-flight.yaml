@@ -39,7 +39,7 @@ questions:
     prompt: A door pops open just after lift-off. What comes first?
     answer: Keep flying the airplane
     wrong:
-      - Pull it shut before the speed builds
+      - Pull it shut at once
       - Close the throttle and land ahead
   - id: climb
     step: climb

@@ -60,15 +60,15 @@ questions:
     prompt: When do you start the after-landing checklist?
     answer: Stopped past the hold line
     wrong:
-      - As soon as the nosewheel is down
-      - While slowing on the runway centerline
+      - Once the nosewheel is down
+      - While slowing on the runway
   - id: cutoff
     step: cutoff
     prompt: Why stop the engine with the mixture rather than the key?
     answer: It leaves no fuel in the cylinders
     wrong:
-      - It keeps the battery from discharging
-      - It lets the oil drain back to the sump
+      - It saves the battery's charge
+      - It lets the oil drain back
   - id: secure
     step: secure
     prompt: How do you secure the flight controls on the ramp?

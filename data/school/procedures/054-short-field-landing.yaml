@@ -91,8 +91,8 @@ questions:
     prompt: Why retract the flaps after a short-field touchdown?
     answer: To put weight on the brakes
     wrong:
-      - To add drag for the landing roll
-      - To keep the nosewheel off the runway
+      - To add drag for the roll
+      - To hold the nosewheel off
   - id: path
     step: path
     certificate: commercial

@@ -72,7 +72,7 @@ questions:
     answer: Level off in ground effect
     wrong:
       - Pitch up to the normal climb attitude
-      - Retract the flaps to reduce the drag
+      - Retract the flaps at once
   - id: climb
     step: climb
     certificate: commercial

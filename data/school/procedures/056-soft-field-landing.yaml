@@ -76,7 +76,7 @@ questions:
     prompt: Why stay off the brakes on a soft field?
     answer: The nosewheel can dig in
     wrong:
-      - The brakes overheat on wet grass
+      - The brakes overheat
       - The tail may strike the ground
   - id: flare
     step: flare

@@ -78,7 +78,7 @@ questions:
     prompt: The gauges show more fuel than your log. Which do you believe?
     answer: The one that shows less
     wrong:
-      - The gauges, which measure directly
+      - The gauges, always
       - The average of the two figures
   - id: log-2
     step: log

@@ -64,5 +64,5 @@ questions:
     prompt: A checkpoint has not appeared on time. What do you do?
     answer: Hold the heading to the next
     wrong:
-      - Circle until you have found it
-      - Descend for a closer look at the ground
+      - Circle until you find it
+      - Descend for a closer look

@@ -45,7 +45,7 @@ questions:
     prompt: A VOR gives a steady needle but no Morse code. What does that suggest?
     answer: It is under maintenance
     wrong:
-      - You are directly over the station
+      - You are overhead
       - You are on the reciprocal radial
   - id: source
     step: source
@@ -60,7 +60,7 @@ questions:
     prompt: You have flight following and Class B lies ahead. May you enter?
     answer: Only with a clearance
     wrong:
-      - Yes, once you have a squawk code
+      - Yes, with a squawk
       - Yes, if you hear your call sign
   - id: track
     step: track

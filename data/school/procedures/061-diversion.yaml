@@ -39,7 +39,7 @@ questions:
     answer: Note the time and turn
     wrong:
       - Work out an exact wind correction
-      - Amend the flight plan by radio
+      - Amend the flight plan
   - id: time
     step: time
     prompt: From what airspeed do you estimate the time to a diversion airport?

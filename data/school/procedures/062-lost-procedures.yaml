@@ -38,8 +38,8 @@ questions:
     prompt: Why climb when you are lost?
     answer: You see and are heard farther
     wrong:
-      - The compass is more exact higher up
-      - You leave controlled airspace below
+      - The compass is steadier
+      - You leave controlled airspace
   - id: climb-2
     step: climb
     prompt: You are lost and decide to climb. At what speed?

@@ -47,7 +47,7 @@ questions:
     answer: Power, nose down, wings level
     wrong:
       - Wings level, idle power, nose down
-      - Idle power, nose down, wings level
+      - Idle, nose up, wings level
   - id: low
     step: low
     certificate: instrument

@@ -46,7 +46,7 @@ questions:
     prompt: You have flown into cloud. What comes first?
     answer: Wings level on the instruments
     wrong:
-      - Descend until you see the ground
+      - Descend to find the ground
       - Call ATC and declare an emergency
   - id: turn
     step: turn

@@ -58,7 +58,7 @@ questions:
     answer: Three, to a full stop
     wrong:
       - Three, touch-and-go allowed
-      - One, with an instructor aboard
+      - One, to a full stop
   - id: takeoff
     step: takeoff
     prompt: Climbing into darkness after takeoff, what speed do you hold?

@@ -56,5 +56,5 @@ questions:
     prompt: How often must an instructor endorse your solo cross-country planning?
     answer: For each flight
     wrong:
-      - Once every 90 days
+      - Every 90 days
       - Once for each make and model

@@ -43,8 +43,8 @@ questions:
     prompt: Why stay by the airplane after a remote forced landing?
     answer: It is easier to find than you
     wrong:
-      - The ELT works only when attended
-      - The regulations forbid leaving it
+      - The ELT needs an operator
+      - The regulations require it
   - id: test
     step: test
     certificate: commercial

@@ -48,11 +48,11 @@ questions:
     prompt: The examiner asks for this airplane's never-exceed speed. What is it?
     answer: "{Vne}"
     typed: true
-  - id: numbers-2
-    step: numbers
+  - id: endorsements
+    step: endorsements
     certificate: commercial
-    prompt: What is this airplane's maximum takeoff weight?
-    answer: "{maxWeight}"
+    prompt: Your training for the practical test must fall within how many calendar months before the month of the test?
+    answer: 2 months
     typed: true
   - id: numbers-3
     step: numbers

@@ -44,7 +44,7 @@ questions:
     prompt: Turning to north by the compass in Virginia, when do you roll out?
     answer: Before it shows north
     wrong:
-      - Exactly as it shows north
+      - As it shows north
       - After it has passed north
   - id: east
     step: east

@@ -75,9 +75,9 @@ questions:
     prompt: While tracking a radial you turned 20° toward a drifting needle, and it has now centered. What next?
     answer: Take out half of the correction
     wrong:
-      - Return to the heading that matches the course
-      - Hold the whole correction to the station
-      - Turn 20° to the other side of the course
+      - Turn back to the course heading
+      - Hold the whole correction
+      - Turn another 20° the same way
   - id: station-passage
     step: passage
     prompt: What marks station passage as you fly over a VOR?

@@ -64,7 +64,7 @@ questions:
     answer: Turn 10° to 20° toward the station
     wrong:
       - Turn 10° to 20° away from the station
-      - Hold the heading until the arc comes back
+      - Hold the present heading
       - Turn 90° and fly straight at the station
   - id: why-hold
     step: inside
@@ -75,7 +75,7 @@ questions:
     prompt: You use GPS in place of DME on an arc. Which distance must you watch?
     answer: To the arc's station
     wrong:
-      - To the next waypoint in the flight plan
+      - To the next fix
       - To the final approach fix
       - To the landing runway's threshold
   - id: first-heading

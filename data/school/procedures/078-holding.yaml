@@ -86,6 +86,6 @@ questions:
     prompt: Holding at 4,000 ft, your inbound leg took 45 seconds. What do you change?
     answer: Lengthen the outbound leg
     wrong:
-      - Shorten the next outbound leg
+      - Shorten the outbound leg
       - Make both turns at half standard rate
       - Fly 15 seconds past the fix before turning

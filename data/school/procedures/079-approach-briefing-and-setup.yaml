@@ -69,9 +69,9 @@ questions:
     prompt: Which part of the missed approach must you know by heart before starting down?
     answer: The first heading and altitude
     wrong:
-      - The entry to the missed approach hold
-      - The frequency of the next controller
-      - The distance to the holding fix
+      - The entry to the hold
+      - The next frequency
+      - The distance to the hold
   - id: transition
     step: load
     prompt: You expect vectors to an RNAV approach. Why load a transition and not vectors-to-final?
@@ -81,7 +81,7 @@ questions:
     prompt: ATC turns you toward final before you have briefed the approach. What do you do?
     answer: Ask for a delaying vector
     wrong:
-      - Brief it after the final approach fix
+      - Brief it on final
       - Follow the needles and skip the notes
       - Add 100 ft to the minimums and continue
   - id: panel-setup

@@ -71,7 +71,7 @@ questions:
     prompt: When may you descend below the procedure turn altitude?
     answer: Once established inbound
     wrong:
-      - As you begin the turn back toward the course
+      - As you turn inbound
       - On completing the one-minute outbound leg
       - As soon as the approach clearance is read back
   - id: power

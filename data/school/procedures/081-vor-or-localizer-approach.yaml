@@ -61,7 +61,7 @@ questions:
     prompt: On a vector at 3,000 ft you are cleared for a VOR approach whose next segment is charted at 2,200 ft. When may you descend?
     answer: Once on a published segment
     wrong:
-      - As soon as you read back the clearance
+      - After your readback
       - Once within 10 NM of the airport
       - As soon as the station is identified
   - id: timing
@@ -79,7 +79,7 @@ questions:
     wrong:
       - Turn 30° toward it and keep descending
       - Level off at the MDA and wait for it
-      - Change the CDI to GPS and continue
+      - Switch the CDI to GPS
   - id: leave-mda
     step: decide
     prompt: What three things do you need to descend below the MDA on a localizer approach?

@@ -61,9 +61,9 @@ questions:
     prompt: You reach the final approach fix and the GPS has not entered approach mode. What do you do?
     answer: Stay level, follow the course and tell ATC
     wrong:
-      - Descend, but only as far as the circling minimums
-      - Descend while you reload the approach from the database
-      - Turn at once toward the missed approach holding fix
+      - Descend to the circling minimums
+      - Descend while you reload the approach
+      - Turn at once for the holding fix
   - id: each-leg
     step: source
     prompt: On an RNAV approach with this panel, what must you do with the course selector at each new leg?

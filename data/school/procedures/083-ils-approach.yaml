@@ -75,17 +75,17 @@ questions:
     prompt: Why intercept an ILS glideslope from below?
     answer: False glideslopes lie above it
     wrong:
-      - The localizer cannot be received from above
-      - The flag stays in view above the slope
-      - The marker beacons only work below it
+      - The localizer fades above it
+      - The flag shows above it
+      - Markers work only below it
   - id: at-da
     step: decide
     prompt: At the decision altitude of an ILS you see only cloud. What do you do?
     answer: Start the missed approach at once
     wrong:
-      - Level off and continue to the threshold
-      - Descend another 100 ft and look again
-      - Hold that altitude until the timer runs out
+      - Level off and keep looking
+      - Descend another 100 ft
+      - Wait for the timer to run out
   - id: crossing
     step: check
     prompt: On the glideslope, why compare the altimeter with the charted crossing altitude?

@@ -51,7 +51,7 @@ questions:
     prompt: Before the final approach fix the annunciation changes from LPV to LNAV. How do you continue?
     answer: By the step-downs to the MDA
     wrong:
-      - On the glidepath to the LPV decision altitude
+      - On the glidepath to the DA
       - On the glidepath to the LNAV/VNAV decision altitude
       - At 500 ft/min to 100 ft above the LPV minimums
   - id: which-altitude
@@ -71,7 +71,7 @@ questions:
     prompt: How does the lateral guidance behave on an LPV final as you near the runway?
     answer: It grows more sensitive
     wrong:
-      - It stays at 1 NM full scale
+      - It stays at 1 NM
       - It stays at 2 NM full scale
       - It grows steadily less sensitive
   - id: where-shown

@@ -59,9 +59,9 @@ questions:
     prompt: You abandon an approach 2 NM before the missed approach point. The procedure calls for a climbing right turn. What do you do?
     answer: Climb now, and turn at that point
     wrong:
-      - Climb and start the right turn immediately
-      - Descend to the MDA first, then climb and turn
-      - Turn now, and climb once heading for the hold
+      - Climb and turn right at once
+      - Descend to the MDA first
+      - Turn now, and climb later
   - id: gradient
     step: climb
     prompt: Unless the chart says more, what climb gradient does a missed approach assume?
@@ -72,15 +72,15 @@ questions:
     prompt: Why set the pitch on the attitude indicator, and not by feel, as you add power to miss an approach?
     answer: Acceleration feels like pitching up
     wrong:
-      - Acceleration feels like pitching down
-      - The airspeed indicator lags at full power
-      - Propeller wash makes the altimeter read high
+      - Acceleration feels like a dive
+      - The airspeed lags at full power
+      - Propwash upsets the altimeter
   - id: when-report
     step: report
     prompt: When do you tell ATC that you have missed the approach?
     answer: Once climbing and on course
     wrong:
-      - Before you advance the throttle
+      - Before adding power
       - Only on reaching the holding fix
       - Only if you are not in radar contact
   - id: full-flap

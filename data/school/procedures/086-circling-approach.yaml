@@ -50,7 +50,7 @@ questions:
     prompt: While circling you enter cloud and lose the airport. Which way is your first climbing turn?
     answer: Toward the landing runway
     wrong:
-      - Away from the airport, toward lower ground
+      - Away from the airport
       - Directly toward the missed approach holding fix
       - Always left, as in a standard traffic pattern
   - id: radius
@@ -76,9 +76,9 @@ questions:
     prompt: You flew the approach to runway 16 and lose sight of the airport while circling to runway 34. Which missed approach do you join?
     answer: The one for the approach you flew
     wrong:
-      - The one published for the landing runway
-      - Whichever lies closer to your present heading
-      - "Neither: climb straight ahead to the safe altitude"
+      - The one for the landing runway
+      - Whichever is nearer your heading
+      - "Neither: climb straight ahead"
   - id: level-power
     step: level
     prompt: About what power holds your approach speed, level at the circling MDA?

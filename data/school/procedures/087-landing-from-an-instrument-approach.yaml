@@ -85,7 +85,7 @@ questions:
     prompt: You break out with rain on the windshield and feel high, though the glideslope is centered. What do you do?
     answer: Stay on the glideslope
     wrong:
-      - Lower the nose until the picture looks right
+      - Lower the nose
       - Close the throttle and slip to the threshold
       - Descend to three red lights on the PAPI
   - id: close-plan

@@ -89,9 +89,9 @@ questions:
     prompt: Attitude and heading show red Xs. Why will DISPLAY BACKUP not bring them back?
     answer: Both screens use the same AHRS
     wrong:
-      - The MFD cannot show flight instruments
-      - It works only on the standby battery
-      - It works only with the autopilot engaged
+      - The MFD cannot show them
+      - It needs the standby battery
+      - It needs the autopilot on
   - id: no-gyro-final
     step: no-gyro
     prompt: On a no-gyro approach, how fast do you turn once on final?

@@ -95,7 +95,7 @@ questions:
     prompt: On vectors to an ILS, when do you arm the autopilot's approach mode?
     answer: When cleared for the approach
     wrong:
-      - When first told to expect the approach
+      - When told to expect it
       - After crossing the final approach fix
       - As soon as the localizer is identified
   - id: reengage

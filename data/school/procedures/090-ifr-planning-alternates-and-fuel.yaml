@@ -58,7 +58,7 @@ questions:
     answer: Yes, the ceiling is too low
     wrong:
       - No, the visibility is above 3 miles
-      - No, the airport has a precision approach
+      - No, it has an ILS
       - No, the forecast is above basic VFR minimums
   - id: reserve
     step: fuel

@@ -60,9 +60,9 @@ questions:
     prompt: Your void time passes while you are still at the hold line. What do you do?
     answer: Stay on the ground and call ATC
     wrong:
-      - Depart within the 5-minute grace period
-      - Depart and explain on first contact
-      - Taxi back, since the plan cancels itself
+      - Depart within 5 minutes
+      - Depart and explain once airborne
+      - Wait, as the plan cancels itself
   - id: overdue
     step: not-off
     prompt: How long after a void time, with no word from you, does ATC start search and rescue?
@@ -74,7 +74,7 @@ questions:
     answer: Do not depart under IFR yet
     wrong:
       - Depart and hold at the first fix
-      - Line up and wait on the runway
+      - Line up and wait
       - Depart, but remain in the traffic pattern
   - id: as-filed
     step: copy

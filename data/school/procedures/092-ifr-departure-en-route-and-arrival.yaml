@@ -76,7 +76,7 @@ questions:
     answer: Leaving an assigned altitude
     wrong:
       - Passing a compulsory reporting point
-      - Entering cloud that was forecast
+      - Entering forecast cloud
       - Changing over from one VOR to the next
   - id: cruise-power
     step: cruise

@@ -68,9 +68,9 @@ questions:
     prompt: With failed radios under IFR, you fly into widespread VFR conditions. What do you do?
     answer: Stay VFR and land as soon as practicable
     wrong:
-      - Continue on the clearance to your destination
-      - Hold in the clear until your estimated arrival time
-      - Land at once in the nearest suitable open field
+      - Fly the clearance to your destination
+      - Hold in the clear until your ETA
+      - Land at once in the nearest field
   - id: efc
     step: limit-approach
     prompt: Your radio fails while you hold at an initial approach fix, your clearance limit, with an EFC time. When do you start the approach?

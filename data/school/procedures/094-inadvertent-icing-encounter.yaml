@@ -68,9 +68,9 @@ questions:
     prompt: A trace of rime appears in cloud and pitot heat is on. What next?
     answer: Turn back or change altitude now
     wrong:
-      - Continue until it is a quarter of an inch thick
-      - Slow down so that less ice collects
-      - Lower some flap to regain the lost lift
+      - Wait until it is thicker
+      - Slow down to collect less
+      - Lower some flap for lift
   - id: flaps
     step: flaps
     prompt: What flap do you use to land with ice on the airframe?
@@ -84,9 +84,9 @@ questions:
     prompt: Why can you not rely on the stall warning with ice on the wing?
     answer: The wing may stall before it sounds
     wrong:
-      - It sounds all the time below freezing
-      - Pitot heat takes its electrical supply
-      - It works only with the flaps extended
+      - It sounds constantly in the cold
+      - Pitot heat takes its power
+      - It works only with flaps down
   - id: first-sign
     step: notice
     prompt: Where does airframe ice usually show first?
@@ -100,9 +100,9 @@ questions:
     prompt: In icing, the altimeter and VSI stay fixed although you are descending. What do you do?
     answer: Open the alternate static source
     wrong:
-      - Reset the altimeter to the GPS altitude
-      - Switch the pitot heat off and on again
-      - Check the vacuum pump's suction gauge
+      - Reset the altimeter by GPS
+      - Cycle the pitot heat
+      - Check the suction gauge
   - id: hand-fly
     step: autopilot
     prompt: Why hand-fly when ice is forming?

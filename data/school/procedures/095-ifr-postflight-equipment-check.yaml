@@ -57,7 +57,7 @@ questions:
     prompt: A navigation flag showed for a minute in flight and then cleared. What do you do after landing?
     answer: Write it up and tell dispatch
     wrong:
-      - Nothing, unless it happens on a second flight
+      - Nothing, as it cleared
       - Mention it to the next pilot if you meet
       - Note it in your own logbook and nowhere else
   - id: log-approach
@@ -65,9 +65,9 @@ questions:
     prompt: What must your logbook show for an approach to count toward instrument currency?
     answer: Its place and type, and any safety pilot
     wrong:
-      - The ceiling and visibility reported at the time
-      - The controller's initials and the frequency used
-      - The lowest altitude reached and the time of day
+      - The reported ceiling and visibility
+      - The controller's initials
+      - The lowest altitude reached
   - id: panel-check
     step: attitude
     prompt: Parked after an IFR flight, how do you check this panel's attitude and heading instruments?

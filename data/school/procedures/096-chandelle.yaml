@@ -79,9 +79,9 @@ questions:
     prompt: Why do you keep adding back pressure in the second half of a chandelle?
     answer: To hold the pitch as speed falls
     wrong:
-      - To keep raising the nose until the 180° point
-      - To stop the bank from becoming shallower
-      - To bring on a full stall as the wings level
+      - To keep the nose rising
+      - To keep the bank steep
+      - To finish in a full stall
   - id: end-speed
     step: finish
     prompt: Near what speed should a chandelle end?

@@ -77,7 +77,7 @@ questions:
     prompt: The horn sounds in a steep, hard-pulled turn. What do you do first?
     answer: Release back pressure
     wrong:
-      - Roll the wings level with aileron
+      - Roll the wings level
       - Apply full throttle and hold the pitch
       - Apply full rudder against the turn
   - id: why-clean

@@ -78,7 +78,7 @@ questions:
     prompt: At the key position of a power-off 180 you are low. What do you do?
     answer: Turn straight for the runway
     wrong:
-      - Add flap to gain some extra lift
+      - Add flap for more lift
       - Raise the nose to stretch the glide
       - Square the base leg and then slip
   - id: strong-wind

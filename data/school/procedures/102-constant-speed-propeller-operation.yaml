@@ -84,6 +84,6 @@ questions:
     prompt: In cruise with a constant-speed propeller, what first shows that the air intake is icing over?
     answer: Falling manifold pressure
     wrong:
-      - A steady fall on the tachometer
+      - Falling RPM
       - A steady rise on the tachometer
       - Rising oil pressure and temperature

@@ -66,9 +66,9 @@ questions:
     prompt: How does the emergency lever get the gear down?
     answer: It releases the hydraulic pressure
     wrong:
-      - It starts a second electric gear pump
-      - It fires a bottle of compressed gas
-      - It winds the legs down with a cable
+      - It starts a second pump
+      - It fires a gas bottle
+      - It winds the legs down by cable
   - id: one-light
     step: lights
     prompt: One green gear light stays dark. How do you rule out the simplest cause?

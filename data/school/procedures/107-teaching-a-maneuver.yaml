@@ -64,7 +64,7 @@ questions:
     prompt: What best shows that a learner understood your preflight briefing?
     answer: They chair-fly it aloud
     wrong:
-      - They say that they have no questions
+      - They have no questions
       - They took notes on every point you made
       - They can recite the ACS tolerances
   - id: middle-stage

@@ -67,7 +67,7 @@ questions:
     prompt: A learner balloons in the flare and the speed is decaying fast. What do you do?
     answer: Announce it and take the controls
     wrong:
-      - Ask what they think is going wrong
+      - Ask what is going wrong
       - Nudge the wheel without saying anything
       - Let it land and discuss it afterward
   - id: stable

@@ -74,16 +74,16 @@ questions:
     answer: Induced drag is much greater
     wrong:
       - Parasite drag is much greater
-      - The wing must make more total lift
+      - The wing makes more lift
       - The load factor is well above 1 G
   - id: accelerate
     step: accelerate
     prompt: In the flight characteristics demonstration, how do you leave level flight at the edge of the stall?
     answer: Lower the nose with power unchanged
     wrong:
-      - Add full power and hold the same pitch
-      - Close the throttle and glide at best glide
-      - Add a stage of flap and hold the altitude
+      - Add full power and hold the pitch
+      - Close the throttle and glide
+      - Add flap and hold the altitude
   - id: flap-limit
     step: configure
     prompt: Setting up the landing-configuration demonstration, below what speed must you be for full flap?

@@ -56,9 +56,9 @@ questions:
     prompt: What causes a secondary stall?
     answer: Pulling up too soon in a recovery
     wrong:
-      - Holding the nose down for too long
-      - Adding power after lowering the nose
-      - Leveling the wings before adding power
+      - Holding the nose down too long
+      - Adding power with the nose down
+      - Leveling the wings too early
   - id: nose-low
     step: second-stall
     prompt: How can a secondary stall happen with the nose below the horizon?
@@ -69,7 +69,7 @@ questions:
     answer: Reduce the angle of attack
     wrong:
       - Add full power and hold the attitude
-      - Pick up the low wing with aileron
+      - Pick up the low wing
       - Extend a stage of flap for more lift
   - id: climb
     step: climb

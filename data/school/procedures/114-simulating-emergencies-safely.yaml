@@ -73,7 +73,7 @@ questions:
     prompt: Which control do you use to simulate an engine failure?
     answer: The throttle
     wrong:
-      - The mixture control
+      - The mixture
       - The fuel selector or valve
       - The magneto switch
   - id: floor

@@ -58,9 +58,9 @@ questions:
     prompt: How does a learner-centered debrief begin?
     answer: The learner talks through the flight
     wrong:
-      - You list the errors in the order they happened
-      - You read out the grade for each maneuver
-      - You assign the study for the next lesson
+      - You list the errors in order
+      - You read out the grades
+      - You assign the next reading
   - id: perform
     step: grade
     prompt: A learner flies a maneuver to standard, finding and fixing errors with no help. Which grade is that?
@@ -74,6 +74,6 @@ questions:
     prompt: After a flight with many faults, which do you take up in the debrief?
     answer: The two or three that matter most
     wrong:
-      - Every one, in the order they happened
-      - Only those that the learner noticed
-      - None, until the learner's confidence returns
+      - Every one, in order
+      - Only those the learner noticed
+      - None, for now
