@@ -11,7 +11,7 @@ notes:
     questions: Can I fly on a suspended certificate? When are my privileges valid? Can I fly with an expired medical?
   - id: 14 CFR 61.3
     title: Documents a pilot carries
-    summary: A required pilot has a pilot certificate, photo identification and, where one is required, a medical certificate at hand, and shows them when the FAA, NTSB, TSA or law enforcement asks. Acting as pilot in command under IFR needs an instrument rating.
+    summary: A required pilot has a pilot certificate, photo identification and, where one is required, a medical certificate at hand, and shows them when the FAA, NTSB, TSA or law enforcement asks. Acting as pilot in command under IFR, or in weather below VFR minimums, needs an instrument rating.
     terms: pilot license, photo ID, personal documents, ramp check, wallet, driver's license, passport
     questions: What documents must I carry as a pilot? Who can ask to see my license? What do I show in a ramp check? Do I need an instrument rating to fly IFR? Do I need photo ID to fly?
   - id: 14 CFR 61.5
@@ -41,7 +41,7 @@ notes:
     questions: Does a pilot license expire? How long is a student pilot certificate valid? Does a CFI certificate expire?
   - id: 14 CFR 61.23
     title: Which medical, and for how long
-    summary: Student and private airplane flying needs a third-class medical or BasicMed, commercial privileges a second-class, and airline transport pilot-in-command privileges a first-class. For private privileges a medical lasts to the end of the 60th month after the exam if you were under 40 that day, otherwise the 24th; for commercial privileges, the 12th.
+    summary: Student and private airplane flying needs a third-class medical or BasicMed, commercial privileges a second-class, and airline transport pilot-in-command privileges a first-class. For private privileges a medical lasts to the end of the 60th month after the exam if you were under 40 that day, otherwise the 24th; for commercial privileges a first- or second-class lasts to the end of the 12th.
     terms: medical duration, medical expiration, medical validity, 3rd class, 2nd class, 1st class, BasicMed, flight physical, driver's license medical
     questions: How long is a third class medical good for? When does my medical expire if I am over 40? What class of medical does a commercial pilot need? Does a student need a medical to solo? Does a CFI need a medical? How long does a first class medical last? Can a sport pilot fly with a driver's license? What do I need for BasicMed?
   - id: 14 CFR 61.25
@@ -111,12 +111,12 @@ notes:
     questions: What do I need to be second in command? Does a copilot need a type rating? Do SIC training rules apply to a safety pilot?
   - id: 14 CFR 61.56
     title: Flight review
-    summary: To act as pilot in command you need a flight review, of at least 1 hour of ground and 1 hour of flight training, within the preceding 24 calendar months. A passed checkride or a phase of the FAA's proficiency program takes its place.
+    summary: To act as pilot in command you need a flight review, of at least 1 hour of ground and 1 hour of flight training, within the preceding 24 calendar months. A student in training with a current solo endorsement is exempt. A passed checkride or a phase of the FAA's proficiency program takes its place.
     terms: BFR, biennial flight review, biannual, WINGS, every two years, rusty pilot
     questions: How often do I need a flight review? What does a BFR consist of? Does a checkride count as a flight review? Does WINGS replace a flight review? Does a student need a flight review?
   - id: 14 CFR 61.57
     title: Currency
-    summary: To carry people you need three takeoffs and landings in the same category and class (and type, if required) within 90 days, to a full stop in a tailwheel airplane; to carry them from 1 hour after sunset to 1 hour before sunrise, those must be full-stop and in that period. IFR needs six approaches, holding, and intercepting and tracking within the preceding 6 calendar months.
+    summary: To carry people you need three takeoffs and landings as sole manipulator of the controls in the same category and class (and type, if required) within 90 days, to a full stop in a tailwheel airplane; to carry them from 1 hour after sunset to 1 hour before sunrise, those must be full-stop and in that period. IFR needs six approaches, holding, and intercepting and tracking within the preceding 6 calendar months; once that has lapsed for more than 6 calendar months, only an instrument proficiency check restores it.
     terms: passenger currency, night currency, instrument currency, IFR currency, IPC, instrument proficiency check, 6 HITS, 66HIT, 90 day rule, recency, stay current, tailwheel currency
     questions: How many landings do I need to carry passengers? What do I need to take passengers at night? Do touch and goes count for currency? How do I stay instrument current? When do I need an IPC? Can I use a simulator for instrument currency? What if my instrument currency has lapsed?
   - id: 14 CFR 61.60
@@ -131,7 +131,7 @@ notes:
     questions: How do I add a multi-engine rating? Do I need another written for an add-on? How many hours does a seaplane rating take?
   - id: 14 CFR 61.65
     title: Instrument rating
-    summary: The airplane rating needs 50 hours of cross-country as pilot in command and 40 hours of actual or simulated instrument time, 15 of them with an instrument instructor. That includes an IFR cross-country of 250 nautical miles with an approach at each airport, of three different kinds.
+    summary: The airplane rating needs 50 hours of cross-country as pilot in command and 40 hours of actual or simulated instrument time, 15 of them with an instrument instructor. That includes 3 hours of training within 2 calendar months before the checkride, and a dual IFR cross-country of 250 nautical miles with an approach at each airport and three different kinds of approach in all.
     terms: IFR rating, instrument ticket, long IFR cross-country, instrument hours, BATD, AATD, simulator credit
     questions: How many hours do I need for an instrument rating? What is the long IFR cross-country? How much simulator time counts toward the instrument rating? Who is eligible for an instrument rating?
   - id: 14 CFR 61.69
@@ -201,7 +201,7 @@ notes:
     questions: Which maneuvers must a private pilot learn? What flight training does the private require? What are the private areas of operation?
   - id: 14 CFR 61.109
     title: Private pilot hours
-    summary: "Single-engine airplane: 40 hours, with 20 of instruction and 10 solo. Instruction includes 3 hours each of cross-country, night, instrument and test preparation; solo includes 5 hours of cross-country and a trip of 150 nautical miles with full-stop landings at three points and one leg of more than 50."
+    summary: "Single-engine airplane: 40 hours, with 20 of instruction and 10 solo. Instruction includes 3 hours each of cross-country, instrument, recent test preparation and night, the last with a cross-country of over 100 nautical miles in total and 10 takeoffs and full-stop landings. Solo includes 5 hours of cross-country, a trip of 150 nautical miles with full-stop landings at three points and one leg of more than 50, and three takeoffs and full-stop landings with a tower operating."
     terms: PPL hours, minimum hours, long solo cross-country, night cross-country, hood time, dual, towered landings
     questions: How many hours do I need for a private license? How long is the long solo cross-country? How much night training does a private pilot need? How many night landings do I need for the private? How much solo time do I need? How much instrument time does the private need? How many solo landings at a towered airport? Does simulator time count toward the private?
   - id: 14 CFR 61.110
@@ -231,7 +231,7 @@ notes:
     questions: Which maneuvers does the commercial cover? What flight training does a commercial pilot need? Are high-altitude operations part of commercial training?
   - id: 14 CFR 61.129
     title: Commercial hours
-    summary: "Single-engine airplane: 250 hours, with 100 as pilot in command (50 cross-country) and 20 of training, including 10 instrument and 10 in a complex, turbine or technically advanced airplane. The long cross-country is at least 300 nautical miles with landings at three points, one at least 250 from the start."
+    summary: "Single-engine airplane: 250 hours, with 100 as pilot in command (50 cross-country) and 20 of training, including 10 instrument and 10 in a complex, turbine or technically advanced airplane. Training also includes test preparation and a day and a night cross-country, each of 2 hours and more than 100 nautical miles from the start. Another 10 hours, solo or doing the pilot in command's duties with an instructor aboard, include 5 at night with 10 takeoffs and landings at a towered airport, and a trip of at least 300 nautical miles with landings at three points, one at least 250 from the start."
     terms: CPL hours, commercial long cross-country, TAA, complex time, PDPIC, commercial night requirement
     questions: How many hours do I need for a commercial license? What is the commercial long cross-country? Can I use a TAA instead of a complex airplane? What is a technically advanced airplane? What night time does the commercial need?
   - id: 14 CFR 61.133
@@ -246,7 +246,7 @@ notes:
     questions: How old must I be for an ATP? Who is eligible for an ATP? What do I need to be an airline pilot?
   - id: 14 CFR 61.159
     title: Airline transport pilot hours
-    summary: The airplane certificate needs 1,500 hours, including 500 cross-country, 100 at night, 75 instrument and 250 as pilot in command.
+    summary: The airplane certificate needs 1,500 hours, including 500 cross-country, 100 at night, 75 instrument, 50 in the class sought and 250 as pilot in command.
     terms: ATP minimums, 1500 hour rule, airline hours
     questions: How many hours do I need for an ATP? How much cross-country does the ATP need? How much night time do airlines require?
   - id: 14 CFR 61.160
@@ -291,12 +291,12 @@ notes:
     questions: How many hours a day can a CFI teach? Who can train an initial CFI applicant? Do I need a CFII to give instrument training? Can an instructor endorse himself? How much time in type does an MEI need?
   - id: 14 CFR 61.197
     title: Instructor recent experience
-    summary: To instruct you need a qualifying event within the preceding 24 calendar months, such as an instructor practical test, a refresher course, or at least 5 applicants endorsed with 80 percent passing first time.
+    summary: To instruct you need a qualifying event within the preceding 24 calendar months, such as an instructor practical test, a refresher course, or at least 5 applicants endorsed with at least 80 percent passing first time. A course or a pass record must be documented to the FAA, a course within 3 calendar months.
     terms: CFI renewal, FIRC, CFI currency, CFI recency
     questions: How do I renew my CFI? How often do I need a FIRC? What pass rate keeps an instructor current?
   - id: 14 CFR 61.199
     title: Reinstating instructor privileges
-    summary: Within 3 calendar months after the recent experience period ends, a refresher course restores your privileges. After that a civilian instructor needs a practical test.
+    summary: Within 3 calendar months after the recent experience period ends, a refresher course and an application restore your privileges; you may not instruct in the meantime. After that a civilian instructor needs a practical test.
     terms: expired CFI, lapsed CFI, CFI reinstatement, grace period
     questions: What if my CFI has lapsed? Is there a grace period for instructors? Can a FIRC reinstate my CFI?
   - id: 14 CFR 61.213

@@ -61,7 +61,7 @@ notes:
     questions: Must the pilot wear a seatbelt the whole flight? When must the pilot wear a shoulder harness? Can a pilot leave the seat?
   - id: 14 CFR 91.107
     title: Seat belts and briefing
-    summary: The pilot in command sees that everyone is briefed on their belts and told to fasten them for taxi, takeoff and landing, with shoulder harnesses where installed. A child who has not reached the second birthday may be held by an adult.
+    summary: The pilot in command sees that everyone is briefed on their belts and told to fasten them. Everyone must wear them for taxi, takeoff and landing, with shoulder harnesses where installed. A child who has not reached the second birthday may be held by an adult.
     terms: seatbelt, passenger briefing, SAFETY briefing, lap child, infant, baby, car seat
     questions: When must passengers wear seatbelts? What must I brief passengers on? Can a baby sit on a lap? Can I use a child car seat?
   - id: 14 CFR 91.109
@@ -76,7 +76,7 @@ notes:
     questions: Is formation flying legal? How close can I fly to another airplane? Can I fly formation with paying passengers?
   - id: 14 CFR 91.113
     title: Right of way
-    summary: See and avoid, and give way to any aircraft in distress. Head-on, both turn right; converging in the same category, the one on the right has the right of way; overtake on the right; and of two landing, the lower has it but may not cut in.
+    summary: See and avoid, and give way to any aircraft in distress. Head-on, both turn right; converging in the same category, the one on the right has the right of way; and an overtaking aircraft gives way and passes on the right. A converging airplane yields to balloons, gliders, airships and aircraft towing or refueling. Aircraft on final or landing go first, and of two approaching to land the lower does, but may not cut in.
     terms: who yields, give way, converging, head-on, overtaking, passing, see and avoid, glider, balloon
     questions: Who has the right of way? Which way do I turn when head-on? On which side do I pass? Does a glider have right of way over an airplane? Who goes first on final?
   - id: 14 CFR 91.115
@@ -86,12 +86,12 @@ notes:
     questions: Who has right of way between a seaplane and a boat? How do I pass on the water? What if I meet a vessel head-on?
   - id: 14 CFR 91.117
     title: Speed limits
-    summary: Indicated airspeed is limited to 250 knots below 10,000 feet MSL. It is 200 knots under Class B or in a VFR corridor through it, and at or below 2,500 feet above the surface within 4 nautical miles of a Class C or D primary airport.
+    summary: Indicated airspeed is limited to 250 knots below 10,000 feet MSL. It is 200 knots under Class B or in a VFR corridor through it, and at or below 2,500 feet above the surface within 4 nautical miles of a Class C or D primary airport, unless you are inside Class B.
     terms: speed limit, maximum airspeed, how fast, under the Bravo shelf
     questions: How fast can I fly below 10,000 feet? What is the speed limit under Class B? What is the speed limit in Class C or D?
   - id: 14 CFR 91.119
     title: Minimum safe altitudes
-    summary: Except for takeoff and landing, stay high enough to land without undue hazard if the engine fails. Over congested areas keep 1,000 feet above the highest obstacle within 2,000 feet; elsewhere 500 feet above the surface, or over open water and sparsely populated areas 500 feet from any person, vessel, vehicle or structure.
+    summary: Except for takeoff and landing, stay high enough to land without undue hazard if the engine fails. Over congested areas or open-air crowds keep 1,000 feet above the highest obstacle within 2,000 feet horizontally; elsewhere 500 feet above the surface, or over open water and sparsely populated areas 500 feet from any person, vessel, vehicle or structure.
     terms: how low, low flying, buzzing, over a city, over houses, crowd, beach, 500 foot rule
     questions: How low can I fly? What is the minimum altitude over a city? How close can I fly to people or boats? How low can I fly over open country?
   - id: 14 CFR 91.121
@@ -106,17 +106,17 @@ notes:
     questions: When can I deviate from a clearance? Must I follow ATC instructions? What if I do not understand a clearance? When is a report due after emergency priority?
   - id: 14 CFR 91.125
     title: Light gun signals
-    summary: In flight, steady green clears you to land, flashing green means return for landing, steady red give way and circle, and flashing red that the airport is unsafe. On the ground, steady green clears takeoff, flashing green taxi, steady red means stop, flashing red clear the runway and flashing white return to your start; alternating red and green always means extreme caution.
+    summary: In flight, steady green clears you to land, flashing green means return for landing, steady red give way and circle, and flashing red that the airport is unsafe and you must not land. On the ground, steady green clears takeoff, flashing green taxi, steady red means stop, flashing red clear the runway and flashing white return to your start; alternating red and green always means extreme caution.
     terms: light gun, tower light signals, NORDO, radio failure
     questions: What do the light gun signals mean? What does flashing red mean? What does steady green mean? What does flashing white mean?
   - id: 14 CFR 91.126
     title: Airports in Class G
-    summary: Approaching to land without a tower, an airplane makes all turns to the left unless the airport shows right traffic. Where a tower operates, talk to it before 4 nautical miles, up to 2,500 feet AGL.
+    summary: Approaching to land without a tower, an airplane makes all turns to the left unless the airport shows right traffic. Where a tower operates, be in contact with it before coming within 4 nautical miles of the airport at or below 2,500 feet AGL.
     terms: left traffic, right traffic, pattern direction, non-towered, uncontrolled airport, Class Golf
     questions: Which way do I turn in the pattern? Is left traffic mandatory? Must I call a tower in Class G?
   - id: 14 CFR 91.127
     title: Airports in Class E
-    summary: The Class G airport rules apply, and departures follow any pattern prescribed for the airport. Where a tower operates, talk to it before 4 nautical miles, up to 2,500 feet AGL.
+    summary: The Class G airport rules apply, and departures follow any pattern prescribed for the airport. Where a tower operates, be in contact with it before coming within 4 nautical miles of the airport at or below 2,500 feet AGL.
     terms: Class Echo airport, non-towered
     questions: What are the rules at a Class E airport? Must I call a tower in Class E? Which departure pattern applies in Class E?
   - id: 14 CFR 91.129
@@ -191,12 +191,12 @@ notes:
     questions: What goes in a VFR flight plan? Must I close my flight plan? Whom do I tell when I cancel a VFR plan?
   - id: 14 CFR 91.155
     title: VFR weather minimums
-    summary: In Class C and D, and Class E below 10,000 feet MSL, you need 3 statute miles and to stay 500 feet below, 1,000 above and 2,000 horizontally from clouds; Class B needs 3 miles and clear of clouds. Class G and higher altitudes differ, so learn the whole table.
+    summary: In Class C and D, and Class E below 10,000 feet MSL, you need 3 statute miles and to stay 500 feet below, 1,000 above and 2,000 horizontally from clouds; Class B needs 3 miles and clear of clouds. In an airport's controlled surface area, flying beneath the ceiling needs one of at least 1,000 feet. Class G and higher altitudes differ, so learn the whole table.
     terms: cloud clearance, cloud clearances, 3-152, 5-111, visibility requirements, VMC, VFR minima, distance from clouds, Bravo, Charlie, Delta, Echo, Golf
     questions: How far must I stay from clouds? What visibility do I need for VFR? What are the Class G minimums at night? What are the minimums above 10,000 feet? What ceiling do I need to take off VFR? What are the Class E weather minimums?
   - id: 14 CFR 91.157
     title: Special VFR
-    summary: With an ATC clearance, an airplane may fly in an airport's surface area clear of clouds with 1 statute mile of visibility. Between sunset and sunrise the pilot and airplane must be qualified and equipped for IFR.
+    summary: With an ATC clearance, an airplane may fly in an airport's surface area clear of clouds with 1 statute mile of flight visibility; takeoff and landing need 1 mile of ground visibility where it is reported. Between sunset and sunrise the pilot and airplane must be qualified and equipped for IFR.
     terms: SVFR, special VFR at night
     questions: What are the special VFR minimums? Can I get special VFR at night? Do I need an instrument rating for SVFR?
   - id: 14 CFR 91.159
@@ -216,12 +216,12 @@ notes:
     questions: How much fuel do I need for IFR? What is the IFR reserve? Must I carry fuel for an alternate?
   - id: 14 CFR 91.169
     title: IFR flight plans and alternates
-    summary: An airplane needs an alternate unless the destination has an instrument approach and, from 1 hour before to 1 hour after arrival, a ceiling of at least 2,000 feet and 3 statute miles are forecast. Standard alternate minimums are 600 feet and 2 miles with a precision approach, 800 and 2 with a nonprecision one.
+    summary: An airplane needs an alternate unless the destination has an instrument approach and, from 1 hour before to 1 hour after arrival, a ceiling of at least 2,000 feet and 3 statute miles are forecast. At your arrival time the alternate must be forecast to meet the alternate minimums published for its approach or, if none are, 600 feet and 2 miles with a precision approach and 800 and 2 with a nonprecision one. With no approach, it must allow descent from the MEA and landing under basic VFR.
     terms: 1-2-3 rule, 123 rule, alternate minimums, 600-2, 800-2
     questions: When do I need an alternate? What weather must my alternate have? Can an airport with no approach be my alternate?
   - id: 14 CFR 91.171
     title: VOR check
-    summary: "To use VOR under IFR it must have been checked within 30 days: within 4 degrees on a test signal, at a ground checkpoint or against a second VOR, or 6 degrees airborne. Record the date, place and error, and sign."
+    summary: "To use VOR under IFR it must have been checked within 30 days: within 4 degrees on a test signal, at a ground checkpoint or against a second VOR, or 6 degrees over an airborne checkpoint. Record the date, place and error, and sign."
     terms: VOT, VOR accuracy, dual VOR check, VOR log, AVIATES
     questions: How often is a VOR check required? What are the VOR check tolerances? What do I log for a VOR check?
   - id: 14 CFR 91.173
@@ -231,7 +231,7 @@ notes:
     questions: When do I need an IFR clearance? Must I file to fly in clouds? Is a clearance needed for IFR in Class G?
   - id: 14 CFR 91.175
     title: Landing and takeoff under IFR
-    summary: Go below DA or MDA only when in position for a normal descent to the runway, with the required flight visibility and a listed visual reference in sight; otherwise fly the missed approach. Approach lights alone allow descent only to 100 feet above the touchdown zone, unless their red bars are visible.
+    summary: Go below DA or MDA only when in position for a normal descent to the runway, with the required flight visibility and a listed visual reference in sight; otherwise fly the missed approach. Approach lights alone allow descent only to 100 feet above the touchdown zone, unless their red terminating bars or red side row bars are distinctly visible.
     terms: descend below minimums, runway environment, decision altitude, going missed, takeoff minimums, zero-zero, RVR conversion, no procedure turn
     questions: When can I descend below MDA or DA? What counts as the runway environment? When must I go missed? Do takeoff minimums apply to part 91? How low can I go with only the approach lights? When is a procedure turn not allowed?
   - id: 14 CFR 91.177
@@ -341,7 +341,7 @@ notes:
     questions: Is a test flight needed after maintenance? Who can do a maintenance check flight? Can I carry passengers after a major repair?
   - id: 14 CFR 91.409
     title: Annual and 100-hour inspections
-    summary: An aircraft needs an annual inspection within the preceding 12 calendar months. One that carries people for hire, or is provided by the person giving instruction for hire, also needs one every 100 hours, which may be overrun by up to 10 hours only to reach the place of inspection.
+    summary: An aircraft needs an annual inspection within the preceding 12 calendar months. One that carries people for hire, or is provided by the person giving instruction for hire, also needs one every 100 hours, which may be overrun by up to 10 hours only to reach the place of inspection. The overrun counts toward the next 100 hours.
     terms: annual, hundred hour, 100 hr, AVIATES, AV1ATES, progressive inspection, required inspections
     questions: When is a 100-hour inspection required? Can I overfly the 100-hour? How long is an annual good for? Does an annual count as a 100-hour? Does a rental need a 100-hour?
   - id: 14 CFR 91.411

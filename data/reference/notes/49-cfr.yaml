@@ -1,7 +1,7 @@
 notes:
   - id: 49 CFR 830.2
     title: Accident or incident
-    summary: An accident is a death, a serious injury or substantial damage between boarding for flight and everyone getting off. Damage to landing gear, wheels, tires, flaps, brakes or wingtips and ground damage to a propeller do not count as substantial.
+    summary: An accident is a death, a serious injury or substantial damage in operating an aircraft, between boarding for flight and everyone getting off. Failure of one engine, damage to landing gear, wheels, tires, flaps, brakes or wingtips and ground damage to a propeller do not count as substantial.
     terms: NTSB definitions, accident versus incident, serious injury, substantial damage, prop strike, gear-up landing, broken bone, hospital stay
     questions: What is the difference between an accident and an incident? Is a prop strike or a gear-up landing an accident? What counts as a serious injury? What is substantial damage?
   - id: 49 CFR 830.5
@@ -36,7 +36,7 @@ notes:
     questions: Must I prove citizenship to take flying lessons? Can a foreign student start training? What must a CFI check before the first lesson?
   - id: 49 CFR 1552.13
     title: Security awareness training
-    summary: Employees in direct contact with flight students take security awareness training within 60 days of hiring, and refresher training after that.
+    summary: Employees in direct contact with flight students take security awareness training within 60 days of hiring, and refresher training at least every 2 years.
     terms: TSA training for instructors, recurrent security training
     questions: Does a CFI need TSA security training? How often is security awareness training due? When must a new instructor take it?
   - id: 49 CFR 1552.15

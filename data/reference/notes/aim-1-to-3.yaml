@@ -256,7 +256,7 @@ notes:
     questions: Where are parachute areas listed? How do I avoid skydivers? What does a jump pilot announce?
   - id: AIM 3-5-5
     title: VFR routes near Class B
-    summary: Flyways and corridors lead around, under or through Class B without a clearance; a transition route needs one.
+    summary: A flyway keeps you outside Class B and a corridor is an opening through it; neither needs a clearance. A transition route needs a clearance in Class B, and radio contact in Class C or D.
     terms: VFR flyway, VFR corridor, transition route
     questions: What is a VFR corridor? Do I need a clearance for a flyway? What is a Class B transition route?
   - id: AIM 3-5-6

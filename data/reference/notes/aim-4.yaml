@@ -116,7 +116,7 @@ notes:
     questions: How do I report braking action? What does nil braking mean? When are braking advisories in effect?
   - id: AIM 4-3-9
     title: Runway condition codes
-    summary: Each third of a runway gets a code from 0, the most slippery, to 6, which is dry.
+    summary: Runway condition codes run from 1, which is poor, to 6, which is dry. A code of 0 means nil braking and is never given in a field condition NOTAM.
     terms: RwyCC, RCAM, FICON, contaminated runway
     questions: What do runway condition codes mean? How do I read a FICON? What is the RCAM?
   - id: AIM 4-3-10
@@ -186,7 +186,7 @@ notes:
     questions: What is in an IFR clearance? What is a cruise clearance? What is a clearance limit?
   - id: AIM 4-4-6
     title: Special VFR clearances
-    summary: You must ask for special VFR, then stay clear of clouds with at least 1 statute mile of visibility. At night an airplane and its pilot must be ready for IFR.
+    summary: You must ask for special VFR, then stay clear of clouds with at least 1 statute mile of visibility. Between sunset and sunrise the pilot must be instrument rated and the airplane equipped for IFR.
     terms: SVFR, NO SVFR
     questions: How do I ask for special VFR? Where is special VFR not allowed? Can I get special VFR after sunset?
   - id: AIM 4-4-7

@@ -51,12 +51,12 @@ notes:
     questions: What does cleared as filed include? Does as filed include my altitude? When should I ask for a full route clearance?
   - id: AIM 5-2-7
     title: Void times and releases
-    summary: You may not depart IFR at or after a void time, or while held for release. If you do not depart, tell ATC; a search starts 30 minutes after the void time.
+    summary: You may not depart IFR at or after a void time, or while held for release. If you do not depart, tell ATC as soon as possible; a search starts if it has not heard from you within 30 minutes after the void time.
     terms: clearance void time, hold for release, EDCT
     questions: What is a void time? What if I miss my void time? What does hold for release mean?
   - id: AIM 5-2-9
     title: Instrument departures
-    summary: Departure procedures give obstacle clearance, assuming unless stated that you cross the runway end at 35 feet, climb to 400 feet above it before turning, and gain 200 feet per nautical mile.
+    summary: Departure procedures give obstacle clearance, assuming unless stated that you cross the departure end of the runway at least 35 feet up, climb to 400 feet above that end before turning, and gain at least 200 feet per nautical mile.
     terms: SID, ODP, DP, climb gradient, climb via, VCOA, diverse departure
     questions: How do a SID and an ODP differ? What is the standard climb gradient? Must I fly the ODP? What does climb via mean?
   - id: AIM 5-3-2

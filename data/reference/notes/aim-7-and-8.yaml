@@ -166,7 +166,7 @@ notes:
     questions: What causes most accidents? What are the common pilot errors? When do midair collisions happen?
   - id: AIM 7-6-4
     title: Towers and wires
-    summary: Many wires and towers below 200 feet AGL are unmarked and uncharted, and guy wires reach far from a tower.
+    summary: Many wires and towers below 200 feet AGL are unmarked and uncharted, and guy wires are hard to see, so pass at least 2,000 feet to the side of an antenna tower.
     terms: guy wires, power lines, antennas, wind turbines
     questions: How far should I stay from a tower? Are all obstacles charted? Why is low flying dangerous?
   - id: AIM 7-6-7
@@ -191,7 +191,7 @@ notes:
     questions: Can I take off with frost? How does frost affect lift? How do I check for ice before flight?
   - id: AIM 7-7-1
     title: NASA safety reports
-    summary: Anyone may report a safety problem through NASA. A timely report of an inadvertent violation can spare you certain penalties.
+    summary: Anyone may report a safety problem through NASA. A report delivered or postmarked within 10 days of the incident can spare you certain penalties.
     terms: NASA form, ASRS, get out of jail free
     questions: What is a NASA report? How do I file an ASRS report? Does a report protect me from penalties?
   - id: AIM 7-7-2

@@ -73,7 +73,7 @@ keyTerms:
     definition: A repair that might appreciably affect airworthiness if done badly, or cannot be made by accepted, elementary means.
   - term: Minimum descent altitude
     definedIn: 14 CFR 1.1
-    definition: The lowest altitude, above mean sea level, to which you may descend on final or while circling on an approach with no electronic glide slope.
+    definition: The lowest altitude, above mean sea level, to which you may descend on final or while circling on an instrument approach until you see the required visual references.
   - term: Night
     definedIn: 14 CFR 1.1
     definition: From the end of evening civil twilight to the beginning of morning civil twilight. Lights and passenger currency use other periods.
@@ -136,7 +136,7 @@ keyTerms:
     definition: A flight or ground instructor, or another person whom the FAA authorizes, teaching within their privileges.
   - term: Complex airplane
     definedIn: 14 CFR 61.1
-    definition: One with retractable gear, flaps and a controllable-pitch propeller. A seaplane needs only the flaps and propeller.
+    definition: One with retractable gear, flaps and a controllable-pitch propeller. Digital control of the engine and propeller (FADEC) counts. A seaplane needs only the flaps and propeller.
   - term: Cross-country time
     definedIn: 14 CFR 61.1
     definition: Time on a flight that navigates to a landing at another point. Toward an airplane private or commercial certificate or instrument rating, a landing must be more than 50 nautical miles in a straight line from the original departure.
@@ -175,7 +175,7 @@ keyTerms:
     definition: An injury that causes death within 30 days of the accident.
   - term: Serious injury
     definedIn: 49 CFR 830.2
-    definition: One that needs more than 48 hours in hospital starting within 7 days, or involves a broken bone (except simple breaks of fingers, toes or nose), severe bleeding, nerve, muscle or tendon damage, an internal organ or serious burns.
+    definition: One that needs more than 48 hours in hospital starting within 7 days, or involves a broken bone (except simple breaks of fingers, toes or nose), severe bleeding, nerve, muscle or tendon damage, an internal organ, second- or third-degree burns, or any burns over more than 5 percent of the body.
   - term: Substantial damage
     definedIn: 49 CFR 830.2
-    definition: Damage that harms strength, performance or handling and would normally need major repair or replacement. Listed items, such as landing gear and ground damage to a propeller, do not count.
+    definition: Damage that harms strength, performance or handling and would normally need major repair or replacement. Listed items, such as failure of one engine, damage to landing gear and ground damage to a propeller, do not count.
