@@ -17,6 +17,13 @@ const fontFiles = {
 	...Ionicons.font,
 };
 
+// Asked for before the first render, so that the database opens while React starts.
+const firstDocuments = Promise.all(
+	(["school", "guide", "pictures"] as const).map((name) =>
+		queryClient.prefetchQuery(schoolDocumentQuery(name)),
+	),
+);
+
 /** Holds the splash screen until the settings, the school and its guide have been read. */
 export default function Startup({ children }: { children: ReactNode }) {
 	const [fontsLoaded, fontError] = useFonts(fontFiles);
@@ -25,12 +32,7 @@ export default function Startup({ children }: { children: ReactNode }) {
 	const ready = read && (fontsLoaded || fontError !== null || Platform.OS === "web");
 
 	useEffect(() => {
-		Promise.all([
-			storedSettingsLoaded(),
-			queryClient.prefetchQuery(schoolDocumentQuery("school")),
-			queryClient.prefetchQuery(schoolDocumentQuery("guide")),
-			queryClient.prefetchQuery(schoolDocumentQuery("pictures")),
-		]).then(() => setRead(true));
+		Promise.all([storedSettingsLoaded(), firstDocuments]).then(() => setRead(true));
 	}, []);
 
 	useEffect(() => {
