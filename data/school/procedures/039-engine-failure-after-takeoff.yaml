@@ -40,7 +40,7 @@ steps:
   - id: gear
     when: { gear: retractable }
     memory: true
-    text: Choose gear down for a firm, smooth surface, or leave it retracted for water or soft, rough ground.
+    text: For a firm, smooth surface, select gear down and check three greens. For water or soft, rough ground, leave it retracted.
   - id: flaps
     memory: true
     text: Extend flaps as needed, to {flapsFull} once the landing area is assured, and slow to {Vapp}.

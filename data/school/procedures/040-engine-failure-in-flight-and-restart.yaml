@@ -10,7 +10,7 @@ steps:
     memory: true
     text:
       - when: { gear: retractable }
-        text: Pitch for best glide, {Vg}, with flaps and gear retracted, and trim.
+        text: Pitch for best glide, {Vg}, with flaps and gear retracted, and trim. Automatic gear extension, if fitted, may lower the gear unless you override it.
       - text: Pitch for best glide, {Vg}, with flaps up, and trim.
     why: Hold altitude while any extra speed bleeds off. Flying faster or slower than best glide shortens the distance you can cover.
   - id: field

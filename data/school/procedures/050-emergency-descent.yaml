@@ -35,7 +35,12 @@ steps:
     text: Start the level-off about 10 percent of the descent rate early. Roll the wings level first, then raise the nose smoothly.
     why: Rolling and pulling together at high speed overloads the rising wing.
   - id: recover
-    text: Land, or in practice add power gradually and complete the cruise checklist.
+    text:
+      - when: { gear: retractable }
+        text: Land with three greens. In practice, slow below {VloUp} before you raise the gear, then add power gradually and complete the cruise checklist.
+      - when: { carbHeat: routine }
+        text: Land, or in practice add power gradually, turn carburetor heat off and complete the cruise checklist.
+      - text: Land, or in practice add power gradually and complete the cruise checklist.
 tolerances:
   private:
     - Bank between 30° and 45°.

@@ -27,7 +27,10 @@ steps:
   - id: electrics
     text: Stopped with the nosewheel straight, listen on 121.5 for your ELT, then turn avionics and lights off, except the beacon.
   - id: cutoff
-    text: Pull the mixture to cutoff. When the propeller stops, turn magnetos off, take the key out and turn the master off.
+    text:
+      - when: { panel: glass }
+        text: Pull the mixture to cutoff. When the propeller stops, turn magnetos off, take the key out and turn the master and the standby battery off.
+      - text: Pull the mixture to cutoff. When the propeller stops, turn magnetos off, take the key out and turn the master off.
     why: Stopping on the mixture leaves no fuel in the cylinders to fire if someone moves the propeller.
   - id: fuel
     text:

@@ -39,7 +39,7 @@ steps:
   - id: gear
     text:
       - when: { gear: retractable }
-        text: With a positive climb, raise the gear and accelerate to {Vx}.
+        text: With a positive climb and below {VloUp}, raise the gear and accelerate to {Vx}.
   - id: clean
     text:
       - when: { shortTakeoff: flaps-up }

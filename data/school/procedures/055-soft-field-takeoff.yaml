@@ -34,7 +34,7 @@ steps:
   - id: climb
     text:
       - when: { gear: retractable }
-        text: Climb at {VxGearDown} with an obstacle, or {VyGearDown} without. With a positive rate, raise the gear.
+        text: Climb at {VxGearDown} with an obstacle, or {VyGearDown} without. With a positive rate and below {VloUp}, raise the gear.
       - text: Start the climb at {Vx} with an obstacle, or {Vy} without.
   - id: clean
     text: Clear of obstacles, retract the flaps gradually and climb at {Vy}.

@@ -24,7 +24,7 @@ steps:
   - id: tanks
     text:
       - when: { selector: left-right }
-        text: "Every 30 minutes, with a field in reach: electric fuel pump on, switch tanks, pump off, and check fuel pressure."
+        text: "Every 30 minutes, with a field in reach: electric fuel pump on, switch tanks, pump off after a short wait, and check fuel pressure."
       - when: { selector: on-off }
         text: Leave the fuel shutoff valve ON; the tanks feed together.
       - text: Leave the fuel selector on BOTH.

@@ -7,7 +7,10 @@ setup:
   - With an instructor or safety pilot looking out, put on the view-limiting device in level, trimmed flight.
 steps:
   - id: climb
-    text: Enrich the mixture, raise the nose to the climb attitude and set {climbPower}, with right rudder.
+    text:
+      - when: { prop: constant-speed }
+        text: Enrich the mixture, raise the nose to the climb attitude and set {climbPower}, propeller first and then throttle, with right rudder.
+      - text: Enrich the mixture, raise the nose to the climb attitude and set {climbPower}, with right rudder.
   - id: speed
     text: Let the speed settle at {Vy}, adjust pitch in small steps and trim.
     why: At fixed power, the airspeed tells you whether the pitch is right.

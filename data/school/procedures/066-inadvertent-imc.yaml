@@ -11,7 +11,7 @@ steps:
     text: Go to the instruments and stay there. Level the wings, hold altitude and trim.
   - id: heading
     memory: true
-    text: Note your heading and its reciprocal. If terrain is near, first climb straight ahead at {Vy}.
+    text: Note your heading and its reciprocal. If terrain is near, first apply full power and climb straight ahead at {Vy}.
   - id: turn
     memory: true
     text: Turn at no more than standard rate, about 15° of bank, to the reciprocal. It takes one minute.

@@ -12,7 +12,10 @@ steps:
   - id: lights
     text: Turn position lights on from sunset, dim the panel and taxi slowly. At a non-towered airport, key the microphone seven times to bring up the lights.
   - id: takeoff
-    text: Rotate at {Vr} and climb at {Vy} on the attitude indicator, confirming a positive rate.
+    text:
+      - when: { gear: retractable }
+        text: Rotate at {Vr} and climb on the attitude indicator. With a positive rate, no runway left to land on and below {VloUp}, raise the gear and climb at {Vy}.
+      - text: Rotate at {Vr} and climb at {Vy} on the attitude indicator, confirming a positive rate.
     why: Acceleration in the dark feels like pitching up, and tempts you to push toward the ground.
   - id: check
     text:
@@ -33,7 +36,10 @@ steps:
         text: Abeam the touchdown point, apply carburetor heat, then set {abeamPower}. Below {VfeFirst}, set flaps {flapsFirst} and descend at {Vabeam}.
       - text: Abeam the touchdown point, set {abeamPower}. Below {VfeFirst}, set flaps {flapsFirst} and descend at {Vabeam}.
   - id: final
-    text: Fly final at {Vapp} with flaps {flapsFull}, on or above the PAPI or VASI path. Key the lights again.
+    text:
+      - when: { gear: retractable }
+        text: On final, set the propeller control full forward and confirm three green lights again. Fly {Vapp} with flaps {flapsFull}, on or above the PAPI or VASI path. Key the lights again.
+      - text: Fly final at {Vapp} with flaps {flapsFull}, on or above the PAPI or VASI path. Key the lights again.
     why: Over dark ground you feel higher than you are, and fly too low.
   - id: flare
     text: Start the flare when the landing light shows tire marks, looking toward the far end of the runway.
