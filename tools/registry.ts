@@ -1,9 +1,12 @@
 import { lazy } from "react";
 import type { Role } from "@/domain/school";
 import { acsText } from "@/i18n/acs";
+import { calculatorText } from "@/i18n/calculators";
 import { contractionsText } from "@/i18n/contractions";
 import { toolsText } from "@/i18n/tools";
 import type { Tool } from "./types";
+
+const CalculatorForm = lazy(() => import("./calculators"));
 
 const tools: Tool[] = [
 	{
@@ -29,6 +32,15 @@ const tools: Tool[] = [
 		hint: contractionsText.hint,
 		Screen: lazy(() => import("./contractions")),
 	},
+	...Object.entries(calculatorText.tools).map(
+		([id, names]): Tool => ({
+			id,
+			group: "calculators",
+			icon: "calculator-outline",
+			...names,
+			Screen: CalculatorForm,
+		}),
+	),
 ];
 
 export function toolsFor(role: Role): Tool[] {

@@ -1,0 +1,29 @@
+import { button, expect, expectAccessible, openApp, shown, switchAirplane, test } from "./support";
+
+test("acceptance 8: 5,000 ft and 30 °C give a density altitude of 8,000 ft @phone", async ({
+	page,
+}) => {
+	await openApp(page, "/tools");
+	await button(page, /^Density altitude/).click();
+	await page.getByRole("textbox", { name: "Pressure altitude" }).fill("5,000");
+	const temperature = page.getByRole("textbox", { name: "Outside air temperature" });
+	await temperature.fill("30");
+	await expect(shown(page, "8,000 ft")).toBeVisible();
+	await temperature.fill("10");
+	await button(page, "Change the sign of Outside air temperature").click();
+	await expect(shown(page, "3,200 ft")).toBeVisible();
+	await expectAccessible(page);
+	await temperature.fill("12abc");
+	await expect(page.getByRole("alert")).toHaveText("Enter a number.");
+	await expect(shown(page, "Result")).toHaveCount(0);
+});
+
+test("fuel planning follows the chosen airplane", async ({ page }) => {
+	await openApp(page, "/tool/fuel");
+	await page.getByRole("textbox", { name: "Flight time" }).fill("4");
+	await page.getByRole("textbox", { name: "Reserve" }).fill("60");
+	await expect(shown(page, "50.0 gal")).toBeVisible();
+	await switchAirplane(page, "C152");
+	await expect(shown(page, "30.5 gal")).toBeVisible();
+	await expect(shown(page, "Not enough fuel")).toBeVisible();
+});
