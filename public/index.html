@@ -12,6 +12,9 @@
 			html, body, #root { height: 100%; margin: 0; }
 			body { overflow: hidden; }
 			#root { display: flex; }
+			/* A covered screen keeps its layout. Without it a list's rows measure nothing, and it draws them all. */
+			/* biome-ignore lint/complexity/noImportantStyles: the navigator sets an inline style */
+			#root [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 			@media (prefers-color-scheme: dark) { body { background: #091017; } }
 		</style>
 	</head>

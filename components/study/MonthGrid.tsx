@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import { space } from "@/constants/layout";
+import { textStyles } from "@/constants/type";
 import type { CalendarMonth } from "@/domain/study/reportRange";
 import { formatDate } from "@/domain/study/wording";
 import { usePalette } from "@/hooks/usePalette";
@@ -12,30 +13,31 @@ const text = studyText.report;
 type Props = CalendarMonth & { studied: ReadonlyMap<string, number> };
 
 export default function MonthGrid({ first, weeks, studied }: Props) {
-	const marked = { backgroundColor: usePalette().accent };
+	const palette = usePalette();
+	// A year has hundreds of days, so they are bare texts that share their styles.
+	const plain = [styles.day, { color: palette.muted }];
+	const marked = [styles.day, { color: palette.onAccent, backgroundColor: palette.accent }];
 	const month = formatDate(first, "MMMM");
 	const cell = (date: string | undefined, weekday: number) => {
 		const reviews = studied.get(date ?? "");
 		const number = date && Number(date.slice(8));
+		if (!date) return <View key={weekday} style={styles.weekday} />;
 		return reviews === undefined ? (
-			<AppText key={weekday} variant="small" color="muted" style={styles.day}>
+			<Text key={weekday} style={plain}>
 				{number}
-			</AppText>
+			</Text>
 		) : (
-			<View
+			<Text
 				key={weekday}
 				accessible
 				role="img"
 				aria-label={text.dayLabel(`${month} ${number}`, reviews)}
-				style={[styles.day, marked]}
+				numberOfLines={2}
+				style={marked}
 			>
-				<AppText variant="small" color="onAccent" centered>
-					{number}
-				</AppText>
-				<AppText variant="tag" color="onAccent" centered numberOfLines={1}>
-					{reviews > 0 ? text.times(reviews) : "✓"}
-				</AppText>
-			</View>
+				{`${number}\n`}
+				<Text style={styles.count}>{reviews > 0 ? text.times(reviews) : "✓"}</Text>
+			</Text>
 		);
 	};
 	return (
@@ -61,5 +63,14 @@ const styles = StyleSheet.create({
 	month: { flexGrow: 1, flexBasis: 280, gap: space.xs, padding: space.md },
 	week: { flexDirection: "row", gap: space.xs },
 	weekday: { flex: 1 },
-	day: { flex: 1, minHeight: 40, paddingTop: 2, borderRadius: space.sm, textAlign: "center" },
+	day: {
+		...textStyles.small,
+		flex: 1,
+		minHeight: 40,
+		paddingTop: 2,
+		borderRadius: space.sm,
+		overflow: "hidden",
+		textAlign: "center",
+	},
+	count: textStyles.tag,
 });

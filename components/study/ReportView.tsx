@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import Cluster from "@/components/ui/Cluster";
 import EmptyState from "@/components/ui/EmptyState";
 import Section from "@/components/ui/Section";
@@ -6,6 +5,7 @@ import StatStrip from "@/components/ui/StatStrip";
 import type { PracticeReport } from "@/domain/study/report";
 import { reportLines } from "@/domain/study/reportLines";
 import { calendarOf } from "@/domain/study/reportRange";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { studyText } from "@/i18n/study";
 import MonthGrid from "./MonthGrid";
 import ReportLines from "./ReportLines";
@@ -18,7 +18,7 @@ export default function ReportView({ report }: { report: PracticeReport }) {
 	const { dates, stats, sections } = reportLines(report);
 	const studied = new Map(report.days.map(({ date, reviews }) => [date, reviews]));
 	// What lies below the first screenful follows a frame later.
-	const painted = useDeferredValue(true, false);
+	const painted = useAfterPaint(true, false);
 	return (
 		<>
 			<Section title={dates}>

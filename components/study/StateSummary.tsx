@@ -1,4 +1,4 @@
-import { lazy, Suspense, useDeferredValue } from "react";
+import { lazy, Suspense } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
@@ -6,6 +6,7 @@ import StatStrip from "@/components/ui/StatStrip";
 import { space } from "@/constants/layout";
 import { percentOf } from "@/domain/study/checks";
 import { SOLID_DAYS, type StudyState, studyStates } from "@/domain/study/states";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { studyText } from "@/i18n/study";
 import { studyStateText } from "@/i18n/studyStates";
 import { stateTones } from "./StudyStatePill";
@@ -19,7 +20,7 @@ const Ring = lazy(async () => ({ default: (await import("@/components/ui/animate
 export default function StateSummary({ states }: { states: StudyState[] }) {
 	const countOf = (wanted: StudyState) => states.filter((state) => state === wanted).length;
 	const percent = percentOf(countOf("solid"), states.length);
-	const painted = useDeferredValue(true, false);
+	const painted = useAfterPaint(true, false);
 	return (
 		<Section title={text.procedures} hint={text.stateHint(SOLID_DAYS)}>
 			<View style={styles.row}>

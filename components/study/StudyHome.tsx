@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
-import { useDeferredValue } from "react";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Hero from "@/components/ui/Hero";
@@ -14,6 +13,7 @@ import { readinessFor } from "@/domain/study/readiness";
 import { standingsOf } from "@/domain/study/states";
 import { nothingDue } from "@/domain/study/wording";
 import { deckQuery, progressQuery } from "@/hooks/studyQueries";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useAirplane } from "@/hooks/useAirplane";
 import { useNow } from "@/hooks/useNow";
 import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
@@ -22,6 +22,7 @@ import { studyText } from "@/i18n/study";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
 import { useStudyStore } from "@/store/useStudyStore";
 import ReadinessCard from "./ReadinessCard";
+import ReportAhead from "./ReportAhead";
 import StateSummary from "./StateSummary";
 import StudyActions from "./StudyActions";
 import Waiting from "./Waiting";
@@ -36,9 +37,10 @@ export default function StudyHome() {
 	const newPerDay = useStudyStore((state) => state.newPerDay);
 	const now = useNow();
 	const deck = useQuery(deckQuery(airplane));
+	const focused = useIsFocused();
 	// Behind a review it would otherwise be drawn again for every grade.
-	const progress = useQuery({ ...progressQuery, subscribed: useIsFocused() });
-	const painted = useDeferredValue(Boolean(deck.data && progress.data), false);
+	const progress = useQuery({ ...progressQuery, subscribed: focused });
+	const painted = useAfterPaint(Boolean(deck.data && progress.data), false);
 	if (!deck.data || !progress.data) return <Waiting on={[deck, progress]} />;
 
 	const { due, fresh, nextAt } = planQueue(deck.data, progress.data.cards, newPerDay, now);
@@ -71,6 +73,7 @@ export default function StudyHome() {
 					<Banner message={text.notFlown(course, airplane.model)} />
 				)}
 			</Section>
+			{painted && focused && <ReportAhead now={now} />}
 		</Page>
 	);
 }

@@ -1,4 +1,4 @@
-import type { SqlConnection } from "@/db/connection";
+import type { SqlConnection, SqlReader } from "@/db/connection";
 import type { UserDatabase } from "@/db/queuedDatabase";
 import { type CardChanges, LOG_KIND } from "@/domain/study/cards";
 
@@ -40,6 +40,14 @@ const STALE_CARDS = `
 		FROM study_reviews WHERE study_reviews.card = study_cards.card) AS grades
 	FROM study_cards WHERE data IS NULL LIMIT ${CARDS_AT_A_TIME}`;
 
+/** A script takes one trip to the database, where each statement with parameters takes three. */
+function storeCards(cards: CardChanges): string {
+	const rows = `json_each('${JSON.stringify(cards).replaceAll("'", "''")}')`;
+	return `
+		INSERT OR REPLACE INTO study_cards SELECT key, value FROM ${rows};
+		DELETE FROM study_cards WHERE card IN (SELECT key FROM ${rows} WHERE value IS NULL)`;
+}
+
 /** Brings the cards and totals level with the records, whoever wrote those. Call it in a transaction. */
 export async function catchUp(sql: SqlConnection): Promise<CardChanges> {
 	// Loaded here so that it stays out of the app's start.
@@ -51,24 +59,21 @@ export async function catchUp(sql: SqlConnection): Promise<CardChanges> {
 		stale = await sql.getAllAsync(STALE_CARDS, []);
 		const rebuilt = stale.map(({ card, grades }) => [card, replay(JSON.parse(grades)) ?? null]);
 		const batch: CardChanges = Object.fromEntries(rebuilt);
-		await sql.runAsync("INSERT OR REPLACE INTO study_cards SELECT key, value FROM json_each(?)", [
-			JSON.stringify(batch),
-		]);
-		if (Object.values(batch).includes(null)) {
-			await sql.runAsync(
-				"DELETE FROM study_cards WHERE card IN (SELECT key FROM json_each(?) WHERE value IS NULL)",
-				[JSON.stringify(batch)],
-			);
-		}
+		await sql.execAsync(storeCards(batch));
 		Object.assign(changes, batch);
 	} while (stale.length === CARDS_AT_A_TIME);
 	return changes;
 }
 
-/** Writes only when there is something to absorb, so that a full disk can still be read. */
-export async function ensureCaughtUp(database: UserDatabase): Promise<void> {
-	const unseen = await database.read((sql) =>
-		sql.getAllAsync(`SELECT 1 FROM records WHERE ${UNSEEN} LIMIT 1`, []),
+/** Reads the cards or totals. It writes only when they are behind, so that a full disk can still be read. */
+export async function readCaughtUp<Result>(
+	database: UserDatabase,
+	work: (sql: SqlReader) => Promise<Result>,
+): Promise<Result> {
+	const [unseen, result] = await database.read((sql) =>
+		Promise.all([sql.getAllAsync(`SELECT 1 FROM records WHERE ${UNSEEN} LIMIT 1`, []), work(sql)]),
 	);
-	if (unseen.length > 0) await database.write(catchUp);
+	if (unseen.length === 0) return result;
+	await database.write(catchUp);
+	return database.read(work);
 }

@@ -3,7 +3,7 @@ import type { Procedure } from "@/domain/procedures/types";
 import { dateOfDay, dayOfDate } from "@/domain/study/days";
 import type { PracticeReport } from "@/domain/study/report";
 import type { DateRange } from "@/domain/study/reportRange";
-import { ensureCaughtUp } from "./catchUp";
+import { readCaughtUp } from "./catchUp";
 import { listChecks } from "./checks";
 
 type DayTotals = Record<"day" | "reviews" | "passed" | "checked" | "checkedPassed" | "ms", number>;
@@ -24,9 +24,8 @@ export async function readReport(
 	{ from, to }: DateRange,
 	guide: Pick<Procedure, "id" | "title">[],
 ): Promise<PracticeReport> {
-	await ensureCaughtUp(database);
 	const range = [dayOfDate(from), dayOfDate(to)];
-	const [days, weakest, allChecks] = await database.read((sql) =>
+	const [days, weakest, allChecks] = await readCaughtUp(database, (sql) =>
 		Promise.all([
 			sql.getAllAsync<DayTotals>(BY_DAY, range),
 			sql.getAllAsync<Omit<PracticeReport["weakest"][number], "title">>(WEAKEST, range),

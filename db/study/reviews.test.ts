@@ -158,6 +158,15 @@ test("the log alone gives the same cards and report, and they are those of gradi
 	await fc.assert(property, { seed: 7, numRuns: 40 });
 });
 
+test("a card's name stays text, whatever it holds", async () => {
+	const database = await openUserDatabase();
+	const card = `pilot's "2\\3'); DELETE FROM records; -- ? $1`;
+	const id = await review(database, { ...first, card }, 3, NOON);
+	expect([...(await cardsOf(database)).keys()]).toEqual([card]);
+	await database.write((sql) => removeReview(sql, id));
+	expect((await cardsOf(database)).size).toBe(0);
+});
+
 test("more cards than one batch catch up", async () => {
 	const [here, there] = [await openUserDatabase(), await openUserDatabase()];
 	for (let index = 0; index < 200; index++) await review(here, studyQuestion(index), 3, NOON);
