@@ -17,7 +17,7 @@ steps:
         text: If the engine starts, run it at about {runupRpm} for a minute or two with the brakes held, then shut it down for inspection.
       - id: throttle
         memory: true
-        text: If it does not start, open the throttle fully.
+        text: If it does not start, go on with every step below. First, open the throttle fully.
       - id: mixture
         memory: true
         text: Pull the mixture to cutoff and keep cranking.

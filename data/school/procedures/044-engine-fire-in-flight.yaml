@@ -60,7 +60,7 @@ steps:
   - id: land
     text:
       - when: { gear: retractable }
-        text: Slow to {Vg} as you near the field and fly the forced landing. For a firm surface, select gear down and check three greens.
+        text: Slow to {Vg} as you near the field and fly the forced landing. For a firm surface, select gear down once below {VloDown}, and check three greens.
       - when: { flapControl: electric }
         text: Slow to {Vg} as you near the field and fly the forced landing, keeping to the upper end of {VappFlapsUp} on final if the flaps stay up.
       - text: Slow to {Vg} as you near the field and fly the forced landing.

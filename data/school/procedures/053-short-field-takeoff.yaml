@@ -34,7 +34,10 @@ steps:
       - text: Roll slightly tail-low, and lift off just below {Vobstacle}.
     why: Raising the nose early adds drag and lengthens the roll.
   - id: obstacle
-    text: Hold {Vobstacle} until the obstacle is behind you.
+    text:
+      - when: { gear: retractable }
+        text: Accelerate to {Vobstacle}, the speed for passing 50 ft.
+      - text: Hold {Vobstacle} until the obstacle is behind you.
     why: This is the speed behind the handbook's distances. It need not equal Vx with flaps up, {Vx}.
   - id: gear
     text:
@@ -44,6 +47,8 @@ steps:
     text:
       - when: { shortTakeoff: flaps-up }
         text: Clear of the obstacle, lower the nose and accelerate to {Vy}.
+      - when: { flapControl: electric }
+        text: Clear of the obstacle, accelerate through {Vx+5}, retract the flaps gradually and climb at {Vy}.
       - text: Clear of the obstacle, accelerate through {Vx}, retract the flaps gradually and climb at {Vy}.
   - id: after
     text:
@@ -74,7 +79,7 @@ questions:
     typed: true
   - id: obstacle
     step: obstacle
-    prompt: On a short-field takeoff, what speed do you hold until the obstacle is cleared?
+    prompt: On a short-field takeoff, at what speed do you pass 50 ft?
     answer: "{Vobstacle}"
     typed: true
   - id: clean
