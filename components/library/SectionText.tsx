@@ -3,6 +3,7 @@ import { Suspense, useRef, useState } from "react";
 import { indexOfAnchor } from "@/domain/library/paths";
 import { splitLongTables } from "@/domain/library/tables";
 import type { Block, Section } from "@/domain/library/types";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import BlockView from "./BlockView";
 import CitingProcedures from "./CitingProcedures";
 import DefinitionSheet from "./DefinitionSheet";
@@ -24,6 +25,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 	const [inView, setInView] = useState<Item[]>();
 	const [query, setQuery] = useState("");
 	const [definition, setDefinition] = useState<number>();
+	const painted = useAfterPaint(true, false);
 	const items: Item[] = [{ kind: "head", anchor: "" }, ...blocks, { kind: "foot", anchor: "" }];
 	// Near the end a paragraph cannot scroll to the top, so the one asked for counts while it is in view.
 	const current = lit && (inView?.includes(lit) ?? true) ? lit : inView?.[0];
@@ -38,11 +40,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 	const drawItem = ({ item }: { item: Item }) => {
 		if ("depth" in item) return <BlockView block={item} lit={item === lit} />;
 		if (item.kind === "head") return <SectionHead section={section} />;
-		return (
-			<Suspense>
-				<CitingProcedures id={section.id} />
-			</Suspense>
-		);
+		return <Suspense>{painted && <CitingProcedures id={section.id} />}</Suspense>;
 	};
 
 	return (
@@ -58,6 +56,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 			<ReturningList
 				list={list}
 				tabIndex={0}
+				drawDistance={painted ? undefined : 0}
 				testID="reader-text"
 				data={items}
 				renderItem={drawItem}

@@ -1,15 +1,12 @@
 import { router } from "expo-router";
+import { sectionRoute } from "@/components/library/sectionRoute";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
+import { targetOf } from "@/domain/library/paths";
 import type { Procedure } from "@/domain/procedures/types";
 import { acsText } from "@/i18n/acs";
 import { procedureText as text } from "@/i18n/procedures";
-
-function openRule(citation: string): void {
-	const [id = citation, at] = citation.split(/(\(.*)/);
-	router.push({ pathname: "/reg/[id]", params: at ? { id, at } : { id } });
-}
 
 export default function References({
 	procedure: { handbooks, rules, acs },
@@ -26,7 +23,7 @@ export default function References({
 						role="link"
 						icon="book-outline"
 						label={citation}
-						onPress={() => openRule(citation)}
+						onPress={() => router.push(sectionRoute(targetOf(citation)))}
 					/>
 				))}
 				{handbooks.map(({ book, section, page }) => (
