@@ -1,1 +1,1 @@
-export { default } from "@/components/ui/NotFound";
+export { default } from "@/components/fleet/FleetBrowser";

@@ -1,0 +1,20 @@
+export const aircraftText = {
+	airplane: "Airplane",
+	base: "Base",
+	routes: (base: string) => `Routes from ${base}`,
+	noAirplanes: "No airplane is based here",
+	chosen: "Your airplane",
+	use: "Use this airplane",
+	track: "Track",
+	trackingOffline: "Tracking needs a connection",
+	speeds: "Speeds",
+	speedsHint: (tail: string) => `These are ${tail}'s own, whichever airplane is chosen above.`,
+	filing: "Filing information",
+	noFiling: "The school has given none for this airplane.",
+	filingNames: {
+		typeDesignator: "Aircraft type",
+		equipmentCodes: "Equipment",
+		surveillanceCodes: "Surveillance",
+		color: "Color",
+	},
+};
