@@ -85,7 +85,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 				data={shown}
 				// Keyed by position, a row is refilled when the filters change, where a new key would build it again.
 				keyExtractor={(_, index) => String(index)}
-				drawDistance={40}
+				drawDistance={0}
 				ListEmptyComponent={
 					waiting && !urgent ? (
 						<Loading />

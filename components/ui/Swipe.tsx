@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { createContext, memo, type ReactNode, useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { space } from "@/constants/layout";
+import { useSteadyHandler } from "@/device/useSteadyHandler";
 import AppText from "./AppText";
 
 const TRIGGER = 48;
@@ -16,28 +17,27 @@ type Props = {
 	children: ReactNode;
 };
 
-/** A row that can be swiped to either side, and then springs back. */
-export default function Swipe({ label, onSwipe, onDragChange, children }: Props) {
+const Content = createContext<ReactNode>(null);
+
+function ContentSlot() {
+	return useContext(Content);
+}
+
+const Track = memo(function Track({ label, onSwipe, onDragChange }: Omit<Props, "children">) {
 	const shift = useSharedValue(0);
 	const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-
-	// A list refills its rows on every filter tap, and attaching a gesture again is slow.
-	const handlers = useRef({ onSwipe, onDragChange });
-	useEffect(() => {
-		handlers.current = { onSwipe, onDragChange };
-	});
 
 	const [pan] = useState(() =>
 		Gesture.Pan()
 			.runOnJS(true)
 			.activeOffsetX([-12, 12])
 			.failOffsetY([-12, 12])
-			.onStart(() => handlers.current.onDragChange(true))
+			.onStart(() => onDragChange(true))
 			.onUpdate(({ translationX }) => shift.set(Math.max(-TRAVEL, Math.min(TRAVEL, translationX))))
 			.onEnd(({ translationX }, completed) => {
-				if (completed && Math.abs(translationX) > TRIGGER) handlers.current.onSwipe();
+				if (completed && Math.abs(translationX) > TRIGGER) onSwipe();
 				shift.set(withTiming(0, { duration: 160 }));
-				setTimeout(() => handlers.current.onDragChange(false), 50);
+				setTimeout(() => onDragChange(false), 50);
 			}),
 	);
 
@@ -53,9 +53,25 @@ export default function Swipe({ label, onSwipe, onDragChange, children }: Props)
 				{hint}
 			</View>
 			<GestureDetector gesture={pan} touchAction="pan-y">
-				<Animated.View style={sliding}>{children}</Animated.View>
+				<Animated.View style={sliding}>
+					<ContentSlot />
+				</Animated.View>
 			</GestureDetector>
 		</GestureHandlerRootView>
+	);
+});
+
+/**
+ * A row that can be swiped to either side, and then springs back. A list refills its rows on every
+ * filter tap and updating a gesture is slow, so the content goes past the track by context.
+ */
+export default function Swipe({ label, onSwipe, onDragChange, children }: Props) {
+	const swipe = useSteadyHandler(onSwipe);
+	const dragChange = useSteadyHandler(onDragChange);
+	return (
+		<Content value={children}>
+			<Track label={label} onSwipe={swipe} onDragChange={dragChange} />
+		</Content>
 	);
 }
 

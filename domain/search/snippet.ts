@@ -12,9 +12,12 @@ export function snippetOf(text: string, words: ReadonlySet<string>): SnippetPart
 			found.filter(({ from, to }) => from >= start && to <= start + LENGTH).map(({ word }) => word),
 		).size;
 	let [start, most] = [0, variety(0)];
+	const distinct = new Set(found.map(({ word }) => word)).size;
 	for (const { from } of found.slice(0, 20)) {
+		if (most === distinct) break;
 		const next = text.lastIndexOf(" ", Math.max(0, from - LEAD_IN)) + 1;
-		if (variety(next) > most) [start, most] = [next, variety(next)];
+		const held = variety(next);
+		if (held > most) [start, most] = [next, held];
 	}
 	// A figure keeps the word after it: its fraction or its unit.
 	const tail = text.slice(start + LENGTH - 1).search(/[^\d\s½¼¾] /);
