@@ -16,7 +16,8 @@ const search = (page, text) =>
 
 /** A finger on the row, moved `distance` to the left or else held. */
 async function touch(page, row, distance) {
-	await expect(page.getByText("Quick speeds", { exact: true }).first()).toBeAttached();
+	// Each row takes up its gesture after start-up, and the gesture then sets this style.
+	await expect(page.locator('[style*="pan-y"]').filter({ has: row })).toBeVisible();
 	const box = await row.boundingBox();
 	const at = (shift) => [{ x: box.x + box.width - 30 - shift, y: box.y + 20 }];
 	const devtools = await page.context().newCDPSession(page);
