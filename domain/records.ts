@@ -16,3 +16,17 @@ export function defineRecord<Data>(name: string, build: () => ZodType<Data>): Re
 		},
 	};
 }
+
+/** Starts the name of each kind that never leaves the device. */
+export const LOCAL_PREFIX = "local:";
+
+/**
+ * A kind that describes this device, such as a download or a recording's file. It is never synced
+ * or backed up, and it stays in place when another account signs in, while the others are put away.
+ */
+export function defineLocalRecord<Data>(
+	name: string,
+	build: () => ZodType<Data>,
+): RecordKind<Data> {
+	return defineRecord(LOCAL_PREFIX + name, build);
+}

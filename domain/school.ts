@@ -3,6 +3,11 @@ import type { Fleet } from "@/domain/fleet/types";
 export const roles = ["student", "instructor"] as const;
 export type Role = (typeof roles)[number];
 
+/** Whether `role` may see something that is kept for `only`, or for everyone when that is absent. */
+export function isOpenTo(role: Role, only?: Role): boolean {
+	return only === undefined || only === role;
+}
+
 export const certificates = ["private", "instrument", "commercial", "cfi"] as const;
 export type Certificate = (typeof certificates)[number];
 

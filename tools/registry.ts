@@ -1,5 +1,5 @@
 import { lazy } from "react";
-import type { Role } from "@/domain/school";
+import { isOpenTo, type Role } from "@/domain/school";
 import { acsText } from "@/i18n/acs";
 import { calculatorText } from "@/i18n/calculators";
 import { contractionsText } from "@/i18n/contractions";
@@ -44,5 +44,5 @@ const tools: Tool[] = [
 ];
 
 export function toolsFor(role: Role): Tool[] {
-	return tools.filter((tool) => (tool.role ?? role) === role);
+	return tools.filter((tool) => isOpenTo(role, tool.role));
 }

@@ -1,0 +1,4 @@
+/** An installed app comes from no server. */
+export function ownOrigin(): string | undefined {
+	return undefined;
+}

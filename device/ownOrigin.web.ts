@@ -1,0 +1,3 @@
+export function ownOrigin(): string | undefined {
+	return location.origin;
+}
