@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { documentsTarget } from "./documents/documentsTarget";
 import { libraryTarget } from "./library/libraryTarget";
 import { schoolTarget } from "./school/schoolTarget";
 import type { ContentTarget } from "./shared/contentTarget";
@@ -7,7 +8,7 @@ import { fingerprint } from "./shared/fingerprint";
 import { generatedDir, schoolDir } from "./shared/paths";
 import { Problems } from "./shared/problems";
 
-const targets: ContentTarget[] = [schoolTarget(schoolDir()), libraryTarget];
+const targets: ContentTarget[] = [schoolTarget(schoolDir()), libraryTarget, documentsTarget];
 
 type Options = { force?: boolean; release?: boolean };
 

@@ -6,5 +6,7 @@ export async function fetchIfAbsent(): Promise<void> {
 	if (!dir || process.env.SOURCES_DIR !== undefined || sourcePath("editions.json")) return;
 	console.error("Downloading the government sources. Start with SOURCES_DIR= to go without them.");
 	const { fetchSources } = await import("./fetchSources");
-	await fetchSources({ dir }).catch((error: Error) => console.error(error.message));
+	await fetchSources({ dir, skipLarge: true }).catch((error: Error) =>
+		console.error(error.message),
+	);
 }

@@ -26,6 +26,7 @@ function ecfr(path: string): Answer {
 
 const run = (only = ["cfr-49"], into = dir) =>
 	fetchSources({
+		skipLarge: true,
 		dir: into,
 		only,
 		addresses: addressesAt(publisher.origin),
@@ -93,7 +94,13 @@ describeWithSource("expected", "a whole download", (expected) => {
 	const mirror = join(expected, "..");
 	const file = (name: string) =>
 		existsSync(join(mirror, name)) ? readFileSync(join(mirror, name)) : undefined;
-	const folders = { aim_html: "aim", pcg_html: "pcg", cnt_html: "contractions", acs: "acs" };
+	const folders = {
+		aim_html: "aim",
+		pcg_html: "pcg",
+		cnt_html: "contractions",
+		acs: "acs",
+		Advisory_Circular: "circulars",
+	};
 
 	test("has the layout and the bytes of the sources", async () => {
 		answer = (path) => {
@@ -110,7 +117,7 @@ describeWithSource("expected", "a whole download", (expected) => {
 			return file(`${folder}/${basename(path)}`);
 		};
 		await run([]);
-		expect(editions()).toHaveLength(7);
+		expect(editions()).toHaveLength(8);
 		expect(editions()).toContainEqual(
 			expect.objectContaining({ id: "airports", edition: "2026-02-19" }),
 		);

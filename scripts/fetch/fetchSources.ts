@@ -1,15 +1,14 @@
 import {
 	cpSync,
 	existsSync,
-	mkdirSync,
 	readdirSync,
 	readFileSync,
 	realpathSync,
 	renameSync,
 	rmSync,
-	writeFileSync,
 } from "node:fs";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
+import { writeWhole } from "@/scripts/shared/writeWhole";
 import { anyAnswers, type Client, makeClient, NotFound, type Pace } from "./client";
 import { type Addresses, manifest } from "./manifest";
 import { sourceSets } from "./sourceSets";
@@ -19,13 +18,14 @@ type Options = {
 	dir: string;
 	addresses?: Addresses;
 	only?: string[];
+	skipLarge?: boolean;
 	force?: boolean;
 	today?: Date;
 	pace?: Pace;
 	log?: (line: string) => void;
 };
 
-type Run = Required<Omit<Options, "only" | "pace">> & { get: Client };
+type Run = Required<Omit<Options, "only" | "skipLarge" | "pace">> & { get: Client };
 
 type Edition = { id: string; edition: string; note?: string };
 
@@ -33,13 +33,6 @@ const namesIn = (dir: string) => (existsSync(dir) ? readdirSync(dir) : []);
 const remove = (path: string) => rmSync(path, { recursive: true, force: true });
 const holds = (dir: string, { names }: Download) =>
 	names.every((name) => existsSync(join(dir, name)));
-
-/** A file that an interruption cut short must never pass for a finished one. */
-function writeWhole(file: string, data: Uint8Array | string): void {
-	mkdirSync(dirname(file), { recursive: true });
-	writeFileSync(`${file}.part`, data);
-	renameSync(`${file}.part`, file);
-}
 
 function readEditions(dir: string): Edition[] {
 	const file = join(dir, "editions.json");
@@ -99,7 +92,12 @@ async function fetchSet(set: SourceSet, run: Run): Promise<void> {
 }
 
 /** Downloads each source that has a new edition. One that fails keeps its last good copy and stops no other. */
-export async function fetchSources({ only = [], pace, ...options }: Options): Promise<void> {
+export async function fetchSources({
+	only = [],
+	skipLarge,
+	pace,
+	...options
+}: Options): Promise<void> {
 	const { dir, addresses = manifest, force = false, today = new Date() } = options;
 	const log = options.log ?? console.error;
 	const ids = sourceSets.map(({ id }) => id);
@@ -115,6 +113,7 @@ export async function fetchSources({ only = [], pace, ...options }: Options): Pr
 	const run = { dir, addresses, force, today, log, get: makeClient(log, pace) };
 	const failed: string[] = [];
 	for (const set of sourceSets.filter(({ id }) => only.length === 0 || only.includes(id))) {
+		if (set.large && skipLarge) continue;
 		await fetchSet(set, run).catch((error: Error) => {
 			log(`${set.title} was not downloaded: ${error.message}`);
 			failed.push(set.title);

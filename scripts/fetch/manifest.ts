@@ -5,6 +5,8 @@ export const manifest = {
 	glossary: "https://www.faa.gov/air_traffic/publications/atpubs/pcg_html/",
 	contractions: "https://www.faa.gov/air_traffic/publications/atpubs/cnt_html/",
 	acs: "https://www.faa.gov/training_testing/testing/acs/",
+	circulars: "https://www.faa.gov/documentLibrary/media/Advisory_Circular/",
+	handbooks: "https://www.faa.gov/sites/faa.gov/files/",
 	airports: "https://nfdc.faa.gov/webContent/28DaySub/extra/",
 };
 
@@ -33,6 +35,59 @@ export const ACS_FILES = {
 	instrument: "instrument_rating_airplane_acs_8.pdf",
 	commercial: "commercial_airplane_acs_7.pdf",
 	cfi: "cfi_airplane_acs_25.pdf",
+};
+
+/** The date of the newest. A revised circular gets a new letter; change this with it. */
+export const CIRCULARS_EDITION = "2025-11-14";
+
+/** The FAA withdraws a superseded circular. Only the endorsements' one fails the set by its absence. */
+export const CIRCULARS = Object.entries({
+	"61-65K": "Certification: Pilots and Flight and Ground Instructors",
+	"61-107B":
+		"Aircraft Operations at Altitudes Above 25,000 Feet MSL or Mach Numbers Greater Than .75",
+	"61-142": "Sharing Aircraft Operating Expenses",
+	"90-66C": "Non-Towered Airport Flight Operations",
+	"91-73B": "Single Pilot and Flight School Procedures During Taxi Operations",
+	"120-108": "Continuous Descent Final Approach",
+}).map(([number, subject]) => ({
+	number,
+	subject,
+	name: `AC_${number}.pdf`,
+	optional: !number.startsWith("61-65"),
+}));
+
+const AVIATION = "regulations_policies/handbooks_manuals/aviation/";
+const twoDigits = (number: number) => String(number).padStart(2, "0");
+
+/** A procedure's page numbers are those of these editions. */
+export const HANDBOOKS = {
+	AFH: {
+		number: "FAA-H-8083-3C",
+		year: 2021,
+		owns: /_afh_ch/,
+		path: (chapter: number) =>
+			`${AVIATION}airplane_handbook/${twoDigits(chapter + 1)}_afh_ch${chapter}.pdf`,
+	},
+	PHAK: {
+		number: "FAA-H-8083-25C",
+		year: 2023,
+		owns: /_phak_ch/,
+		path: (chapter: number) =>
+			`${[7, 16, 17].includes(chapter) ? "" : `${AVIATION}phak/`}${twoDigits(chapter + 2)}_phak_ch${chapter}.pdf`,
+	},
+	IFH: {
+		number: "FAA-H-8083-15B",
+		year: 2012,
+		owns: /^FAA-H-8083-15/,
+		path: () => `${AVIATION}FAA-H-8083-15B.pdf`,
+	},
+	IPH: {
+		number: "FAA-H-8083-16B",
+		year: 2017,
+		owns: /^FAA-H-8083-16/,
+		path: (chapter: number) =>
+			`${AVIATION}instrument_procedures_handbook/FAA-H-8083-16B_Chapter_${chapter}.pdf`,
+	},
 };
 
 export const AIRPORT_CYCLE = { first: "2026-01-22", days: 28, suffix: "_APT_CSV.zip" };

@@ -19,6 +19,7 @@ import {
 	CONTRACTIONS_PAGE,
 	OPTIONAL_CFR_PARTS,
 } from "./manifest";
+import { circularSet, handbookSets, pdf } from "./pdfSets";
 import type { Download, SourceSet } from "./types";
 
 const isoDay = (date: Date) => format(date, "yyyy-MM-dd");
@@ -152,12 +153,7 @@ export const sourceSets: SourceSet[] = [
 		owns: /_airplane_acs_\d+\.pdf$/,
 		plan: async ({ addresses }) => ({
 			edition: ACS_EDITION,
-			downloads: Object.values(ACS_FILES).map((name) =>
-				file(addresses.acs + name, name, (text) => {
-					if (!text.startsWith("%PDF-") || !text.slice(-1024).includes("%%EOF"))
-						throw new Error("it is not a whole PDF");
-				}),
-			),
+			downloads: Object.values(ACS_FILES).map((name) => pdf(addresses.acs + name, name)),
 		}),
 	},
 	{
@@ -175,4 +171,6 @@ export const sourceSets: SourceSet[] = [
 			],
 		}),
 	},
+	circularSet,
+	...handbookSets,
 ];

@@ -20,6 +20,8 @@ export type SourceSet = {
 	folder: string;
 	/** The files of its folder that a new edition replaces. */
 	owns: RegExp;
+	/** Too big to download unasked on a first start. */
+	large?: boolean;
 	plan: (context: { get: Client; addresses: Addresses; today: Date }) => Promise<Plan>;
 	/** Checks the downloaded files together, and throws when they will not do. */
 	check?: (dir: string) => unknown;

@@ -65,7 +65,7 @@ test.each([
 	expect(errorsOf(step("Go."), { rest: `questions:\n  - { id: q, ${fields} }` })).toMatch(expected),
 );
 
-describeWithSource("handbooks", "handbook references", () => {
+describeWithSource("handbooks/afh-3c-toc.csv", "handbook references", () => {
 	test("a wrong page or section is refused", () => {
 		const rest =
 			"handbooks:\n  - { book: AFH, section: Normal Takeoff, page: 6-9 }\n  - { book: AFH, section: Barrel Rolls, page: 6-3 }";

@@ -17,6 +17,11 @@ export const expoEnvironment = {
 const vendorFiles = {
 	"sqlite3.mjs": "@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.mjs",
 	"sqlite3.wasm": "@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm",
+	// Named .js, since a tablet's web view takes a local file's type from its name.
+	"pdf/pdf.js": "pdfjs-dist/legacy/build/pdf.min.mjs",
+	"pdf/worker.js": "pdfjs-dist/legacy/build/pdf.worker.min.mjs",
+	"pdf/fonts": "pdfjs-dist/standard_fonts",
+	"pdf/wasm": "pdfjs-dist/wasm",
 };
 
 export function copyVendorFiles(): void {

@@ -1,0 +1,49 @@
+import { findPage } from "./pages";
+import { documentOf } from "./references";
+import { formatBytes, isStorageLow } from "./storage";
+
+const chapter = { count: 12, labels: null };
+const book = { count: 5, labels: ["i", "ii", "10-9", "10-10", "11-1"] };
+
+test.each([
+	["6-3", "afh-6", chapter, 3],
+	["6-12", "afh-6", chapter, 12],
+	["6-13", "afh-6", chapter, undefined],
+	["6-0", "afh-6", chapter, undefined],
+	["6-3", "afh-16", chapter, undefined],
+	["6-1", "afh-6", { count: 3, labels: ["cover", "6-1", "6-2"] }, 2],
+	["10-10", "ifh", book, 4],
+	["ii", "ifh", book, 2],
+	["10-3", "ifh", book, undefined],
+	["10-3", "ifh", chapter, undefined],
+	["61-3", "ac-61", chapter, undefined],
+	[" 5 ", "ifh", book, 5],
+	["6", "ifh", book, undefined],
+	["", "afh-6", chapter, undefined],
+])("page %s of %s", (wanted, id, pagination, page) => {
+	expect(findPage(wanted, id, pagination)).toBe(page);
+});
+
+test("a reference leads to its chapter, or to the book that is one file", () => {
+	expect(documentOf({ book: "PHAK", section: "", page: "16-2" })).toBe("phak-16");
+	expect(documentOf({ book: "IFH", section: "", page: "10-10" })).toBe("ifh");
+});
+
+test("storage is low when a download would leave under 200 MB", () => {
+	expect([250e6, 250e6 - 1, 0, null].map((free) => isStorageLow(50e6, free))).toEqual([
+		false,
+		true,
+		true,
+		false,
+	]);
+});
+
+test("sizes never read 1000 of a unit", () => {
+	expect([0, 1, 999_001, 52_340_000, 999_960_000].map(formatBytes)).toEqual([
+		"0 KB",
+		"1 KB",
+		"1.0 MB",
+		"52.3 MB",
+		"1.0 GB",
+	]);
+});
