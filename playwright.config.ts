@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { serverEnvironment } from "./e2e/accounts";
 import { chromiumOptions } from "./scripts/shared/chromium";
 
 const port = process.env.E2E_PORT ?? "8790";
@@ -19,8 +20,8 @@ export default defineConfig({
 		{ name: "phone", grep: /@phone/, use: { viewport: { width: 390, height: 844 } } },
 	],
 	webServer: {
-		command: "npm run server",
-		url: baseURL,
-		env: { PORT: port, DATA_DIR: "test-results/server" },
+		command: `rm -rf ${serverEnvironment.DATA_DIR} && npm run server`,
+		url: `${baseURL}/health`,
+		env: { ...serverEnvironment, HOST: "127.0.0.1", PORT: port },
 	},
 });

@@ -1,15 +1,22 @@
-import { serve } from "@hono/node-server";
-import { serveStatic } from "@hono/node-server/serve-static";
-import { Hono } from "hono";
+import { isIPv6 } from "node:net";
+import { startServer } from "./serve";
+import { readSettings } from "./settings";
 
-const root = process.env.WEB_DIR ?? "dist";
-const app = new Hono().use(serveStatic({ root })).use(serveStatic({ root, path: "index.html" }));
+function log(line: string): void {
+	console.log(`${new Date().toISOString()} ${line}`);
+}
 
-serve(
-	{
-		fetch: app.fetch,
-		hostname: process.env.HOST ?? "127.0.0.1",
-		port: Number(process.env.PORT ?? 8787),
-	},
-	({ address, port }) => console.log(`Listening on http://${address}:${port}`),
-);
+async function main(): Promise<void> {
+	const settings = readSettings();
+	const { port, stop } = await startServer(settings, log);
+	for (const signal of ["SIGINT", "SIGTERM"]) {
+		process.on(signal, () => stop().then(() => log("Stopped")));
+	}
+	const host = isIPv6(settings.HOST) ? `[${settings.HOST}]` : settings.HOST;
+	console.log(`Listening on http://${host}:${port}`);
+}
+
+main().catch((error: Error) => {
+	console.error(error.message);
+	process.exitCode = 1;
+});

@@ -1,7 +1,6 @@
 import { z } from "zod";
+import { roles } from "@/domain/school";
 import { LONGEST_PASSWORD, SHORTEST_PASSWORD } from "./limits";
-
-export const accountRoles = ["student", "instructor"] as const;
 
 export const emailSchema = z
 	.string()
@@ -20,7 +19,7 @@ export const newPasswordSchema = z
 export const accountSchema = z.object({
 	id: z.string(),
 	email: z.string(),
-	role: z.enum(accountRoles),
+	role: z.enum(roles),
 	/** Null for a student. */
 	instructorCode: z.string().nullable(),
 });

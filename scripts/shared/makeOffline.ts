@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { generateSW } from "workbox-build";
+import { API_PATH } from "@/domain/api/paths";
 
 /** Adds the service worker that keeps a whole web export in the browser. */
 export function makeOffline(site: string): Promise<{ count: number; size: number }> {
@@ -11,7 +12,7 @@ export function makeOffline(site: string): Promise<{ count: number; size: number
 		globIgnores: [],
 		maximumFileSizeToCacheInBytes: 100e6,
 		navigateFallback: "/index.html",
-		navigateFallbackDenylist: [/\.json$/],
+		navigateFallbackDenylist: [/\.json$/, API_PATH],
 		clientsClaim: true,
 		skipWaiting: true,
 		inlineWorkboxRuntime: true,
