@@ -3,6 +3,8 @@ import { ownOrigin } from "@/device/ownOrigin";
 import { apiText } from "@/i18n/api";
 
 const TIMEOUT_MS = 20_000;
+/** What a proxy answers when the server behind it is down. */
+const GATEWAY_FAULTS = [502, 503, 504];
 const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/;
 
 /** `refused` has the server's `status`. `unexpected` is an answer that is not this API's. */
@@ -65,6 +67,7 @@ export async function callServer<Reply = void>(
 	} finally {
 		clearTimeout(timer);
 	}
+	if (GATEWAY_FAULTS.includes(response.status)) throw new ApiFailure("unreachable");
 	if (!response.ok) throw new ApiFailure("refused", response.status);
 	try {
 		return reply?.parse(JSON.parse(text)) as Reply;

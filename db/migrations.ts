@@ -1,4 +1,5 @@
 import { STUDY_TABLES } from "./study/tables";
+import { SYNC_TABLES } from "./sync/tables";
 
 /** Applied in order, each in one transaction; `user_version` counts those done. Only ever append. */
 export const migrations: string[] = [
@@ -13,4 +14,5 @@ export const migrations: string[] = [
 		PRIMARY KEY (kind, id)
 	)`,
 	STUDY_TABLES,
+	SYNC_TABLES,
 ];

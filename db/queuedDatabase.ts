@@ -17,6 +17,14 @@ export class UnusableDatabase extends Error {
 	}
 }
 
+const watchers = new Set<() => void>();
+
+/** Calls `watcher` after each stored write, until the function that it returns is called. */
+export function watchWrites(watcher: () => void): () => void {
+	watchers.add(watcher);
+	return () => watchers.delete(watcher);
+}
+
 async function storedVersion(sql: SqlConnection): Promise<number> {
 	try {
 		const [check] = await sql.getAllAsync<{ quick_check: string }>("PRAGMA quick_check(1)", []);
@@ -44,6 +52,7 @@ export async function prepareUserDatabase(sql: SqlConnection): Promise<UserDatab
 				try {
 					const result = await work(sql);
 					await sql.execAsync("COMMIT");
+					for (const watcher of watchers) watcher();
 					return result;
 				} catch (error) {
 					// A full disk ends the transaction by itself, and the rollback then fails too.

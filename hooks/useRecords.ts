@@ -9,9 +9,11 @@ import { attempt } from "./attempt";
 
 const NONE: never[] = [];
 
+export const ALL_RECORDS = { queryKey: ["records"] };
+
 /** Any query whose key starts so is read again when records of that kind change. */
 export function recordsKey({ name }: { name: string }): string[] {
-	return ["records", name];
+	return [...ALL_RECORDS.queryKey, name];
 }
 
 /**

@@ -1,18 +1,24 @@
 import { create } from "zustand";
 import { keepSecret, readSecret } from "@/device/secretStorage";
-import type { Role } from "@/domain/school";
+import type { Account } from "@/domain/api/auth";
 
-export type Session = {
-	token: string;
-	user: { id: string; email: string; role: Role; instructorCode?: string | null };
+export type Session = { token: string; user: Account };
+
+type State = {
+	/** Null while signed out. */
+	session: Session | null;
+	/** True once the device's keychain has been read. */
+	loaded: boolean;
+	/** The server ended the last session. */
+	lapsed: boolean;
 };
 
 const SECRET = "session";
 
-/** `session` is null while signed out. `loaded` turns true once the device's keychain has been read. */
-export const useSessionStore = create<{ session: Session | null; loaded: boolean }>(() => ({
+export const useSessionStore = create<State>(() => ({
 	session: null,
 	loaded: false,
+	lapsed: false,
 }));
 
 const restored = readSecret(SECRET)
@@ -26,8 +32,8 @@ export async function currentSession(): Promise<Session | null> {
 	return useSessionStore.getState().session;
 }
 
-export async function keepSession(session: Session | null): Promise<void> {
+export async function keepSession(session: Session | null, lapsed = false): Promise<void> {
 	await restored;
 	await keepSecret(SECRET, session && JSON.stringify(session));
-	useSessionStore.setState({ session });
+	useSessionStore.setState({ session, lapsed });
 }

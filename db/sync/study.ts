@@ -1,0 +1,53 @@
+import type { SqlConnection } from "@/db/connection";
+import { catchUp } from "@/db/study/catchUp";
+import type { Change } from "@/domain/api/merge";
+import { LOG_KIND } from "@/domain/study/cards";
+import { LAST_SEQ } from "./rows";
+
+const IN_LOG = `kind = '${LOG_KIND.name}'`;
+
+/** Erasing the newest row frees its `seq`, and the next review must not be taken for one already seen. */
+const REWIND = `UPDATE study_cursor SET seq = ${LAST_SEQ}`;
+
+const isEntry = ({ kind }: Change) => kind === LOG_KIND.name;
+
+/** Leaves out the reviews that a reset on this device has voided. */
+export async function withoutVoided(sql: SqlConnection, changes: Change[]): Promise<Change[]> {
+	const [state] = await sql.getAllAsync<{ cleared: number }>(
+		"SELECT cleared FROM study_cursor",
+		[],
+	);
+	const isVoid = ({ data }: Change) =>
+		!data?.reset && Number(data?.position) <= (state?.cleared ?? 0);
+	return changes.filter((change) => !(isEntry(change) && isVoid(change)));
+}
+
+/** Rebuilds the cards that merged reviews touch, and erases the reviews that a merged reset voids. */
+export async function absorbMerged(sql: SqlConnection, merged: Change[]): Promise<void> {
+	const entries = merged.filter(isEntry);
+	if (entries.length > 0) await catchUp(sql);
+	if (!entries.some(({ data }) => data?.reset)) return;
+	await sql.execAsync(`
+		DELETE FROM records WHERE ${IN_LOG} AND data ->> 'reset' IS NULL
+			AND data ->> 'position' <= (SELECT cleared FROM study_cursor);
+		${REWIND}`);
+}
+
+/** The reviews that they voided here are gone already. */
+export async function dropResets(sql: SqlConnection): Promise<void> {
+	await catchUp(sql);
+	await sql.execAsync(`
+		DELETE FROM records WHERE ${IN_LOG} AND data ->> 'reset';
+		UPDATE study_cursor SET cleared = 0;
+		${REWIND}`);
+}
+
+/** Derives the cards and totals again, after the records were exchanged for another person's. */
+export async function rebuildStudy(sql: SqlConnection): Promise<void> {
+	await sql.execAsync(`
+		DELETE FROM study_cards;
+		DELETE FROM study_totals;
+		DELETE FROM study_reviews;
+		UPDATE study_cursor SET seq = 0, cleared = 0`);
+	await catchUp(sql);
+}
