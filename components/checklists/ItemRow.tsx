@@ -1,0 +1,59 @@
+import { StyleSheet, View } from "react-native";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
+import Touchable from "@/components/ui/Touchable";
+import { space } from "@/constants/layout";
+import type { RenderedItem } from "@/domain/checklists/render";
+import { checklistText as text } from "@/i18n/checklists";
+
+type Props = { item: RenderedItem; checked: boolean; onPress: () => void };
+
+/** The whole row is one target, so its figures are plain text and open nothing. */
+export default function ItemRow({ item, checked, onPress }: Props) {
+	const ink = checked ? "muted" : "text";
+	return (
+		<Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.row}>
+			<Icon
+				name={checked ? "checkmark-circle" : "ellipse-outline"}
+				size={24}
+				color={checked ? "accent" : "muted"}
+			/>
+			<View style={styles.text}>
+				<View style={styles.pair}>
+					<AppText color={ink}>{item.challenge}</AppText>
+					<AppText variant="strong" color={ink} style={styles.response}>
+						{item.response}
+					</AppText>
+				</View>
+				{item.note ? (
+					<AppText variant="small" color="muted">
+						{item.note}
+					</AppText>
+				) : null}
+				{item.memory && (
+					<AppText variant="tag" color="danger">
+						{text.memory}
+					</AppText>
+				)}
+			</View>
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		alignItems: "flex-start",
+		gap: space.md,
+		paddingHorizontal: space.lg,
+		paddingVertical: space.md,
+	},
+	text: { flex: 1 },
+	pair: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: space.lg,
+	},
+	response: { flexShrink: 1 },
+});

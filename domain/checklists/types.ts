@@ -1,0 +1,38 @@
+import type { Condition, Wording } from "@/domain/templates/branching";
+
+export const checklistKinds = ["normal", "abnormal", "emergency"] as const;
+export type ChecklistKind = (typeof checklistKinds)[number];
+
+/** Where a normal checklist falls in a flight. */
+export const checklistPhases = ["preflight", "takeoff", "landing", "other"] as const;
+export type ChecklistPhase = (typeof checklistPhases)[number];
+
+export type ChecklistItem = {
+	/** Stable, and unique among the items of one checklist that any one airplane sees. */
+	id: string;
+	when?: Condition;
+	challenge: Wording;
+	response: Wording;
+	note?: Wording;
+	memory?: boolean;
+	/** The step of the section's procedure that this item stands for. */
+	step?: string;
+};
+
+export type ChecklistSection = {
+	title: string;
+	when?: Condition;
+	procedure?: string;
+	items: ChecklistItem[];
+};
+
+export type Checklist = {
+	/** Stable, and unique among the checklists of any one airplane. */
+	id: string;
+	title: string;
+	kind: ChecklistKind;
+	phase: ChecklistPhase;
+	models: string[];
+	when?: Condition;
+	sections: ChecklistSection[];
+};
