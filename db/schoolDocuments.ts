@@ -1,3 +1,4 @@
+import type { Checklist } from "@/domain/checklists/types";
 import type { Picture } from "@/domain/procedures/pictures";
 import type { Procedure } from "@/domain/procedures/types";
 import type { Question } from "@/domain/questions/types";
@@ -10,6 +11,7 @@ export type SchoolDocuments = {
 	school: School;
 	editions: SourceEdition[];
 	guide: Procedure[];
+	checklists: Checklist[];
 	pictures: Record<string, Picture>;
 	questions: Question[];
 	routes: RouteBook;

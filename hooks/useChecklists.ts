@@ -1,7 +1,11 @@
 import { useState } from "react";
 import { resumeRun, saveTap } from "@/db/checklistRuns";
 import { deleteRecord } from "@/db/records";
-import { checklistsFor, type RenderedChecklist, type RenderedItem } from "@/domain/checklists/render";
+import {
+	checklistsFor,
+	type RenderedChecklist,
+	type RenderedItem,
+} from "@/domain/checklists/render";
 import { runId, runRecord, standingOf } from "@/domain/checklists/runs";
 import type { Airplane } from "@/domain/fleet/types";
 import { useNow } from "./useNow";

@@ -1,4 +1,5 @@
 import { program } from "commander";
+import { addChecklistCommand } from "./inspect/checklists";
 import { addCountsCommand } from "./inspect/counts";
 import { addLibraryCommands } from "./inspect/library";
 import { addProcedureCommands } from "./inspect/procedures";
@@ -13,6 +14,7 @@ program
 	.option("--json", "print one JSON value a line");
 
 addProcedureCommands(program);
+addChecklistCommand(program);
 addRouteCommands(program);
 addLibraryCommands(program);
 addCountsCommand(program);

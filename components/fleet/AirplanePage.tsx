@@ -1,4 +1,5 @@
 import { openBrowserAsync } from "expo-web-browser";
+import ChecklistsButton from "@/components/checklists/ChecklistsButton";
 import Button from "@/components/ui/Button";
 import Cluster from "@/components/ui/Cluster";
 import Hero from "@/components/ui/Hero";
@@ -45,14 +46,13 @@ export default function AirplanePage({ tail }: { tail: string }) {
 				hint={[modelName, callSign, baseCode].join(" · ")}
 			>
 				<Cluster>
-					{!inUse && (
-						<Button look="primary" label={text.use} onPress={() => changeAirplane(tail)} />
-					)}
+					{!inUse && <Button label={text.use} onPress={() => changeAirplane(tail)} />}
 					{address ? (
 						<Button icon="locate-outline" label={text.track} onPress={() => track(address)} />
 					) : null}
 				</Cluster>
 			</Hero>
+			<ChecklistsButton airplane={airplane} />
 			<Section title={text.filing} hint={filing.length === 0 ? text.noFiling : undefined}>
 				{filing.length > 0 && (
 					<RowGroup>

@@ -27,7 +27,7 @@ async function readCounts(): Promise<Record<string, number>> {
 		safetyReports: 0,
 		airplanes: fleet.tails.length,
 		bases: fleet.bases.length,
-		checklists: 0,
+		checklists: (await builtDocument("checklists")).length,
 	};
 }
 

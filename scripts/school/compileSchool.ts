@@ -5,11 +5,13 @@ import { compileRoutes } from "@/scripts/routes/compileRoutes";
 import { sourcePath } from "@/scripts/shared/paths";
 import type { Problems } from "@/scripts/shared/problems";
 import { checkAcsCodes } from "./checkAcsCodes";
+import { checkChecklists } from "./checkChecklists";
 import { checkHandbookReferences } from "./checkHandbookReferences";
 import { checkProcedure } from "./checkProcedure";
 import { checkQuestions } from "./checkQuestions";
 import { checkRuleCitations } from "./checkRuleCitations";
 import { createContext } from "./context";
+import { readChecklists } from "./readChecklists";
 import { readGuide } from "./readGuide";
 import { readPictures } from "./readPictures";
 import { readSchool } from "./readSchool";
@@ -34,11 +36,16 @@ export function compileSchool(dir: string, problems: Problems): SchoolDocuments 
 	checkAcsCodes(guide, problems);
 	checkRuleCitations(guide, problems);
 
+	const procedures = guide.map(({ procedure }) => procedure);
+	const checklists = readChecklists(context);
+	checkChecklists(checklists, procedures, context);
+
 	return {
 		school,
 		editions: readEditions(),
 		...compileRoutes(context),
-		guide: guide.map(({ procedure }) => procedure),
+		guide: procedures,
+		checklists: checklists.map(({ checklist }) => checklist),
 		pictures: readPictures(guide, problems),
 		questions: guide.flatMap(({ questions }) => questions),
 	};

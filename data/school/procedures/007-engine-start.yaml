@@ -9,6 +9,10 @@ setup:
 steps:
   - id: prepare
     text: Set and hold the brakes. Check circuit breakers in and avionics off.
+  - id: standby
+    when: { panel: glass }
+    text: Test the standby battery as the handbook directs, then set its switch to ARM.
+    why: Unless it is armed, it cannot keep the primary display running when the main battery fades.
   - id: fuel
     text:
       - when: { selector: left-right }

@@ -38,7 +38,7 @@ steps:
   - id: starter
     text: Crank for no more than 10 seconds at a time, and rest the starter as the handbook directs. After three failures, stop and get help.
   - id: fire
-    text: If fire breaks out, keep cranking, move the mixture to cutoff and go to the checklist for an engine fire during start.
+    text: If fire breaks out, keep cranking and go to the checklist for an engine fire during start.
     why: Cranking draws the flames into the engine.
   - id: running
     text: Once it runs, set {groundRpm} and confirm oil pressure. Let a cold engine warm before the run-up.

@@ -31,6 +31,8 @@ steps:
     text:
       - when: { selector: on-off }
         text: If you will leave the runway, set mixture to cutoff, fuel shutoff valve OFF, magnetos off and master off. Steer between obstacles.
+      - when: { selector: both-with-shutoff, panel: glass }
+        text: If you will leave the runway, set mixture to cutoff, fuel shutoff valve pulled out, magnetos off, and standby battery and master off. Steer between obstacles.
       - when: { selector: both-with-shutoff }
         text: If you will leave the runway, set mixture to cutoff, fuel shutoff valve pulled out, magnetos off and master off. Steer between obstacles.
       - text: If you will leave the runway, set mixture to cutoff, fuel selector OFF, magnetos off and master off. Steer between obstacles.
@@ -79,6 +81,8 @@ questions:
     answer:
       - when: { selector: on-off }
         text: Mixture, fuel shutoff valve, magnetos and master
+      - when: { selector: both-with-shutoff, panel: glass }
+        text: Mixture, fuel shutoff valve, magnetos, standby battery and master
       - when: { selector: both-with-shutoff }
         text: Mixture, fuel shutoff valve, magnetos and master
       - text: Mixture, fuel selector, magnetos and master

@@ -26,7 +26,10 @@ steps:
         text: "Decide on the gear: down with three green lights for a firm surface, left retracted for water or very soft ground. Fly final at {Vshort} with flaps {flapsFull}."
       - text: Fly final at {Vshort} with flaps {flapsFull}.
   - id: secure
-    text: With the landing assured, tighten belts, turn the master off and unlatch a door if the airplane's checklist says to. Touch down tail-low, then mixture to cutoff and magnetos off.
+    text:
+      - when: { panel: glass }
+        text: With the landing assured, tighten belts, turn the standby battery and the master off and unlatch a door if the airplane's checklist says to. Touch down tail-low, then mixture to cutoff and magnetos off.
+      - text: With the landing assured, tighten belts, turn the master off and unlatch a door if the airplane's checklist says to. Touch down tail-low, then mixture to cutoff and magnetos off.
 tolerances:
   private:
     - Identify the malfunction, take the right action and complete the checklist while keeping control of the airplane.
