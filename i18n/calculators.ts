@@ -85,6 +85,7 @@ export const calculatorText = {
 	inGusts: (label: string) => `${label}, in gusts`,
 	convert: (from: string, to: string) => `${from} to ${to}`,
 	notANumber: "Enter a number.",
+	notWhole: "Enter a whole number.",
 	outOfRange: (min: string, max: string) => `Enter ${min} to ${max}.`,
 	windTooStrong: "The wind is too strong to make good this course at this airspeed.",
 	gustTooLow: "A gust cannot be below the steady wind.",

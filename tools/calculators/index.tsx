@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import NumberFields from "@/components/calculators/NumberFields";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
-import NumberField from "@/components/ui/NumberField";
 import Page from "@/components/ui/Page";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { type CalculatorId, calculators } from "@/domain/calculators/calculators";
-import { calculate, type Field, type FieldName, fieldsOf } from "@/domain/calculators/form";
+import { calculate, type Field, type FieldName, listFields } from "@/domain/calculators/form";
 import { useAirplane } from "@/hooks/useAirplane";
 import { calculatorText as text } from "@/i18n/calculators";
 
@@ -24,32 +24,28 @@ export default function CalculatorForm() {
 			? String(quantity.low)
 			: "";
 	};
-	const fields = fieldsOf(calculators[id]);
+	const fields = listFields(calculators[id].fields);
 	const entries = Object.fromEntries(
 		fields.map(([name, field]) => [name, typed[name] ?? known(field)]),
+	);
+	const hints = Object.fromEntries(
+		fields
+			.filter(([name, field]) => typed[name] === undefined && known(field))
+			.map(([name]) => [name, text.fromAirplane(airplane.model)]),
 	);
 	const { errors, answers, refusal } = calculate(calculators[id], entries);
 
 	return (
 		<Page>
 			<AppText color="muted">{text.tools[id].hint}</AppText>
-			{fields.map(([name, field]) => (
-				<NumberField
-					key={name}
-					label={text.fields[name]}
-					unit={field.unit}
-					signed={field.min < 0}
-					value={entries[name] ?? ""}
-					placeholder={field.optional ? text.optional : undefined}
-					hint={
-						typed[name] === undefined && known(field)
-							? text.fromAirplane(airplane.model)
-							: undefined
-					}
-					error={errors[name]}
-					onChangeText={(entry) => setTyped({ ...typed, [name]: entry })}
-				/>
-			))}
+			<NumberFields
+				fields={calculators[id].fields}
+				labels={text.fields}
+				hints={hints}
+				typed={entries}
+				errors={errors}
+				onChange={(name, entry) => setTyped({ ...typed, [name]: entry })}
+			/>
 			{refusal ? <Banner tone="caution" message={refusal} /> : null}
 			{answers && (
 				<Section title={text.result}>
