@@ -8,6 +8,7 @@ import FleetGate from "@/components/shell/FleetGate";
 import Notices from "@/components/shell/Notices";
 import Startup from "@/components/shell/Startup";
 import StorageWatch from "@/components/shell/StorageWatch";
+import TimerWatch from "@/components/shell/TimerWatch";
 import ConfirmDialog from "@/components/ui/ConfirmDialog";
 import Loading from "@/components/ui/Loading";
 import { commonText } from "@/i18n/common";
@@ -45,6 +46,7 @@ export default function RootLayout() {
 						</FleetGate>
 					</Suspense>
 					<StorageWatch />
+					<TimerWatch />
 					<Notices />
 					<ConfirmDialog />
 				</Startup>

@@ -2,6 +2,7 @@ import type { Checklist } from "@/domain/checklists/types";
 import type { Picture } from "@/domain/procedures/pictures";
 import type { Procedure } from "@/domain/procedures/types";
 import type { Question } from "@/domain/questions/types";
+import type { RiskItem } from "@/domain/risk/assess";
 import type { Airport, Outline, RouteBook } from "@/domain/routes/types";
 import type { School, SourceEdition } from "@/domain/school";
 import type { SqlReader } from "./connection";
@@ -15,6 +16,7 @@ export type SchoolDocuments = {
 	pictures: Record<string, Picture>;
 	questions: Question[];
 	routes: RouteBook;
+	riskItems: RiskItem[];
 	outlines: Outline[];
 	faaAirports: Airport[];
 };

@@ -3,6 +3,7 @@ import { isOpenTo, type Role } from "@/domain/school";
 import { acsText } from "@/i18n/acs";
 import { calculatorText } from "@/i18n/calculators";
 import { contractionsText } from "@/i18n/contractions";
+import { planningToolText } from "@/i18n/planningTools";
 import { toolsText } from "@/i18n/tools";
 import type { Tool } from "./types";
 
@@ -15,6 +16,34 @@ const tools: Tool[] = [
 		icon: "map-outline",
 		...toolsText.routes,
 		Screen: lazy(() => import("./routes")),
+	},
+	{
+		id: "frat",
+		group: "planning",
+		icon: "shield-checkmark-outline",
+		...planningToolText.frat,
+		Screen: lazy(() => import("./frat")),
+	},
+	{
+		id: "minimums",
+		group: "planning",
+		icon: "partly-sunny-outline",
+		...planningToolText.minimums,
+		Screen: lazy(() => import("./minimums")),
+	},
+	{
+		id: "holding",
+		group: "planning",
+		icon: "repeat-outline",
+		...planningToolText.holding,
+		Screen: lazy(() => import("./holding")),
+	},
+	{
+		id: "timers",
+		group: "planning",
+		icon: "timer-outline",
+		...planningToolText.timers,
+		Screen: lazy(() => import("./timers")),
 	},
 	{
 		id: "acs",

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import type { SchoolDocuments } from "@/db/schoolDocuments";
 import type { SourceEdition } from "@/domain/school";
+import { readRiskItems } from "@/scripts/risk/readRiskItems";
 import { compileRoutes } from "@/scripts/routes/compileRoutes";
 import { sourcePath } from "@/scripts/shared/paths";
 import type { Problems } from "@/scripts/shared/problems";
@@ -46,6 +47,7 @@ export function compileSchool(dir: string, problems: Problems): SchoolDocuments 
 		...compileRoutes(context),
 		guide: procedures,
 		checklists: checklists.map(({ checklist }) => checklist),
+		riskItems: readRiskItems(problems),
 		pictures: readPictures(guide, problems),
 		questions: guide.flatMap(({ questions }) => questions),
 	};

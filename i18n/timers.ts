@@ -1,0 +1,25 @@
+export const timerText = {
+	names: { up: "Count up", down: "Count down", fuel: "Fuel tank" },
+	fields: { minutes: "Minutes", seconds: "Seconds", interval: "Switch every" },
+	start: "Start",
+	resume: "Resume",
+	pause: "Pause",
+	paused: "Paused",
+	reset: "Reset",
+	confirmReset: (name: string) => `Reset the ${name.toLowerCase()} timer?`,
+	resetLoses: "The time that it has counted will be lost.",
+	needsLength: "Enter at least 1 second.",
+	timeUp: "Time is up",
+	noClock: "–:––",
+	countdownEnded: "The countdown has ended",
+	startOn: "Start on",
+	tanks: { left: "Left tank", right: "Right tank" },
+	onTank: (tank: string) => `On the ${tank} tank`,
+	switchNow: (tank: string) => `Time to switch to the ${tank} tank`,
+	switched: (tank: string) => `I switched to the ${tank} tank`,
+	noSwitching: (airplane: string) =>
+		`The ${airplane} normally feeds from both tanks at once, so it needs no timed switching.`,
+	open: "Open timers",
+	background:
+		"The timers make no sound. While this app is in front, a running timer keeps the screen awake where the device allows it, and shows a message when it is due. In the background, locked or closed, the app cannot alert you: it keeps the time by the device's clock and tells you when you return.",
+};

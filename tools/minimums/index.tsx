@@ -1,0 +1,62 @@
+import { format } from "date-fns/format";
+import { useState } from "react";
+import Button from "@/components/ui/Button";
+import Loading from "@/components/ui/Loading";
+import Page from "@/components/ui/Page";
+import Row from "@/components/ui/Row";
+import RowGroup from "@/components/ui/RowGroup";
+import Section from "@/components/ui/Section";
+import { listFields } from "@/domain/calculators/form";
+import { formatMeasure } from "@/domain/minimums/check";
+import {
+	MINIMUMS_ID,
+	minimumFields,
+	type PersonalMinimums,
+	personalMinimums,
+} from "@/domain/minimums/minimums";
+import { useRecords } from "@/hooks/useRecords";
+import { minimumsText as text } from "@/i18n/minimums";
+import MinimumsForm from "./MinimumsForm";
+import TodayCheck from "./TodayCheck";
+
+export default function PersonalMinimumsTool() {
+	const { records, loaded, save } = useRecords(personalMinimums);
+	const [editing, setEditing] = useState(false);
+	const stored = records.find(({ id }) => id === MINIMUMS_ID);
+
+	const saveMinimums = async (minimums: PersonalMinimums) => {
+		if (await save(MINIMUMS_ID, minimums)) setEditing(false);
+	};
+
+	if (!loaded) return <Loading />;
+	return (
+		<Page>
+			<Section
+				title={text.mine}
+				hint={stored ? text.updated(format(stored.updatedAt, "MMM d, yyyy")) : text.unset}
+				action={stored && !editing && <Button label={text.edit} onPress={() => setEditing(true)} />}
+			>
+				{stored && !editing && (
+					<RowGroup>
+						{listFields(minimumFields).map(([name, { unit }]) => (
+							<Row
+								key={name}
+								label={text.fields[name]}
+								value={formatMeasure(stored.data[name], unit)}
+							/>
+						))}
+						<Row label={text.nightFlying} value={text.nightRule(stored.data.nightAllowed)} />
+					</RowGroup>
+				)}
+			</Section>
+			{(editing || !stored) && (
+				<MinimumsForm
+					saved={stored?.data}
+					onSave={saveMinimums}
+					onCancel={() => setEditing(false)}
+				/>
+			)}
+			{stored && <TodayCheck minimums={stored.data} />}
+		</Page>
+	);
+}
