@@ -1,5 +1,6 @@
 import { program } from "commander";
 import { addAccountCommands } from "./admin/accounts";
+import { addBackupCommand } from "./admin/backup";
 import { addNoticeCommands } from "./admin/notices";
 import { addRosterCommand } from "./admin/roster";
 import { runCommand } from "./shared/runCommand";
@@ -13,5 +14,6 @@ program
 addAccountCommands(program);
 addRosterCommand(program);
 addNoticeCommands(program);
+addBackupCommand(program);
 
 runCommand(() => program.parseAsync());

@@ -1,4 +1,5 @@
 import { spawn } from "node:child_process";
+import { startDevelopmentServer } from "./admin/developmentServer";
 import { buildContent } from "./buildContent";
 import { fetchIfAbsent } from "./fetch/fetchIfAbsent";
 import { copyVendorFiles, EXPO_CLI, expoEnvironment } from "./shared/expo";
@@ -9,11 +10,17 @@ runCommand(async () => {
 	await fetchIfAbsent();
 	await buildContent();
 	copyVendorFiles();
-	const app = spawn(process.execPath, [EXPO_CLI, "start", "--go", ...process.argv.slice(2)], {
+	const args = process.argv.slice(2);
+	const backend = await startDevelopmentServer({
+		lan: args.includes("--lan"),
+		env: process.env,
+		log: console.log,
+	});
+	const app = spawn(process.execPath, [EXPO_CLI, "start", "--go", ...args], {
 		cwd: ROOT,
-		env: expoEnvironment,
+		env: { EXPO_PUBLIC_SERVER_URL: backend.url, ...expoEnvironment },
 		stdio: "inherit",
 	});
 	for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => app.kill(signal));
-	app.on("exit", (code) => process.exit(code ?? 0));
+	app.on("exit", (code) => backend.stop().finally(() => process.exit(code ?? 0)));
 });

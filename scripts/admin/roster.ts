@@ -1,7 +1,7 @@
-import { resolve } from "node:path";
 import type { Command } from "commander";
 import { type Account, emailSchema } from "@/domain/api/auth";
 import { type Role, roles } from "@/domain/school";
+import { fromCaller } from "@/scripts/shared/paths";
 import { type Place, Problems } from "@/scripts/shared/problems";
 import { readCsv, readOption, uniqueRows } from "@/scripts/shared/readCsv";
 import { addAccount, listAccounts } from "@/server/accounts/accounts";
@@ -74,7 +74,5 @@ export function addRosterCommand(program: Command): void {
 		.command("import-roster")
 		.description("make the accounts of a CSV file, and print their random passwords once")
 		.argument("<file>", "with the columns email and role")
-		.action((file: string) =>
-			withDatabase((db) => importRoster(db, resolve(process.env.INIT_CWD ?? ".", file))),
-		);
+		.action((file: string) => withDatabase((db) => importRoster(db, fromCaller(file))));
 }

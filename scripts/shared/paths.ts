@@ -6,7 +6,7 @@ export const SAMPLE_SCHOOL_DIR = join(ROOT, "data/school");
 export const REFERENCE_DIR = join(ROOT, "data/reference");
 
 /** npm runs scripts in the project's root; a path that the user typed is relative to where they stand. */
-function fromCaller(path: string): string {
+export function fromCaller(path: string): string {
 	return resolve(process.env.INIT_CWD ?? ".", path);
 }
 

@@ -61,7 +61,7 @@ export function openSqlite(file: string): Promise<Database> {
 	return open(new LockingSqliteDialect({ database: connect }), file);
 }
 
-export function openPostgres(connectionString: string): Promise<Database> {
+function openPostgres(connectionString: string): Promise<Database> {
 	const numbers = new TypeOverrides();
 	numbers.setTypeParser(types.builtins.INT8, Number);
 	const pool = new Pool({
@@ -74,8 +74,12 @@ export function openPostgres(connectionString: string): Promise<Database> {
 	return open(new PostgresDialect({ pool }), "The database at DATABASE_URL");
 }
 
-export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-	if (DATABASE_URL) return openPostgres(DATABASE_URL);
-	mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-	return openSqlite(join(DATA_DIR, "server.db"));
+export function sqliteFile({ DATA_DIR }: Settings): string {
+	return join(DATA_DIR, "server.db");
+}
+
+export function openDatabase(settings: Settings): Promise<Database> {
+	if (settings.DATABASE_URL) return openPostgres(settings.DATABASE_URL);
+	mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+	return openSqlite(sqliteFile(settings));
 }
