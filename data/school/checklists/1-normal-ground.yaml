@@ -65,7 +65,7 @@ checklists:
               - text: Run down with the master briefly on; tracks and rods inspected
             note:
               - when: { flapControl: manual }
-                text: The right flap is a safe step only when fully up.
+                text: "The right flap is a safe step only when fully up: keep off it."
       - title: Walk-around
         procedure: preflight-inspection
         items:
@@ -141,6 +141,10 @@ checklists:
             step: last-look
             challenge: Last look
             response: Taken from a distance
+          - id: flaps-up
+            when: { flapControl: manual }
+            challenge: Flaps
+            response: Up before anyone steps on the right one
 
   - id: start-and-taxi
     title: Engine start and taxi
@@ -427,9 +431,11 @@ checklists:
             response: Carries a load; no warnings
           - id: suction
             step: gauges
-            when: { panel: vacuum }
             challenge: Suction
-            response: Green
+            response:
+              - when: { panel: glass }
+                text: Green, where fitted
+              - text: Green
           - id: idle
             step: idle
             challenge: Throttle

@@ -45,6 +45,9 @@ checklists:
             when: { prop: constant-speed }
             challenge: Alternate air
             response: Closed
+          - id: flaps
+            challenge: Flaps and trim
+            response: Up; set for takeoff
           - id: line-up
             step: line-up
             challenge: Runway
@@ -94,9 +97,6 @@ checklists:
             when: { pump: takeoff-landing }
             challenge: Electric fuel pump
             response: Off if leaving the pattern; pressure holds
-          - id: flaps
-            challenge: Flaps
-            response: Up
       - title: En route climb
         procedure: climbs
         items:

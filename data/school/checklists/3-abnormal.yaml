@@ -12,13 +12,14 @@ checklists:
           - id: clear
             challenge: Propeller area
             response: Look, call "Clear" and wait, before each try
+            note: Then use the one case that fits, within the cranking limit at the end of this list.
       - title: If cold
         procedure: hot-cold-flooded-start
         items:
           - id: preheat
             step: preheat
-            challenge: Preheat
-            response: Below freezing; oil breather free of ice
+            challenge: Below freezing
+            response: Preheat; oil breather free of ice
           - id: cold-prime
             step: cold
             challenge:
@@ -167,7 +168,7 @@ checklists:
                 text: Full on until the engine is smooth
               - when: { alternateAir: lever }
                 text: Open
-              - text: Leave; add throttle to hold RPM
+              - text: Fly out of them; add throttle to hold RPM
             note:
               - when: { induction: carburetor }
                 text: It may run worse before it runs better. Leave the heat on.
@@ -241,7 +242,7 @@ checklists:
         items:
           - id: recognize
             step: recognize
-            challenge: Failure
+            challenge: Indications
             response:
               - when: { panel: glass }
                 text: LOW VOLTS, falling voltage, battery discharging
@@ -294,7 +295,7 @@ checklists:
             step: configure
             when: { flapControl: electric }
             challenge: Flaps
-            response: Leave until the landing is assured
+            response: Do not move them until the landing is assured
             note: If the battery is flat, land without them at {VappFlapsUp}.
           - id: gear
             step: configure
@@ -355,7 +356,7 @@ checklists:
           - id: flaps
             step: final
             challenge: Flaps
-            response: "{flapsFull}"
+            response: In stages to {flapsFull}, once in the white arc
           - id: final
             step: final
             challenge: Final approach

@@ -790,7 +790,7 @@ checklists:
           - id: breakers
             step: isolate
             challenge: Tripped circuit breakers
-            response: Leave out
+            response: Do not reset
       - title: Only if you need power to land safely
         procedure: electrical-fire-cabin-smoke-and-carbon-monoxide
         items:
@@ -815,7 +815,7 @@ checklists:
             when: { gear: retractable }
             challenge: Gear, with the master off
             response: Emergency lever, below {VgearEmergency}
-            note: The gear lights will be dark.
+            note: Put the gear selector down first. The gear lights will be dark.
           - id: final
             step: land
             when: { gear: fixed }
