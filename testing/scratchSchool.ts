@@ -14,7 +14,7 @@ export function procedureFile(steps, { phase = "takeoff", rest = "" } = {}) {
 /** Compiles the sample's fleet with one procedure. `files` maps a name to new text or to an edit of the old. */
 export function compileWith(files = {}) {
 	const dir = scratchFolder();
-	mkdirSync(join(dir, "procedures"));
+	for (const folder of ["procedures", "checklists"]) mkdirSync(join(dir, folder));
 	for (const name of FLEET_FILES) cpSync(join(SAMPLE_SCHOOL_DIR, name), join(dir, name));
 	const all = {
 		"procedures/trial.yaml": procedureFile("  - id: go\n    text: Rotate at {Vr}."),

@@ -93,9 +93,9 @@ describe("sent to a flight bag", () => {
 		expect(binder.map(({ type, subtype }) => `${type}${subtype}`).join(" ")).toMatch(
 			/^(00 )+(01 )+(02 )+(03 )+(14 )+(24 ?)+$/,
 		);
-		expect(binder.map(({ name, type }) => [name, ["normal", "abnormal", "emergency"][type]])).toEqual(
-			lists.map(({ title, kind }) => [title, kind]),
-		);
+		expect(
+			binder.map(({ name, type }) => [name, ["normal", "abnormal", "emergency"][type]]),
+		).toEqual(lists.map(({ title, kind }) => [title, kind]));
 		for (const [index, { items }] of binder.entries()) {
 			expect(items.slice(1, -1).map((item) => [item.itemType, item.title, item.action])).toEqual(
 				lists[index].sections.flatMap((section) => [
