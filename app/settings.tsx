@@ -1,3 +1,4 @@
+import DownloadSettings from "@/components/documents/DownloadSettings";
 import EditionSettings from "@/components/settings/EditionSettings";
 import TrainingSettings from "@/components/settings/TrainingSettings";
 import StudySettings from "@/components/study/StudySettings";
@@ -10,6 +11,7 @@ export default function SettingsRoute() {
 		<Page>
 			<TrainingSettings />
 			<StudySettings />
+			<DownloadSettings />
 			<EditionSettings />
 			<Banner tone="caution" message={commonText.disclaimer} />
 		</Page>

@@ -7,6 +7,7 @@ import { MAX_BODY_BYTES } from "@/domain/api/limits";
 import { API_PATH } from "@/domain/api/paths";
 import { accountRoutes } from "./accounts/routes";
 import type { Database } from "./database/tables";
+import { documentRoutes } from "./documents/routes";
 import { healthRoutes } from "./health";
 import { Refusal, refuse, toRefusal } from "./http/refusal";
 import { createRoutes, type Env } from "./http/routing";
@@ -62,6 +63,7 @@ export function createApp({ db, settings, log, clock = Date.now }: Options): Ope
 	for (const routes of [healthRoutes, accountRoutes, reportRoutes, noticeRoutes, syncRoutes]) {
 		app.route("/", routes);
 	}
+	app.route("/", documentRoutes(settings.DOCUMENTS_DIR));
 	app.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
 		type: "http",
 		scheme: "bearer",

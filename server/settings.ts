@@ -15,6 +15,7 @@ const settingsSchema = z.object({
 	HOST: z.string().default("127.0.0.1"),
 	DATA_DIR: folder("server-data"),
 	WEB_DIR: folder("dist"),
+	DOCUMENTS_DIR: folder("generated/documents"),
 	DATABASE_URL: z
 		.string()
 		.regex(/^postgres(ql)?:\/\//, "Must start with postgres://")

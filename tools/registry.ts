@@ -3,6 +3,7 @@ import { isOpenTo, type Role } from "@/domain/school";
 import { acsText } from "@/i18n/acs";
 import { calculatorText } from "@/i18n/calculators";
 import { contractionsText } from "@/i18n/contractions";
+import { documentText } from "@/i18n/documents";
 import { planningToolText } from "@/i18n/planningTools";
 import { toolsText } from "@/i18n/tools";
 import type { Tool } from "./types";
@@ -52,6 +53,14 @@ const tools: Tool[] = [
 		title: acsText.title,
 		hint: acsText.hint,
 		Screen: lazy(() => import("./acs")),
+	},
+	{
+		id: "documents",
+		group: "reference",
+		icon: "download-outline",
+		title: documentText.title,
+		hint: documentText.hint,
+		Screen: lazy(() => import("./documents")),
 	},
 	{
 		id: "contractions",

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import HandbookRow from "@/components/documents/HandbookRow";
 import { sectionRoute } from "@/components/library/sectionRoute";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
@@ -26,13 +27,8 @@ export default function References({
 						onPress={() => router.push(sectionRoute(targetOf(citation)))}
 					/>
 				))}
-				{handbooks.map(({ book, section, page }) => (
-					<Row
-						key={`${book} ${page} ${section}`}
-						icon="library-outline"
-						label={section}
-						hint={`${text.handbookPage(text.handbooks[book], page)} · ${text.downloadToRead}`}
-					/>
+				{handbooks.map((reference) => (
+					<HandbookRow key={Object.values(reference).join()} reference={reference} />
 				))}
 				{acs.map((code) => (
 					<Row

@@ -1,5 +1,6 @@
 import { findPage } from "./pages";
 import { documentOf } from "./references";
+import { shelve } from "./shelves";
 import { formatBytes, isStorageLow } from "./storage";
 
 const chapter = { count: 12, labels: null };
@@ -45,5 +46,31 @@ test("sizes never read 1000 of a unit", () => {
 		"1.0 MB",
 		"52.3 MB",
 		"1.0 GB",
+	]);
+});
+
+test("a download stays on its shelf without the server, and is outdated only by a different copy", () => {
+	const file = { sizeBytes: 9, sha256: "new" };
+	const listed = ["a", "b", "c"].map((id) => ({
+		id,
+		title: id,
+		shelf: "S",
+		needsSignIn: false,
+		file,
+	}));
+	const kept = [
+		{ id: "afh-10", sizeBytes: 1 },
+		{ id: "afh-9", sizeBytes: 2, title: "Nine", shelf: "AFH", sha256: "old" },
+		{ id: "a", sizeBytes: 9, sha256: "new" },
+		{ id: "b", sizeBytes: 8, sha256: "old" },
+	];
+	expect(
+		shelve(listed, kept, "Other").map((one) => [one.title, one.shelf, one.keptBytes, one.outdated]),
+	).toEqual([
+		["a", "S", 9, false],
+		["b", "S", 8, true],
+		["c", "S", null, false],
+		["Nine", "AFH", 2, false],
+		["afh-10", "Other", 1, false],
 	]);
 });

@@ -1,3 +1,5 @@
+import { handbookOf } from "./references";
+
 /** A PDF's length, and the printed page numbers if it declares them. */
 export type Pagination = { count: number; labels: string[] | null };
 
@@ -16,6 +18,6 @@ export function findPage(
 	const labelled = labels?.indexOf(text) ?? -1;
 	if (labelled >= 0) return labelled + 1;
 	const [, chapter, page] = /^(\d+)-(\d+)$/.exec(text) ?? [];
-	const ownChapter = /^(?:afh|phak|iph)-(\d+)$/.exec(documentId)?.[1];
+	const ownChapter = handbookOf(documentId)?.chapter;
 	return ownChapter && ownChapter === chapter ? within(Number(page)) : undefined;
 }
