@@ -4,13 +4,13 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { Suspense } from "react";
 import Appearance from "@/components/shell/Appearance";
 import AppHeader from "@/components/shell/AppHeader";
+import Background from "@/components/shell/Background";
 import FleetGate from "@/components/shell/FleetGate";
 import Notices from "@/components/shell/Notices";
 import Startup from "@/components/shell/Startup";
-import StorageWatch from "@/components/shell/StorageWatch";
-import TimerWatch from "@/components/shell/TimerWatch";
 import ConfirmDialog from "@/components/ui/ConfirmDialog";
 import Loading from "@/components/ui/Loading";
+import { useAfterStartup } from "@/hooks/useAfterStartup";
 import { commonText } from "@/i18n/common";
 import { queryClient } from "@/store/queryClient";
 
@@ -20,6 +20,7 @@ export { default as SuspenseFallback } from "@/components/ui/Loading";
 preventAutoHideAsync();
 
 export default function RootLayout() {
+	const started = useAfterStartup();
 	return (
 		<QueryClientProvider client={queryClient}>
 			<Appearance>
@@ -45,8 +46,7 @@ export default function RootLayout() {
 							</Stack>
 						</FleetGate>
 					</Suspense>
-					<StorageWatch />
-					<TimerWatch />
+					{started && <Background />}
 					<Notices />
 					<ConfirmDialog />
 				</Startup>

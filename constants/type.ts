@@ -4,6 +4,8 @@ export const fonts = {
 	bold: "Inter-Bold",
 } as const;
 
+export const ICON_FONT = "ionicons";
+
 export const textStyles = {
 	display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48 },
 	title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },

@@ -1,15 +1,12 @@
 import { Asset } from "expo-asset";
 import type { SqlReader } from "./connection";
 
-/** Started by public/index.html. */
-declare const spareWorkers: Worker[];
-
 type Reply = { id: number; rows?: unknown[]; error?: string };
 type Waiting = { resolve: (rows: never[]) => void; reject: (error: Error) => void };
 
 /** expo-sqlite's web build has no FTS5, so bundled databases are read by SQLite's own build. */
 export async function openBundled(name: string, assetId: number): Promise<SqlReader> {
-	const worker = spareWorkers.pop() ?? new Worker("/database-worker.js", { type: "module" });
+	const worker = new Worker("/database-worker.js", { type: "module" });
 	const waiting = new Map<number, Waiting>();
 	let lastId = 0;
 	worker.onmessage = ({ data: { id, rows, error } }: MessageEvent<Reply>) => {

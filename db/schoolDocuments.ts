@@ -21,6 +21,9 @@ export type SchoolDocuments = {
 	faaAirports: Airport[];
 };
 
+/** Those that the first screen needs are also in the app's own bundle, so that it waits for no database. */
+export type OpeningDocuments = Pick<SchoolDocuments, "school" | "guide" | "pictures">;
+
 export async function readSchoolDocument<Name extends keyof SchoolDocuments>(
 	database: SqlReader,
 	name: Name,

@@ -1,19 +1,15 @@
-import { useEffect, useState } from "react";
+import { create } from "zustand";
 
 const SETTLE_MS = 300;
 
-let started = false;
+const useSettled = create(() => false);
+
+/** Called once the first screen has been drawn. */
+export function finishStartup(): void {
+	setTimeout(() => useSettled.setState(true), SETTLE_MS);
+}
 
 /** False for the first screen's first moments, so that what can wait does not delay its paint. */
 export function useAfterStartup(): boolean {
-	const [after, setAfter] = useState(started);
-	useEffect(() => {
-		if (after) return;
-		const timer = setTimeout(() => {
-			started = true;
-			setAfter(true);
-		}, SETTLE_MS);
-		return () => clearTimeout(timer);
-	}, [after]);
-	return after;
+	return useSettled();
 }

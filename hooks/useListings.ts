@@ -3,7 +3,7 @@ import { placementsFor } from "@/domain/procedures/render";
 import { procedureScorer } from "@/domain/procedures/search";
 import { useAirplane } from "./useAirplane";
 import { useHighlights } from "./useHighlights";
-import { useSchool, useSchoolDocument } from "./useSchool";
+import { useGuide, useSchool } from "./useSchool";
 import { useStudyStates } from "./useStudyStates";
 
 type Listings = {
@@ -14,7 +14,7 @@ type Listings = {
 
 /** The chosen airplane's procedures, with all that the filters ask about them. */
 export function useListings({ query, highlightedOnly, states: wanted }: Filters): Listings {
-	const guide = useSchoolDocument("guide");
+	const guide = useGuide();
 	const school = useSchool();
 	const airplane = useAirplane();
 	const highlights = useHighlights();

@@ -4,10 +4,6 @@
 		<meta charset="utf-8">
 		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
 		<title>%WEB_TITLE%</title>
-		<script>
-			// SQLite loads while the app's script does; the first database to open takes this worker.
-			window.spareWorkers = [new Worker("/database-worker.js", { type: "module" })];
-		</script>
 		<style>
 			html, body, #root { height: 100%; margin: 0; }
 			body { overflow: hidden; }

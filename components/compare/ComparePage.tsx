@@ -8,7 +8,7 @@ import Page from "@/components/ui/Page";
 import { distinctAirplanes, variantName } from "@/domain/fleet/airplanes";
 import { procedureChange } from "@/domain/procedures/compare";
 import { useAirplane, useAirplanes } from "@/hooks/useAirplane";
-import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide, useSchool } from "@/hooks/useSchool";
 import { compareText as text } from "@/i18n/compare";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
 import GuideChanges from "./GuideChanges";
@@ -25,7 +25,7 @@ export default function ComparePage({
 	const to = useAirplane();
 	const airplanes = useAirplanes();
 	const school = useSchool();
-	const procedure = useSchoolDocument("guide").find(({ id }) => id === procedureId);
+	const procedure = useGuide().find(({ id }) => id === procedureId);
 	const previousTail = usePreferenceStore((state) => state.previousTail);
 	const [chosenTail, setChosenTail] = useState(fromTail);
 

@@ -9,7 +9,7 @@ import { variantName } from "@/domain/fleet/airplanes";
 import type { Airplane, Figure } from "@/domain/fleet/types";
 import { equipmentChanges, figureChanges, procedureChange } from "@/domain/procedures/compare";
 import { MISSING_VALUE } from "@/domain/templates/render";
-import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide, useSchool } from "@/hooks/useSchool";
 import { compareText as text } from "@/i18n/compare";
 
 function shown(figure: Figure | null | undefined): string {
@@ -18,7 +18,7 @@ function shown(figure: Figure | null | undefined): string {
 
 export default function GuideChanges({ from, to }: { from: Airplane; to: Airplane }) {
 	const school = useSchool();
-	const procedures = useSchoolDocument("guide").flatMap(
+	const procedures = useGuide().flatMap(
 		(procedure) => procedureChange(procedure, from, to, school) ?? [],
 	);
 	const figures = figureChanges(from, to, school.fleet);

@@ -7,12 +7,12 @@ import { space } from "@/constants/layout";
 import { targetOf } from "@/domain/library/paths";
 import { proceduresFor } from "@/domain/procedures/render";
 import { useAirplane } from "@/hooks/useAirplane";
-import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide, useSchool } from "@/hooks/useSchool";
 import { readerText } from "@/i18n/reader";
 
 /** The chosen airplane's procedures that cite a section. */
 export default function CitingProcedures({ id }: { id: string }) {
-	const guide = useSchoolDocument("guide").filter(({ rules }) =>
+	const guide = useGuide().filter(({ rules }) =>
 		rules.some((citation) => targetOf(citation).id === id),
 	);
 	const citing = proceduresFor(guide, useAirplane(), useSchool());

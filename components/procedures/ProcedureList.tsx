@@ -23,6 +23,7 @@ import FilterChips from "./FilterChips";
 import ListActions from "./ListActions";
 import NoMatch from "./NoMatch";
 import ProcedureRow from "./ProcedureRow";
+import { useLateSwipe } from "./useLateSwipe";
 
 type Props = { openId?: string; onOpen: (id: string) => void };
 
@@ -33,6 +34,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 	const [speedsId, setSpeedsId] = useState<string>();
 	const [picked, setPicked] = useState<string[]>();
 	const list = useRef<FlashListRef<Listing>>(null);
+	const { Swipe, watchTouches } = useLateSwipe();
 	const shown = urgent ? emergencies(listings) : applyFilters(listings, filters);
 
 	const showList = (asEmergencies: boolean) => {
@@ -82,6 +84,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 			</ListHead>
 			<CardList
 				ref={list}
+				onStartShouldSetResponderCapture={watchTouches}
 				data={shown}
 				// Keyed by position, a row is refilled when the filters change, where a new key would build it again.
 				keyExtractor={(_, index) => String(index)}
@@ -102,6 +105,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 						open={procedure.id === openId}
 						picked={picked?.includes(procedure.id)}
 						speedsShown={procedure.id === speedsId}
+						Swipeable={Swipe}
 						onPress={press}
 						onToggleSpeeds={toggleSpeeds}
 					/>

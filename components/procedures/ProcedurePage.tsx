@@ -7,7 +7,7 @@ import Page from "@/components/ui/Page";
 import { airplanesWith, variantName } from "@/domain/fleet/airplanes";
 import { missingFigures, placementsFor, renderProcedure } from "@/domain/procedures/render";
 import { useAirplane, useAirplanes } from "@/hooks/useAirplane";
-import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide, useSchool } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { figureText } from "@/i18n/figures";
 import { procedureText as text } from "@/i18n/procedures";
@@ -19,7 +19,7 @@ import References from "./References";
 import StepList from "./StepList";
 
 export default function ProcedurePage({ id, stepId }: { id: string; stepId?: string }) {
-	const procedure = useSchoolDocument("guide").find((candidate) => candidate.id === id);
+	const procedure = useGuide().find((candidate) => candidate.id === id);
 	const airplane = useAirplane();
 	const airplanes = useAirplanes();
 	const school = useSchool();

@@ -1,4 +1,4 @@
-import { lazy, memo, Suspense, useRef } from "react";
+import { memo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import StudyStatePill from "@/components/study/StudyStatePill";
 import AppText from "@/components/ui/AppText";
@@ -7,17 +7,15 @@ import Icon from "@/components/ui/Icon";
 import IconButton from "@/components/ui/IconButton";
 import ListCardFrame from "@/components/ui/ListCardFrame";
 import Pill from "@/components/ui/Pill";
+import type Swipe from "@/components/ui/Swipe";
 import Touchable from "@/components/ui/Touchable";
 import { space } from "@/constants/layout";
 import type { Procedure } from "@/domain/procedures/types";
 import type { StudyState } from "@/domain/study/states";
-import { useAfterStartup } from "@/hooks/useAfterStartup";
 import { toggleHighlight } from "@/hooks/useHighlights";
 import { procedureText as text } from "@/i18n/procedures";
 import HighlightButton from "./HighlightButton";
 import QuickSpeeds from "./QuickSpeeds";
-
-const Swipe = lazy(async () => ({ default: (await import("@/components/ui/animated")).Swipe }));
 
 type Props = {
 	procedure: Procedure;
@@ -28,6 +26,8 @@ type Props = {
 	/** Undefined unless procedures are being selected. */
 	picked?: boolean;
 	speedsShown: boolean;
+	/** Undefined until the gesture code has loaded. */
+	Swipeable?: typeof Swipe;
 	onPress: (id: string) => void;
 	onToggleSpeeds: (id: string) => void;
 };
@@ -40,11 +40,11 @@ function ProcedureRow({
 	open,
 	picked,
 	speedsShown,
+	Swipeable,
 	onPress,
 	onToggleSpeeds,
 }: Props) {
 	const { id, title, phase } = procedure;
-	const swipeable = useAfterStartup();
 	// With a mouse, the release that ends a swipe also arrives as a press.
 	const dragged = useRef(false);
 
@@ -93,16 +93,14 @@ function ProcedureRow({
 
 	return (
 		<View>
-			{swipeable ? (
-				<Suspense fallback={card}>
-					<Swipe
-						label={text.quickSpeeds}
-						onDragChange={setDragged}
-						onSwipe={() => onToggleSpeeds(id)}
-					>
-						{card}
-					</Swipe>
-				</Suspense>
+			{Swipeable ? (
+				<Swipeable
+					label={text.quickSpeeds}
+					onDragChange={setDragged}
+					onSwipe={() => onToggleSpeeds(id)}
+				>
+					{card}
+				</Swipeable>
 			) : (
 				card
 			)}

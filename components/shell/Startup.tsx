@@ -1,43 +1,37 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { useFonts } from "expo-font";
+import { loadAsync } from "expo-font";
 import { unlockAsync } from "expo-screen-orientation";
 import { hide } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform } from "react-native";
-import { fonts } from "@/constants/type";
+import { fonts, ICON_FONT } from "@/constants/type";
 import { keepOfflineCopy } from "@/device/offlineCopy";
-import { schoolDocumentQuery } from "@/hooks/useSchool";
+import { finishStartup } from "@/hooks/useAfterStartup";
 import { storedSettingsLoaded } from "@/store/persisted";
-import { queryClient } from "@/store/queryClient";
+import "@/store/useFilterStore";
 
 const fontFiles = {
 	[fonts.regular]: require("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
 	[fonts.semibold]: require("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
 	[fonts.bold]: require("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf"),
-	...Ionicons.font,
+	[ICON_FONT]: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf"),
 };
 
-// Asked for before the first render, so that the database opens while React starts.
-const firstDocuments = Promise.all(
-	(["school", "guide", "pictures"] as const).map((name) =>
-		queryClient.prefetchQuery(schoolDocumentQuery(name)),
-	),
-);
-
-/** Holds the splash screen until the settings, the school and its guide have been read. */
+/** Holds the splash screen until the settings and the filters have been read. */
 export default function Startup({ children }: { children: ReactNode }) {
-	const [fontsLoaded, fontError] = useFonts(fontFiles);
-	const [read, setRead] = useState(false);
-	// A browser swaps the fonts in when they arrive; a device needs them first.
-	const ready = read && (fontsLoaded || fontError !== null || Platform.OS === "web");
+	const [ready, setReady] = useState(false);
 
 	useEffect(() => {
-		Promise.all([storedSettingsLoaded(), firstDocuments]).then(() => setRead(true));
+		const fontsLoaded = loadAsync(fontFiles).catch(console.warn);
+		// A browser has preloaded the fonts; a device needs them first.
+		Promise.all([storedSettingsLoaded(), Platform.OS === "web" || fontsLoaded]).then(() =>
+			setReady(true),
+		);
 	}, []);
 
 	useEffect(() => {
 		if (!ready) return;
 		hide();
+		finishStartup();
 		keepOfflineCopy();
 		if (Platform.OS !== "web") unlockAsync().catch(console.warn);
 	}, [ready]);

@@ -12,7 +12,7 @@ import type { StudyQuestion } from "@/domain/study/cards";
 import { CHECK_SIZE, checkPool, drawItems, PASS_PERCENT } from "@/domain/study/checks";
 import { parseWholeNumber } from "@/domain/study/wholeNumber";
 import { saveCheck } from "@/hooks/useKnowledgeChecks";
-import { useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { studyText } from "@/i18n/study";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
@@ -27,7 +27,7 @@ export default function CheckSetup({
 	deck: StudyQuestion[];
 	airplane: string;
 }) {
-	const guide = useSchoolDocument("guide");
+	const guide = useGuide();
 	const [id] = useState(randomUUID);
 	const [certificate, setCertificate] = useState(usePreferenceStore((state) => state.certificate));
 	const [typed, setTyped] = useState(String(least));

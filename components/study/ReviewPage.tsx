@@ -5,7 +5,7 @@ import { findAirplane, variantName } from "@/domain/fleet/airplanes";
 import { differences, inCourseOrder } from "@/domain/study/deck";
 import { deckQuery, progressQuery } from "@/hooks/studyQueries";
 import { useAirplane, useAirplanes } from "@/hooks/useAirplane";
-import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide, useSchool } from "@/hooks/useSchool";
 import { studyText } from "@/i18n/study";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
 import ReviewSession from "./ReviewSession";
@@ -31,7 +31,7 @@ export default function ReviewPage({ procedures, differentFrom }: ReviewScope) {
 	const airplanes = useAirplanes();
 	const other = differentFrom ? findAirplane(airplanes, differentFrom) : undefined;
 	const school = useSchool();
-	const guide = useSchoolDocument("guide");
+	const guide = useGuide();
 	const certificate = usePreferenceStore((state) => state.certificate);
 	const own = useQuery(deckQuery(airplane));
 	const known = useQuery(deckQuery(other ?? airplane));

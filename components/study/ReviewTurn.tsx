@@ -3,7 +3,7 @@ import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import { isRight } from "@/domain/questions/asking";
-import { useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { studyText } from "@/i18n/study";
 import type { Turn } from "@/store/reviewSitting";
@@ -29,7 +29,7 @@ export default function ReviewTurn({
 	onAnswer,
 }: Props) {
 	const { procedureId, step, certificate } = question;
-	const title = useSchoolDocument("guide").find(({ id }) => id === procedureId)?.title ?? "";
+	const title = useGuide().find(({ id }) => id === procedureId)?.title ?? "";
 	const verdict = given === undefined ? undefined : verdictOf(isRight(asked, given));
 	return (
 		<>

@@ -1,8 +1,8 @@
-import { lazy, Suspense } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
 import StatStrip from "@/components/ui/StatStrip";
+import { useAnimatedParts } from "@/components/ui/useAnimatedParts";
 import { space } from "@/constants/layout";
 import { percentOf } from "@/domain/study/checks";
 import { SOLID_DAYS, type StudyState, studyStates } from "@/domain/study/states";
@@ -14,13 +14,11 @@ import { stateTones } from "./StudyStatePill";
 const text = studyText.home;
 const RING_SIZE = 92;
 
-/** It brings the animation library, so it is drawn after the rest. */
-const Ring = lazy(async () => ({ default: (await import("@/components/ui/animated")).Ring }));
-
 export default function StateSummary({ states }: { states: StudyState[] }) {
 	const countOf = (wanted: StudyState) => states.filter((state) => state === wanted).length;
 	const percent = percentOf(countOf("solid"), states.length);
 	const painted = useAfterPaint(true, false);
+	const parts = useAnimatedParts();
 	return (
 		<Section title={text.procedures} hint={text.stateHint(SOLID_DAYS)}>
 			<View style={styles.row}>
@@ -31,7 +29,7 @@ export default function StateSummary({ states }: { states: StudyState[] }) {
 					style={styles.ring}
 				>
 					<View style={StyleSheet.absoluteFill}>
-						<Suspense>{painted && <Ring percent={percent} size={RING_SIZE} />}</Suspense>
+						{painted && parts && <parts.Ring percent={percent} size={RING_SIZE} />}
 					</View>
 					<AppText variant="heading" maxFontSizeMultiplier={1.2}>
 						{studyText.check.score(percent)}

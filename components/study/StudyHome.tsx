@@ -16,7 +16,7 @@ import { deckQuery, progressQuery } from "@/hooks/studyQueries";
 import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useAirplane } from "@/hooks/useAirplane";
 import { useNow } from "@/hooks/useNow";
-import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
+import { useGuide, useSchool } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { studyText } from "@/i18n/study";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
@@ -32,7 +32,7 @@ const text = studyText.home;
 export default function StudyHome() {
 	const airplane = useAirplane();
 	const school = useSchool();
-	const guide = useSchoolDocument("guide");
+	const guide = useGuide();
 	const certificate = usePreferenceStore((state) => state.certificate);
 	const newPerDay = useStudyStore((state) => state.newPerDay);
 	const now = useNow();

@@ -1,13 +1,8 @@
-import { lazy, Suspense } from "react";
 import type { SheetProps } from "./OpenSheet";
+import { useAnimatedParts } from "./useAnimatedParts";
 
-const OpenSheet = lazy(async () => ({ default: (await import("./animated")).OpenSheet }));
-
-/** A bottom sheet, shown while it is rendered. Its gesture code loads when the first one opens. */
+/** A bottom sheet, shown while it is rendered. */
 export default function Sheet(props: SheetProps) {
-	return (
-		<Suspense>
-			<OpenSheet {...props} />
-		</Suspense>
-	);
+	const parts = useAnimatedParts();
+	return parts ? <parts.OpenSheet {...props} /> : null;
 }

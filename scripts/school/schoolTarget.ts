@@ -1,4 +1,6 @@
+import { writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
+import type { OpeningDocuments } from "@/db/schoolDocuments";
 import type { ContentTarget } from "@/scripts/shared/contentTarget";
 import { writeDatabase } from "@/scripts/shared/nodeDatabase";
 import { REFERENCE_DIR, ROOT, sourcesDir } from "@/scripts/shared/paths";
@@ -13,6 +15,9 @@ export function schoolTarget(dir: string): ContentTarget {
 			if (!documents || problems.errors.length > 0) return;
 			const { copyPictures } = await import("./readPictures");
 			copyPictures(Object.keys(documents.pictures), join(dirname(file), "pictures"));
+			const { school, guide, pictures } = documents;
+			const opening = JSON.stringify({ school, guide, pictures } satisfies OpeningDocuments);
+			writeFileSync(join(dirname(file), "opening.json"), JSON.stringify(opening));
 			writeDatabase(file, (database) => {
 				database.exec("CREATE TABLE documents (name TEXT PRIMARY KEY, json TEXT NOT NULL)");
 				const insert = database.prepare("INSERT INTO documents VALUES (?, ?)");

@@ -1,0 +1,17 @@
+import { usePrefetchQuery } from "@tanstack/react-query";
+import { useAnimatedParts } from "@/components/ui/useAnimatedParts";
+import { schoolDocumentQuery } from "@/hooks/useSchool";
+import StorageWatch from "./StorageWatch";
+import TimerAlerts from "./TimerAlerts";
+
+/** What runs behind every screen, and what the next screens need. Mounted after start-up. */
+export default function Background() {
+	usePrefetchQuery(schoolDocumentQuery("questions"));
+	useAnimatedParts();
+	return (
+		<>
+			<StorageWatch />
+			<TimerAlerts />
+		</>
+	);
+}
