@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { statusOf } from "@/api/failures";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import Section from "@/components/ui/Section";
+import TextField from "@/components/ui/TextField";
+import { REPORT_LIFE_DAYS } from "@/domain/api/limits";
+import { formatDay } from "@/domain/print/printout";
+import type { PracticeReport } from "@/domain/study/report";
+import { useAccount } from "@/hooks/useAccount";
+import { useShareReport } from "@/hooks/useSharing";
+import { accountText } from "@/i18n/account";
+import { sharingText as text } from "@/i18n/sharing";
+import CallFailure from "./CallFailure";
+import FormCard from "./FormCard";
+import SentReports from "./SentReports";
+import SignInForm from "./SignInForm";
+
+const LONGEST_TYPED_CODE = 40;
+
+type Props = { report: PracticeReport; onClose: () => void };
+
+export default function SharePanel({ report, onClose }: Props) {
+	const account = useAccount();
+	const { sharing, sent } = useShareReport(report);
+	const [typed, setTyped] = useState<string>();
+	const [tried, setTried] = useState(false);
+	const code = typed ?? sent[0]?.data.instructorCode ?? "";
+	const lapsed = statusOf(sharing.error) === 401;
+
+	const send = () => {
+		setTried(true);
+		if (code.trim() && !sharing.isPending) sharing.mutate(code);
+	};
+
+	if (!account && !lapsed) {
+		return (
+			<Section title={text.title} hint={text.needsSignIn}>
+				<SignInForm onCancel={onClose} />
+			</Section>
+		);
+	}
+	return (
+		<Section title={text.title} hint={text.hint(REPORT_LIFE_DAYS)}>
+			<FormCard
+				action={sharing.isPending ? text.sending : text.send}
+				busy={sharing.isPending}
+				onSubmit={send}
+				onCancel={sharing.data ? undefined : onClose}
+			>
+				<TextField
+					label={text.code}
+					hint={text.codeHint}
+					autoCapitalize="characters"
+					autoCorrect={false}
+					maxLength={LONGEST_TYPED_CODE}
+					value={code}
+					error={tried && !code.trim() ? text.needsCode : undefined}
+					onChangeText={setTyped}
+					onSubmitEditing={send}
+				/>
+				<CallFailure error={sharing.error} wording={text.failures} onRetry={send}>
+					{lapsed && <Button label={accountText.signIn} onPress={sharing.reset} />}
+				</CallFailure>
+				{sharing.data && (
+					<Banner
+						tone="good"
+						message={text.sent(sharing.data.code, formatDay(sharing.data.expiresAt))}
+					/>
+				)}
+			</FormCard>
+			<SentReports sent={sent} />
+		</Section>
+	);
+}

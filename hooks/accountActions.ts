@@ -1,0 +1,64 @@
+import {
+	type Credentials,
+	closeSession,
+	openSession,
+	removeAccount,
+	replacePassword,
+} from "@/api/account";
+import { eraseOwner, takeOver } from "@/db/sync/owners";
+import { userDatabase } from "@/db/userDatabase";
+import { accountText } from "@/i18n/account";
+import { queryClient } from "@/store/queryClient";
+import { endSession, withToken } from "@/store/signedIn";
+import { showNotice } from "@/store/useNoticeStore";
+import { usePreferenceStore } from "@/store/usePreferenceStore";
+import { currentSession, keepSession } from "@/store/useSessionStore";
+import { useSyncStore } from "@/store/useSyncStore";
+import { attempt } from "./attempt";
+import { ALL_RECORDS } from "./useRecords";
+
+export async function signIn(credentials: Credentials): Promise<void> {
+	const { token, expiresAt: _, ...user } = await openSession(credentials);
+	const parked = await takeOver(await userDatabase(), user.id);
+	// Resetting, unlike invalidating, never shows the last person's records while the new ones load.
+	if (parked) queryClient.resetQueries(ALL_RECORDS);
+	else queryClient.invalidateQueries(ALL_RECORDS);
+	useSyncStore.setState({ running: false }, true);
+	await keepSession({ token, user });
+	usePreferenceStore.setState({ role: user.role });
+	if (parked) showNotice({ message: accountText.parked });
+}
+
+export async function syncNow(): Promise<void> {
+	await (await import("./syncing")).requestSync();
+}
+
+export async function changePassword(passwords: {
+	password: string;
+	newPassword: string;
+}): Promise<void> {
+	await withToken((token) => replacePassword(token, passwords));
+	showNotice({ message: accountText.passwordChanged });
+}
+
+/** Works without a connection too. The records stay, and are sent when the account next signs in. */
+export async function signOut(): Promise<void> {
+	await syncNow().catch(console.warn);
+	const session = await currentSession();
+	await endSession();
+	if (!session) return;
+	closeSession(session.token).catch(() =>
+		showNotice({ message: accountText.signedOutHereOnly, tone: "caution" }),
+	);
+}
+
+export async function deleteAccount(password: string): Promise<void> {
+	const session = await currentSession();
+	await withToken((token) => removeAccount(token, password));
+	await endSession();
+	const erased = await attempt(async () => {
+		if (session) await eraseOwner(await userDatabase(), session.user.id);
+		queryClient.resetQueries(ALL_RECORDS);
+	}, accountText.notErased);
+	if (erased) showNotice({ message: accountText.deleted });
+}
