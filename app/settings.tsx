@@ -1,3 +1,5 @@
+import AccountSettings from "@/components/account/AccountSettings";
+import BackupSettings from "@/components/account/BackupSettings";
 import DownloadSettings from "@/components/documents/DownloadSettings";
 import EditionSettings from "@/components/settings/EditionSettings";
 import TrainingSettings from "@/components/settings/TrainingSettings";
@@ -10,7 +12,9 @@ export default function SettingsRoute() {
 	return (
 		<Page>
 			<TrainingSettings />
+			<AccountSettings />
 			<StudySettings />
+			<BackupSettings />
 			<DownloadSettings />
 			<EditionSettings />
 			<Banner tone="caution" message={commonText.disclaimer} />
