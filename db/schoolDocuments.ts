@@ -2,13 +2,14 @@ import type { Checklist } from "@/domain/checklists/types";
 import type { Picture } from "@/domain/procedures/pictures";
 import type { Procedure } from "@/domain/procedures/types";
 import type { Question } from "@/domain/questions/types";
+import type { ReferenceDocuments } from "@/domain/reference/types";
 import type { RiskItem } from "@/domain/risk/assess";
 import type { Airport, Outline, RouteBook } from "@/domain/routes/types";
 import type { School, SourceEdition } from "@/domain/school";
 import type { SqlReader } from "./connection";
 
 /** What school.db holds: one JSON document under each name, read when a screen first needs it. */
-export type SchoolDocuments = {
+export type SchoolDocuments = ReferenceDocuments & {
 	school: School;
 	editions: SourceEdition[];
 	guide: Procedure[];

@@ -70,6 +70,41 @@ const tools: Tool[] = [
 		hint: contractionsText.hint,
 		Screen: lazy(() => import("./contractions")),
 	},
+	{
+		id: "safety-reports",
+		group: "reference",
+		icon: "document-text-outline",
+		...toolsText.safetyReports,
+		Screen: lazy(() => import("./safety-reports")),
+	},
+	{
+		id: "light-signals",
+		group: "reference",
+		icon: "flashlight-outline",
+		...toolsText.lightSignals,
+		Screen: lazy(() => import("./light-signals")),
+	},
+	{
+		id: "induction-icing",
+		group: "reference",
+		icon: "snow-outline",
+		...toolsText.inductionIcing,
+		Screen: lazy(() => import("./induction-icing")),
+	},
+	{
+		id: "runway-flashcards",
+		group: "practice",
+		icon: "albums-outline",
+		...toolsText.runwayFlashcards,
+		Screen: lazy(() => import("./runway-flashcards")),
+	},
+	{
+		id: "radio-practice",
+		group: "practice",
+		icon: "radio-outline",
+		...toolsText.radioPractice,
+		Screen: lazy(() => import("./radio-practice")),
+	},
 	...Object.entries(calculatorText.tools).map(
 		([id, names]): Tool => ({
 			id,

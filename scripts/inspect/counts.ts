@@ -24,7 +24,7 @@ async function readCounts(): Promise<Record<string, number>> {
 		),
 		contractions: await rowsIn("contractions"),
 		endorsements: 0,
-		safetyReports: 0,
+		safetyReports: (await builtDocument("safetyReports")).reports.length,
 		airplanes: fleet.tails.length,
 		bases: fleet.bases.length,
 		checklists: (await builtDocument("checklists")).length,

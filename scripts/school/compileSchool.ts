@@ -1,9 +1,7 @@
-import { readFileSync } from "node:fs";
 import type { SchoolDocuments } from "@/db/schoolDocuments";
-import type { SourceEdition } from "@/domain/school";
+import type { ReferenceDocuments } from "@/domain/reference/types";
 import { readRiskItems } from "@/scripts/risk/readRiskItems";
 import { compileRoutes } from "@/scripts/routes/compileRoutes";
-import { sourcePath } from "@/scripts/shared/paths";
 import type { Problems } from "@/scripts/shared/problems";
 import { checkAcsCodes } from "./checkAcsCodes";
 import { checkChecklists } from "./checkChecklists";
@@ -13,17 +11,16 @@ import { checkQuestions } from "./checkQuestions";
 import { checkRuleCitations } from "./checkRuleCitations";
 import { createContext } from "./context";
 import { readChecklists } from "./readChecklists";
+import { readEditions } from "./readEditions";
 import { readGuide } from "./readGuide";
 import { readPictures } from "./readPictures";
 import { readSchool } from "./readSchool";
 
-function readEditions(): SourceEdition[] {
-	const file = sourcePath("editions.json");
-	return file ? JSON.parse(readFileSync(file, "utf8")) : [];
-}
-
 /** Reads and checks a school's folder. The result is good only if `problems` holds no error. */
-export function compileSchool(dir: string, problems: Problems): SchoolDocuments | undefined {
+export function compileSchool(
+	dir: string,
+	problems: Problems,
+): Omit<SchoolDocuments, keyof ReferenceDocuments> | undefined {
 	const school = readSchool(dir, problems);
 	if (!school) return undefined;
 	const context = createContext(dir, school, problems);

@@ -17,7 +17,7 @@ export function columnKey(name: string): string {
 	return name.toLowerCase().replace(/[^a-z0-9]/g, "");
 }
 
-function findHeader(lines: string[], required: string[]) {
+export function findHeader(lines: string[], required: string[]) {
 	const candidates = lines.slice(0, HEADER_SEARCH_LINES).map((line, index) => {
 		const { data, meta } = Papa.parse<string[]>(line);
 		const keys = (data[0] ?? []).map(columnKey);
@@ -29,7 +29,7 @@ function findHeader(lines: string[], required: string[]) {
 	);
 }
 
-function splitRows(text: string, delimiter: string, firstLine: number) {
+export function splitRows(text: string, delimiter: string, firstLine: number) {
 	const rows: { cells: string[]; line: number; badQuote: boolean }[] = [];
 	let [line, cursor] = [firstLine, 0];
 	Papa.parse<string[]>(text, {

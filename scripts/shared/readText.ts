@@ -5,7 +5,7 @@ import type { Problems } from "./problems";
 const MAX_MEGABYTES = 20;
 
 /** A content file's text, or undefined with the reason reported. */
-export function readText(file: string, problems: Problems): string | undefined {
+export function readText(file: string, problems: Pick<Problems, "error">): string | undefined {
 	const refuse = (message: string) => void problems.error({ file }, message);
 	const stats = statSync(file, { throwIfNoEntry: false });
 	if (!stats?.isFile()) return refuse("the file is missing");

@@ -25,7 +25,7 @@ export default function ContractionsTool() {
 		<>
 			<ListHead>
 				<SearchBox label={text.search} value={query} onChangeText={setQuery} />
-				{query === "" && <EditionBanner source="contractions" />}
+				<EditionBanner source="contractions" />
 				{corrected ? <Banner message={lookupText.corrected(corrected)} /> : null}
 			</ListHead>
 			<CardList
