@@ -1,3 +1,4 @@
+import { exampleShare } from "@/domain/api/reports";
 import { addAccount } from "@/server/accounts/accounts";
 import { hashPassword } from "@/server/accounts/passwords";
 import { startSession } from "@/server/accounts/sessions";
@@ -51,4 +52,14 @@ export async function startBackend({ db: given, env = {} } = {}) {
 
 	const fetch = async (url, init) => app.request(url, init);
 	return { app, db, clock, logged, call, addUser, fetch, stop: () => db.destroy() };
+}
+
+/** A valid body for `POST /reports`. */
+export function shareOf(instructorCode, reviews = 12) {
+	return { ...exampleShare, instructorCode, payload: { ...exampleShare.payload, reviews } };
+}
+
+/** A change for `POST /sync`; null data makes it a deletion. */
+export function changeOf(id, updatedAt = 1, data = { id }, kind = "note") {
+	return { kind, id, data, updatedAt, deleted: data === null };
 }
