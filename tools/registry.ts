@@ -4,6 +4,7 @@ import { acsText } from "@/i18n/acs";
 import { calculatorText } from "@/i18n/calculators";
 import { contractionsText } from "@/i18n/contractions";
 import { documentText } from "@/i18n/documents";
+import { instructorToolText } from "@/i18n/instructorTools";
 import { planningToolText } from "@/i18n/planningTools";
 import { toolsText } from "@/i18n/tools";
 import type { Tool } from "./types";
@@ -104,6 +105,46 @@ const tools: Tool[] = [
 		icon: "radio-outline",
 		...toolsText.radioPractice,
 		Screen: lazy(() => import("./radio-practice")),
+	},
+	{
+		id: "endorsements",
+		group: "instructor",
+		role: "instructor",
+		icon: "create-outline",
+		...instructorToolText.endorsements,
+		Screen: lazy(() => import("./endorsements")),
+	},
+	{
+		id: "flight-review",
+		group: "instructor",
+		role: "instructor",
+		icon: "calendar-outline",
+		...instructorToolText.flightReview,
+		Screen: lazy(() => import("./flight-review")),
+	},
+	{
+		id: "ipc",
+		group: "instructor",
+		role: "instructor",
+		icon: "cloud-outline",
+		...instructorToolText.ipc,
+		Screen: lazy(() => import("./ipc")),
+	},
+	{
+		id: "end-of-course",
+		group: "instructor",
+		role: "instructor",
+		icon: "school-outline",
+		...instructorToolText.endOfCourse,
+		Screen: lazy(() => import("./end-of-course")),
+	},
+	{
+		id: "stage-check",
+		group: "instructor",
+		role: "instructor",
+		icon: "clipboard-outline",
+		...instructorToolText.stageCheck,
+		Screen: lazy(() => import("./stage-check")),
 	},
 	...Object.entries(calculatorText.tools).map(
 		([id, names]): Tool => ({

@@ -13,6 +13,7 @@ import { routePlanText } from "@/i18n/routePlan";
 import { routeText } from "@/i18n/routes";
 import FlightReport from "./FlightReport";
 import SameCredit from "./SameCredit";
+import SoloEndorsement from "./SoloEndorsement";
 
 export default function RoutePage({
 	route,
@@ -49,6 +50,7 @@ export default function RoutePage({
 							onPress={() => setReversed(!reversed)}
 						/>
 					)}
+					<SoloEndorsement route={route} flight={flight} />
 					{(reversed || oneWay) && (
 						<AppText variant="small" color="muted" style={{ flexShrink: 1 }}>
 							{reversed ? routeText.reversedHint : routeText.oneWay}

@@ -23,7 +23,7 @@ async function readCounts(): Promise<Record<string, number>> {
 			"acs_tasks, json_each(acs_tasks.json, '$.lines') WHERE value ->> 'kind' = 'element'",
 		),
 		contractions: await rowsIn("contractions"),
-		endorsements: 0,
+		endorsements: await rowsIn("endorsements"),
 		safetyReports: (await builtDocument("safetyReports")).reports.length,
 		airplanes: fleet.tails.length,
 		bases: fleet.bases.length,

@@ -2,6 +2,8 @@ import { readAcs } from "@/scripts/acs/readAcs";
 import { writeAcs } from "@/scripts/acs/writeAcs";
 import { readContractions } from "@/scripts/contractions/readContractions";
 import { writeContractions } from "@/scripts/contractions/writeContractions";
+import { readEndorsements } from "@/scripts/endorsements/readEndorsements";
+import { writeEndorsements } from "@/scripts/endorsements/writeEndorsements";
 import { readApprovals } from "@/scripts/notes/approvals";
 import { checkNotes } from "@/scripts/notes/checkNotes";
 import { readNotes } from "@/scripts/notes/readNotes";
@@ -20,6 +22,7 @@ export function buildLibrary(file: string, problems: Problems): void {
 	const withheld = checkNotes(notes, sections, readApprovals(problems), problems);
 	const acs = readSourceFolder("acs", readAcs, problems);
 	const contractions = readSourceFolder("contractions", readContractions, problems);
+	const endorsements = readSourceFolder("circulars", readEndorsements, problems);
 	if (problems.errors.length > 0) return;
 	const definitions = markSections(sections);
 	writeDatabase(file, (database) => {
@@ -28,6 +31,7 @@ export function buildLibrary(file: string, problems: Problems): void {
 		writeNotes(database, notes, withheld);
 		writeAcs(database, acs);
 		writeContractions(database, contractions);
+		writeEndorsements(database, endorsements);
 		writeLibraryIndex(database, sections, notes);
 	});
 }

@@ -5,7 +5,9 @@ import { REFERENCE_DIR, ROOT, sourcePath } from "@/scripts/shared/paths";
 export const libraryTarget: ContentTarget = {
 	file: "library.db",
 	inputs: () => [
-		...["cfr", "aim", "pcg", "acs", "contractions"].map((folder) => sourcePath(folder)),
+		...["cfr", "aim", "pcg", "acs", "contractions", "circulars"].map((folder) =>
+			sourcePath(folder),
+		),
 		join(ROOT, "domain/library"),
 		join(ROOT, "scripts/library"),
 		join(ROOT, "domain/search"),
@@ -13,6 +15,7 @@ export const libraryTarget: ContentTarget = {
 		join(ROOT, "scripts/notes"),
 		join(ROOT, "scripts/acs"),
 		join(ROOT, "scripts/contractions"),
+		join(ROOT, "scripts/endorsements"),
 		join(REFERENCE_DIR, "notes"),
 	],
 	build: async (file, problems) => (await import("./buildLibrary")).buildLibrary(file, problems),

@@ -52,7 +52,7 @@ function completed(
 	return [...prefixes, ""].map((prefix) => prefix + path).find((at) => has(id, at));
 }
 
-function listLinks(
+export function listLinks(
 	list: string,
 	offset: number,
 	title: string,

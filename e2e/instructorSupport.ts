@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+import { button, expect } from "./support";
+
+export const field = (page: Page, name: string) =>
+	page.getByRole("textbox", { name, exact: true }).filter({ visible: true });
+
+export const choose = (page: Page, name: string | RegExp) =>
+	page.getByRole("radio", { name }).filter({ visible: true }).click();
+
+export async function startSheet(page: Page, name: string, date = "2027-08-31") {
+	await button(page, "New sheet").click();
+	await field(page, "Name").fill(name);
+	await field(page, "Date").fill(date);
+}
+
+export async function tickAll(page: Page, count: number) {
+	const boxes = page.getByRole("checkbox").filter({ visible: true });
+	await expect(boxes).toHaveCount(count);
+	for (const box of await boxes.all()) await box.click();
+}

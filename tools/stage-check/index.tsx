@@ -1,0 +1,5 @@
+import SheetBrowser from "@/components/paperwork/SheetBrowser";
+
+export default function StageCheckTool() {
+	return <SheetBrowser form="stageCheck" />;
+}
