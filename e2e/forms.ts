@@ -1,0 +1,20 @@
+import { expect, shown } from "./support";
+
+/** Types into the fields whose labels are given. */
+export async function fillIn(scope, entries) {
+	for (const [name, entry] of Object.entries(entries))
+		await scope.getByRole("textbox", { name }).filter({ visible: true }).fill(entry);
+}
+
+/** Each label stands in a row with that value. */
+export async function expectRows(page, rows) {
+	for (const [label, value] of Object.entries(rows)) {
+		const row = shown(page, new RegExp(`^${label}$`)).locator("../..");
+		await expect(row.locator("> *").getByText(value, { exact: true }).last()).toBeVisible();
+	}
+}
+
+export const chip = (page, name) => page.getByRole("checkbox", { name, exact: true });
+
+export const group = (page, name) =>
+	page.getByRole("group", { name, exact: true }).filter({ visible: true });
