@@ -8,8 +8,10 @@ const tools = toolsFor("instructor");
 
 test.use({ serviceWorkers: "allow" });
 
-for (const { id, title } of tools) {
-	test(`${title} opens from the Tools list and works offline @phone`, async ({ page }) => {
+for (const { id, title, group } of tools) {
+	// The calculators share one form, which acceptance 8 tries at phone size.
+	const sizes = group === "calculators" ? "" : " @phone";
+	test(`${title} opens from the Tools list and works offline${sizes}`, async ({ page }) => {
 		const file = join(USES, `${id}.ts`);
 		expect(existsSync(file), `${title} needs a use in e2e/toolUses/${id}.ts`).toBe(true);
 

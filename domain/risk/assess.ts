@@ -30,14 +30,16 @@ export function riskLevel(total: number): RiskLevel {
 	return total > 20 ? "high" : total > 10 ? "caution" : "low";
 }
 
-/** There is no score until every item that applies has been answered. */
+/** There is no score until every item that applies has been answered. The approach is one question. */
 export function assess(
 	items: RiskItem[],
 	rules: FlightRules,
 	replies: Replies,
 ): { unanswered: RiskItem[]; score?: RiskScore } {
 	const applying = items.filter(({ group }) => groupsFor(rules).includes(group));
-	const unanswered = applying.filter(({ id }) => replies[id] === undefined);
+	const open = applying.filter(({ id }) => replies[id] === undefined);
+	const approach = open.find(({ group }) => group === "approach");
+	const unanswered = open.filter((item) => item.group !== "approach" || item === approach);
 	if (unanswered.length > 0) return { unanswered };
 	const answers = Object.fromEntries(
 		applying.map(({ id, points }) => [id, replies[id] ? points : 0]),

@@ -5,7 +5,7 @@ export default async (page: Page) => {
 	const answer = (question, reply) =>
 		page.getByRole("radiogroup", { name: question }).getByRole("radio", { name: reply }).click();
 	await page.getByRole("radio", { name: "IFR", exact: true }).click();
-	await expect(shown(page, "22 items to answer")).toBeVisible();
+	await expect(shown(page, "19 items to answer")).toBeVisible();
 	for (const no of await page.getByRole("radio", { name: "No", exact: true }).all())
 		await no.click();
 	await answer(/sleep/, "Yes");

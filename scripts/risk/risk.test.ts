@@ -20,7 +20,7 @@ test.each([
 
 test("there is no score while an item that applies is open", () => {
 	expect(assess(items, "vfr", {}).unanswered).toHaveLength(20);
-	expect(assess(items, "ifr", {}).unanswered).toHaveLength(22);
+	expect(assess(items, "ifr", {}).unanswered).toHaveLength(19);
 	const replies = { ...yesTo(), "ifr-ceiling": undefined };
 	expect(assess(items, "ifr", replies).score).toBeUndefined();
 	expect(assess(items, "vfr", replies).score).toMatchObject({ total: 0, level: "low" });
