@@ -1,0 +1,3 @@
+import "expo-router/entry";
+// Android wakes the widget's handler without loading any route, so it must be registered here.
+import "./device/homeWidget";
