@@ -11,5 +11,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
 config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// Without this setting no `.extension.tsx` file is bundled, nor the native modules that it imports.
+if (process.env.NATIVE_EXTENSIONS === "1") config.resolver.sourceExts.unshift("extension.tsx");
 
 module.exports = config;

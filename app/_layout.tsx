@@ -9,8 +9,10 @@ import Background from "@/components/shell/Background";
 import FleetGate from "@/components/shell/FleetGate";
 import Notices from "@/components/shell/Notices";
 import Startup from "@/components/shell/Startup";
+import WidgetFeed from "@/components/shell/WidgetFeed";
 import ConfirmDialog from "@/components/ui/ConfirmDialog";
 import Loading from "@/components/ui/Loading";
+import { showInWidget } from "@/device/homeWidget";
 import { useAfterStartup } from "@/hooks/useAfterStartup";
 import { commonText } from "@/i18n/common";
 import { queryClient } from "@/store/queryClient";
@@ -45,6 +47,7 @@ export default function RootLayout() {
 									options={{ title: commonText.settings, animation: "slide_from_bottom" }}
 								/>
 							</Stack>
+							{showInWidget && <WidgetFeed />}
 						</FleetGate>
 					</Suspense>
 					{started && <Background />}

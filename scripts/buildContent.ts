@@ -2,13 +2,19 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node
 import { join } from "node:path";
 import { documentsTarget } from "./documents/documentsTarget";
 import { libraryTarget } from "./library/libraryTarget";
+import { watchTarget } from "./native/watchTarget";
 import { schoolTarget } from "./school/schoolTarget";
 import type { ContentTarget } from "./shared/contentTarget";
 import { fingerprint } from "./shared/fingerprint";
 import { generatedDir, schoolDir } from "./shared/paths";
 import { Problems } from "./shared/problems";
 
-const targets: ContentTarget[] = [schoolTarget(schoolDir()), libraryTarget, documentsTarget];
+const targets: ContentTarget[] = [
+	schoolTarget(schoolDir()),
+	watchTarget(schoolDir()),
+	libraryTarget,
+	documentsTarget,
+];
 
 type Options = { force?: boolean; release?: boolean };
 

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { openBrowserAsync } from "expo-web-browser";
 import ChecklistsButton from "@/components/checklists/ChecklistsButton";
 import Button from "@/components/ui/Button";
@@ -16,6 +17,7 @@ import { useAirplaneChange } from "@/hooks/useAirplaneChange";
 import { useOnline } from "@/hooks/useOnline";
 import { useSchool } from "@/hooks/useSchool";
 import { aircraftText as text } from "@/i18n/aircraft";
+import { glanceText } from "@/i18n/glance";
 import { showNotice } from "@/store/useNoticeStore";
 
 export default function AirplanePage({ tail }: { tail: string }) {
@@ -50,6 +52,11 @@ export default function AirplanePage({ tail }: { tail: string }) {
 					{address ? (
 						<Button icon="locate-outline" label={text.track} onPress={() => track(address)} />
 					) : null}
+					<Button
+						icon="speedometer-outline"
+						label={glanceText.title}
+						onPress={() => router.push(`/glance/${tail}`)}
+					/>
 				</Cluster>
 			</Hero>
 			<ChecklistsButton airplane={airplane} />

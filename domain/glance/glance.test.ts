@@ -17,7 +17,10 @@ test("the watch's table keeps units, ranges and notes, for every tail", () => {
 		"Vg 79 KIAS gear up",
 		"Approach 75 KIAS",
 	]);
-	expect(table).toMatchObject({ sampleTag: "SAMPLE", sampleNotice: expect.stringMatching(/^Sample data/) });
+	expect(table).toMatchObject({
+		sampleTag: "SAMPLE",
+		sampleNotice: expect.stringMatching(/^Sample data/),
+	});
 });
 
 test("a tail's own figure replaces its model's, and a real school has no sample mark", () => {

@@ -72,6 +72,7 @@ test("a watch is never built without its speeds", () => {
 });
 
 test("the watch app and the complication read the table alike", () => {
-	const reader = (target) => readFileSync(join(ROOT, "targets", target, "SpeedTable.swift"), "utf8");
+	const reader = (target) =>
+		readFileSync(join(ROOT, "targets", target, "SpeedTable.swift"), "utf8");
 	expect(reader("watch-face")).toBe(reader("watch"));
 });
