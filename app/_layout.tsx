@@ -2,7 +2,6 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { Suspense } from "react";
-import SyncWatch from "@/components/account/SyncWatch";
 import Appearance from "@/components/shell/Appearance";
 import AppHeader from "@/components/shell/AppHeader";
 import Background from "@/components/shell/Background";

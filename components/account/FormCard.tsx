@@ -10,6 +10,7 @@ type Props = {
 	look?: "primary" | "danger";
 	busy: boolean;
 	onSubmit: () => void;
+	cancel?: string;
 	onCancel?: () => void;
 	children: ReactNode;
 };
@@ -19,6 +20,7 @@ export default function FormCard({
 	look = "primary",
 	busy,
 	onSubmit,
+	cancel = commonText.cancel,
 	onCancel,
 	children,
 }: Props) {
@@ -27,7 +29,7 @@ export default function FormCard({
 			{children}
 			<Cluster>
 				<Button look={look} label={action} busy={busy} onPress={onSubmit} />
-				{onCancel && <Button label={commonText.cancel} disabled={busy} onPress={onCancel} />}
+				{onCancel && <Button label={cancel} disabled={busy} onPress={onCancel} />}
 			</Cluster>
 		</Card>
 	);

@@ -10,6 +10,7 @@ import type { PracticeReport } from "@/domain/study/report";
 import { useAccount } from "@/hooks/useAccount";
 import { useShareReport } from "@/hooks/useSharing";
 import { accountText } from "@/i18n/account";
+import { commonText } from "@/i18n/common";
 import { sharingText as text } from "@/i18n/sharing";
 import CallFailure from "./CallFailure";
 import FormCard from "./FormCard";
@@ -46,7 +47,8 @@ export default function SharePanel({ report, onClose }: Props) {
 				action={sharing.isPending ? text.sending : text.send}
 				busy={sharing.isPending}
 				onSubmit={send}
-				onCancel={sharing.data ? undefined : onClose}
+				cancel={commonText.close}
+				onCancel={onClose}
 			>
 				<TextField
 					label={text.code}

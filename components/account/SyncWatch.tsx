@@ -1,7 +1,15 @@
-import { useAfterStartup } from "@/hooks/useAfterStartup";
-import SignedInSync from "./SignedInSync";
+import { useEffect } from "react";
+import { useSessionStore } from "@/store/useSessionStore";
 
-/** Until start-up is over, not even the keychain is read. */
+/** The code that syncs loads only once someone is signed in. */
 export default function SyncWatch() {
-	return useAfterStartup() ? <SignedInSync /> : null;
+	const token = useSessionStore((state) => state.session?.token);
+	useEffect(() => (token ? startSyncing() : undefined), [token]);
+	return null;
+}
+
+function startSyncing(): () => void {
+	const started = import("@/hooks/syncing").then(({ keepSynced }) => keepSynced());
+	started.catch(console.warn);
+	return () => void started.then((stop) => stop(), console.warn);
 }

@@ -1,5 +1,6 @@
 import { Suspense, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import RuleNoticesLink from "@/components/account/RuleNoticesLink";
 import LibraryBrowser from "@/components/library/LibraryBrowser";
 import ListHead from "@/components/ui/ListHead";
 import Loading from "@/components/ui/Loading";
@@ -70,6 +71,7 @@ export default function SearchPane({ selectedId, onOpen }: Props) {
 				<Suspense fallback={<Loading />}>
 					<LibraryBrowser selectedId={selectedId} onOpen={(id) => onOpen({ id })}>
 						<RecentSearches onChoose={type} />
+						<RuleNoticesLink />
 					</LibraryBrowser>
 				</Suspense>
 			</View>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import SignInOffer from "@/components/account/SignInOffer";
 import AirplanePicker from "@/components/fleet/AirplanePicker";
 import SampleMark from "@/components/shell/SampleMark";
 import AppText from "@/components/ui/AppText";
@@ -44,6 +45,7 @@ export default function FirstRun() {
 							hint={text.roleHint}
 						/>
 						<RoleChoice />
+						<SignInOffer />
 						<AppText variant="small" color="muted">
 							{commonText.disclaimer}
 						</AppText>

@@ -1,4 +1,5 @@
 import { usePrefetchQuery } from "@tanstack/react-query";
+import SyncWatch from "@/components/account/SyncWatch";
 import { useAnimatedParts } from "@/components/ui/useAnimatedParts";
 import { schoolDocumentQuery } from "@/hooks/useSchool";
 import StorageWatch from "./StorageWatch";
@@ -11,6 +12,7 @@ export default function Background() {
 	return (
 		<>
 			<StorageWatch />
+			<SyncWatch />
 			<TimerAlerts />
 		</>
 	);

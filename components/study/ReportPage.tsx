@@ -1,4 +1,5 @@
 import { useState } from "react";
+import SharePanel from "@/components/account/SharePanel";
 import Button from "@/components/ui/Button";
 import Cluster from "@/components/ui/Cluster";
 import Page from "@/components/ui/Page";
@@ -10,6 +11,7 @@ import { attempt } from "@/hooks/attempt";
 import { usePracticeReport } from "@/hooks/usePracticeReport";
 import { useSchool } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
+import { sharingText } from "@/i18n/sharing";
 import ReportRangeChoice, { USUAL_SPAN } from "./ReportRangeChoice";
 import ReportView from "./ReportView";
 import Waiting from "./Waiting";
@@ -26,6 +28,7 @@ async function exportReport(report: PracticeReport, school: School): Promise<voi
 export default function ReportPage() {
 	const school = useSchool();
 	const [range, setRange] = useState(() => lastDays(USUAL_SPAN, studyDayAt(Date.now())));
+	const [sharing, setSharing] = useState(false);
 	const query = usePracticeReport(range);
 	const report = query.data;
 	return (
@@ -35,11 +38,19 @@ export default function ReportPage() {
 				<>
 					<Cluster>
 						<Button
+							look="primary"
+							icon="paper-plane-outline"
+							label={sharingText.share}
+							disabled={sharing}
+							onPress={() => setSharing(true)}
+						/>
+						<Button
 							icon="mail-outline"
 							label={commonText.exportPdf}
 							onPress={() => attempt(() => exportReport(report, school))}
 						/>
 					</Cluster>
+					{sharing && <SharePanel report={report} onClose={() => setSharing(false)} />}
 					<ReportView report={report} />
 				</>
 			) : (

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import InboxTile from "@/components/account/InboxTile";
 import AirplanePicker from "@/components/fleet/AirplanePicker";
 import Cluster from "@/components/ui/Cluster";
 import Sheet from "@/components/ui/Sheet";
@@ -36,6 +37,7 @@ export default function StudyActions() {
 				hint={text.differencesHint}
 				onPress={() => setComparing(true)}
 			/>
+			<InboxTile />
 			{highlights.length > 0 && (
 				<ActionTile
 					icon="bookmark-outline"
