@@ -94,6 +94,10 @@ export default function PdfCanvas({
 		if (page) frame.current?.scrollTo({ top: 0 });
 	}, [page]);
 
+	useLayoutEffect(() => {
+		if (zoom > 1) frame.current?.scrollTo({ left: (width - frameWidth) / 2 });
+	}, [zoom, width, frameWidth]);
+
 	// The last page is hidden while the next is drawn, so that it never stands under the wrong number.
 	const ready = drawn?.page === page;
 	return (

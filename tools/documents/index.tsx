@@ -19,6 +19,8 @@ import DocumentRow from "./DocumentRow";
 import ServerState from "./ServerState";
 import SignInHint from "./SignInHint";
 
+export { default as DocumentPage } from "./DocumentPage";
+
 async function pickPdf(): Promise<void> {
 	const [file] = (await getDocumentAsync({ type: "application/pdf" })).assets ?? [];
 	if (!file) return;
@@ -36,7 +38,9 @@ export default function DocumentsTool() {
 	const shown = pool.filter(({ id, title, shelf }) =>
 		hasEveryWord(`${id} ${shelf} ${title}`, query),
 	);
-	const shelves = [...new Set(shown.map(({ shelf }) => shelf))];
+	// A shelf with nothing to download or read goes last.
+	const stocked = shown.filter(({ offered, keptBytes }) => offered || keptBytes !== null);
+	const shelves = [...new Set([...stocked, ...shown].map(({ shelf }) => shelf))];
 	return (
 		<>
 			<ListHead>
