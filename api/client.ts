@@ -37,7 +37,7 @@ type Call<Reply> = {
 	method?: "GET" | "POST" | "PUT" | "DELETE";
 	token?: string;
 	body?: unknown;
-	/** Absent when the answer has no body worth reading. */
+	/** Absent for a route that answers 204. */
 	reply?: ZodType<Reply>;
 };
 
@@ -69,6 +69,7 @@ export async function callServer<Reply = void>(
 	}
 	if (GATEWAY_FAULTS.includes(response.status)) throw new ApiFailure("unreachable");
 	if (!response.ok) throw new ApiFailure("refused", response.status);
+	if (!reply && response.status !== 204) throw new ApiFailure("unexpected");
 	try {
 		return reply?.parse(JSON.parse(text)) as Reply;
 	} catch {

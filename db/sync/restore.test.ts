@@ -1,0 +1,71 @@
+import { readBackup, writeBackup } from "@/domain/backup/backupFile";
+import { defineLocalRecord } from "@/domain/records";
+import { newDevice, note } from "@/testing/devices";
+import { restoreRecords } from "./restore";
+import { personalRecords } from "./rows";
+
+const fileOf = (text) => ({ size: text.length, text: async () => text });
+
+async function backUp(device) {
+	return writeBackup(await device.database.read(personalRecords), new Date());
+}
+
+async function restore(device, text) {
+	const { records } = await readBackup(fileOf(text));
+	return device.database.write((sql) => restoreRecords(sql, records));
+}
+
+test("a backup gives a new device the same records and cards, once", async () => {
+	const [old, fresh] = [await newDevice(), await newDevice()];
+	await old.grade("vr", 3, "2026-03-02T10:00Z");
+	await old.save('it\'s "quoted"', "✈️ '); DROP TABLE records; -- \u0000 \ud800");
+	await old.remove("gone");
+	await old.save("handbook", "downloaded", defineLocalRecord("download", note.schema));
+	const text = await backUp(old);
+
+	expect(text).not.toContain("handbook");
+	expect(await restore(fresh, text)).toBe(3);
+	expect(await fresh.state()).toEqual(await old.state());
+	expect(await restore(fresh, text)).toBe(0);
+});
+
+test("restoring keeps what was done after the backup", async () => {
+	const device = await newDevice();
+	await device.save("changed", "old");
+	await device.save("deleted", "old");
+	await device.grade("vr", 3, "2026-03-02T10:00Z");
+	const text = await backUp(device);
+	await device.save("changed", "new");
+	await device.remove("deleted");
+	await device.reset("2026-03-03T10:00Z");
+	await device.grade("vx", 3, "2026-03-04T10:00Z");
+	const before = await device.state();
+
+	expect(await restore(device, text)).toBe(0);
+	expect(await device.state()).toEqual(before);
+});
+
+test.each([
+	"",
+	"%PDF-1.7",
+	"null",
+	"[]",
+	'{"records":[]}',
+	writeBackup([], new Date()).slice(0, -2),
+])("%p is refused as not a backup", (text) =>
+	expect(readBackup(fileOf(text))).rejects.toThrow("not a backup"),
+);
+
+test("a file past the limit is refused unread, and a newer format by name", async () => {
+	const text = jest.fn();
+	await expect(readBackup({ size: 100e6 + 1, text })).rejects.toThrow("over 100 MB");
+	expect(text).not.toHaveBeenCalled();
+	const newer = writeBackup([], new Date()).replace('"version":1', '"version":2');
+	await expect(readBackup(fileOf(newer))).rejects.toThrow("newer version");
+});
+
+test("entries that are not records are counted, and the others restored", async () => {
+	const good = { kind: "note", id: "a", data: { text: "" }, updatedAt: 1, deleted: false };
+	const text = writeBackup([good, 7, { ...good, data: null }], new Date());
+	expect(await readBackup(fileOf(text))).toEqual({ records: [good], unreadable: 2 });
+});
