@@ -28,7 +28,7 @@ export const paperworkText = {
 	endorseItem: (item: string) => `Endorsement for: ${item}`,
 	endorse: "Fill in the endorsement",
 	endorseHint: "Tick every item to go on to the endorsement.",
-	dates: "If completed satisfactorily on that date",
+	dates: "If completed satisfactorily on the sheet's date",
 	reviewDue: "Next flight review due by",
 	currentThrough: "Instrument current through",
 	graceThrough: "Can regain currency without an IPC through",

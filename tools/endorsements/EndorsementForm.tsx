@@ -68,17 +68,6 @@ export default function EndorsementForm({ id, first, stored, current, onDeleted 
 			{[shown.guidance, shown.note].filter(Boolean).map((advice) => (
 				<Banner key={advice} message={advice} />
 			))}
-			<Section title={text.fillIn}>
-				{blanksOf(shown).map((blank) => (
-					<BlankField
-						key={blank.key}
-						blank={blank}
-						value={fields[blank.key] ?? ""}
-						onChange={(value) => fill(blank.key, value)}
-					/>
-				))}
-			</Section>
-			{takesInstructorLine(shown) && <SignerFields signedOn={fields.signedOn} />}
 			<Section title={text.wording}>
 				<Card>
 					<AppText testID="wording">
@@ -94,8 +83,19 @@ export default function EndorsementForm({ id, first, stored, current, onDeleted 
 						))}
 					</AppText>
 				</Card>
-				{!finished && <Banner tone="caution" message={text.missing(missing)} />}
 			</Section>
+			<Section title={text.fillIn}>
+				{blanksOf(shown).map((blank) => (
+					<BlankField
+						key={blank.key}
+						blank={blank}
+						value={fields[blank.key] ?? ""}
+						onChange={(value) => fill(blank.key, value)}
+					/>
+				))}
+			</Section>
+			{takesInstructorLine(shown) && <SignerFields signedOn={fields.signedOn} />}
+			{!finished && <Banner tone="caution" message={text.missing(missing)} />}
 			<SaveBar
 				record={record}
 				name={shown.title}
