@@ -1,5 +1,5 @@
 import { settingFor } from "./radio";
-import { spokenCallSign, spokenRunway } from "./spoken";
+import { spokenCallSign, spokenRunway, spokenType } from "./spoken";
 
 test.each([
 	["Ridge 11", "N011PR", "Ridge Eleven"],
@@ -14,6 +14,14 @@ test.each([
 	["Cessna 345", "N0345", "Cessna Three Four Five"],
 ])("%s is said as the AIM has it", (callSign, tail, said) => {
 	expect(spokenCallSign(callSign, tail)).toBe(said);
+});
+
+test("a type is said without its variant", () => {
+	expect(["Cessna 172S Skyhawk SP", "Piper Warrior II", "DA40"].map(spokenType)).toEqual([
+		"Cessna Skyhawk",
+		"Piper Warrior",
+		"DA40",
+	]);
 });
 
 test("runways are said digit by digit, without a leading zero", () => {

@@ -1,7 +1,7 @@
 import type { Airplane } from "@/domain/fleet/types";
 import { lineBetween } from "@/domain/routes/geodesy";
 import type { Airport } from "@/domain/routes/types";
-import { spokenCallSign, spokenRunway } from "./spoken";
+import { spokenCallSign, spokenRunway, spokenType } from "./spoken";
 import type { FieldKind, RadioScene } from "./types";
 
 export const scenePlaceholders = ["callSign", "type", "airport", "other", "runway"] as const;
@@ -52,6 +52,7 @@ export function fillScene(
 	const spoken = {
 		...printed,
 		callSign: spokenCallSign(airplane.callSign, airplane.tail),
+		type: spokenType(airplane.modelName),
 		runway: spokenRunway(runway),
 	};
 	const fill = (template: string, values: typeof printed) =>

@@ -39,6 +39,11 @@ export function spokenCallSign(callSign: string, tail: string): string {
 	});
 }
 
+/** "Cessna 172S Skyhawk SP" is "Cessna Skyhawk": the variant is left off the air. */
+export function spokenType(modelName: string): string {
+	return modelName.match(/\b[A-Z][a-z]+\b/g)?.join(" ") ?? modelName;
+}
+
 /** "09L" is "niner left". */
 export function spokenRunway(end: string): string {
 	return spelled(String(Number.parseInt(end, 10))) + (SIDES[end.slice(-1)] ?? "");

@@ -12,7 +12,7 @@ export type LightSignal = {
 
 export type LightSignals = { signals: LightSignal[]; notes: string[]; rules: string[] };
 
-export type Paint = "red" | "yellow" | "white" | "black" | "pink" | "pavement" | "grass";
+export type Paint = "red" | "yellow" | "white" | "black" | "pink" | "pavement" | "grass" | "sky";
 
 /** A path is filled, or stroked when it has a width. Text is centered on `x` and stands on `y`. */
 export type Shape =

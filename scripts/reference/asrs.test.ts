@@ -57,6 +57,11 @@ test.each([
 	expect(read(files, true).errors).toMatch(message);
 });
 
+test("repeated columns go by their group, not their order", () => {
+	const head = HEAD.replace("Aircraft 1,Aircraft 2", "Aircraft 2,Aircraft 1");
+	expect(read({ "a.csv": head + EARLY }).reports[0].aircraft).toBe("Jet");
+});
+
 test("another kind of file is named as such", () => {
 	expect(read({ "a.csv": "tail,model\n" }).warnings).toMatch(/not an ASRS export/);
 });

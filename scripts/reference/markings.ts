@@ -45,7 +45,13 @@ const chevron = (y: number) => {
 	return stroke(`M${CENTER - arm} ${y + arm}l${arm} ${-arm}l${arm} ${arm}`, "yellow", 7);
 };
 
-const markings = {
+/** Shows which side of a marking the reader is on. */
+const airplane: Shape = {
+	d: `M${CENTER} 176l4 5l1 9l35 2v9l-35 3l-3 18l11 2v6h-26v-6l11 -2l-3 -18l-35 -3v-9l35 -2l1 -9z`,
+	paint: "sky",
+};
+
+const taxiwayMarkings = {
 	holdLineEntering: holdLine(70),
 	holdLineLeaving: [
 		...across(70, "solid", "solid", "dashed", "dashed"),
@@ -86,6 +92,9 @@ const markings = {
 		disc(104, 100, 30, "pink"),
 		lettering("7", 104, 100, 42, "black"),
 	],
+} satisfies Record<string, Shape[]>;
+
+const runwayMarkings = {
 	threshold: [
 		...stripes(4, 24, 28, 140, 92),
 		lettering("20", CENTER, 96, 72, "white"),
@@ -109,9 +118,12 @@ const markings = {
 	closed: [stroke("M90 50l140 140M230 50l-140 140", "yellow", 24)],
 } satisfies Record<string, Shape[]>;
 
+const markings = { ...taxiwayMarkings, ...runwayMarkings };
+
 export const markingNames = Object.keys(markings) as (keyof typeof markings)[];
 
 export function drawMarking(name: keyof typeof markings): Drawing {
 	const ground = [box(0, 0, WIDTH, HEIGHT, "grass"), box(EDGE, 0, PAVED, HEIGHT, "pavement")];
-	return { width: WIDTH, height: HEIGHT, shapes: [...ground, ...markings[name]] };
+	const viewer = name in taxiwayMarkings ? [airplane] : [];
+	return { width: WIDTH, height: HEIGHT, shapes: [...ground, ...markings[name], ...viewer] };
 }

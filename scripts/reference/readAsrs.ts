@@ -15,14 +15,21 @@ const COLUMNS = [
 	"Synopsis",
 ] as const;
 
-/** The report in a row, or what is wrong with the row. Names repeat, once for each aircraft or reporter. */
-function readRow(cells: string[], keys: string[]): SafetyReport | string {
+/** Names repeat; the row above them holds the group that tells them apart, such as "Aircraft 1". */
+type Column = { key: string; group: string; position: number };
+
+/** The report in a row, or what is wrong with the row. */
+function readRow(cells: string[], columns: Column[]): SafetyReport | string {
 	const all = (column: (typeof COLUMNS)[number]) =>
-		cells.filter((_, position) => keys[position] === columnKey(column));
+		columns
+			.filter(({ key }) => key === columnKey(column))
+			.map(({ position }) => cells[position] ?? "");
 	const [acn = "", date = "", place = "", state = "", aircraft = "", , synopsis] = COLUMNS.map(
 		(column) => all(column)[0],
 	);
-	if (cells.some((cell, position) => cell && !keys[position]))
+	if (
+		cells.some((cell, at) => cell && !columns.some(({ key, position }) => key && position === at))
+	)
 		return "the row has more cells than the header";
 	if (!/^\d+$/.test(acn)) return `ACN is "${acn}", not a report number`;
 	if (!/^(19|20)\d\d(0[1-9]|1[0-2])$/.test(date)) return `Date is "${date}", not YYYYMM`;
@@ -50,9 +57,16 @@ function readExport(file: string, problems: Problems): SafetyReport[] {
 		return fault({ file }, `this is not an ASRS export: it has no ${lacking.join(", ")}`);
 
 	const [head, ...rows] = splitRows(lines.slice(index).join("\n"), delimiter, index + 1);
-	const keys = head?.cells.map(columnKey) ?? [];
+	const [groups] = splitRows(lines[index - 1] ?? "", delimiter, index);
+	const columns = (head?.cells ?? [])
+		.map((name, position) => ({
+			key: columnKey(name),
+			group: groups?.cells[position] ?? "",
+			position,
+		}))
+		.sort((a, b) => a.group.localeCompare(b.group));
 	return rows.flatMap(({ cells, line, badQuote }) => {
-		const report = badQuote ? "a quotation mark is out of place" : readRow(cells, keys);
+		const report = badQuote ? "a quotation mark is out of place" : readRow(cells, columns);
 		return typeof report === "string"
 			? fault({ file, line }, `${report}; the report is left out`)
 			: [report];
