@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { numberedChapter, stockDocuments } from "../testing/documents";
+import { makeAccount } from "./accounts";
 import { startDocumentServer } from "./documentServer";
 import {
 	test as base,
@@ -197,4 +198,23 @@ test("a PDF from the device opens, and a file that is none says so", async ({ pa
 		await pick(Buffer.from(content));
 		await expect(shown(page, "This file cannot be shown here")).toBeVisible();
 	}
+});
+
+test("the school's own documents need sign-in, and stay readable after it", async ({ page }) => {
+	const { email, password } = await makeAccount("student");
+	const welcome = row(page, "school-student-welcome");
+	await openApp(page, "/tool/documents");
+	await button(page, "Sign in").click();
+	await expect(page.getByTestId("document-school-student-welcome")).toHaveCount(0);
+	await button(page, /^Sign in/).click();
+	await page.getByLabel("Email").fill(email);
+	await page.getByLabel("Password", { exact: true }).fill(password);
+	await page.keyboard.press("Enter");
+	await expect(shown(page, email)).toBeVisible();
+	await button(page, "Close").click();
+	await button(welcome, /^Download /).click();
+	await expect(welcome).toContainText("Downloaded");
+	await page.reload();
+	await link(welcome, /Welcome to new students/).click();
+	await expect(sheet(page)).toContainText("Before your first lesson");
 });

@@ -4,13 +4,18 @@ import { downloadRecord } from "@/domain/documents/download";
 import { keptId } from "@/domain/documents/references";
 import { type ShelvedDocument, shelve } from "@/domain/documents/shelves";
 import { documentText } from "@/i18n/documents";
+import { ACCOUNT_KEY } from "@/store/signedIn";
 import { useSessionStore } from "@/store/useSessionStore";
 import { useKeptFiles } from "./useKeptFiles";
 import { useOnline } from "./useOnline";
 import { useRecords } from "./useRecords";
 
 export function documentListQuery(token: string | undefined) {
-	return { queryKey: ["documentList", token], queryFn: () => listDocuments(token), staleTime: 0 };
+	return {
+		queryKey: [ACCOUNT_KEY, "documents", token],
+		queryFn: () => listDocuments(token),
+		staleTime: 0,
+	};
 }
 
 export type Documents = {
