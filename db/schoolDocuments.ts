@@ -6,6 +6,7 @@ import type { ReferenceDocuments } from "@/domain/reference/types";
 import type { RiskItem } from "@/domain/risk/assess";
 import type { Airport, Outline, RouteBook } from "@/domain/routes/types";
 import type { School, SourceEdition } from "@/domain/school";
+import type { StanEval } from "@/domain/stanEval/types";
 import type { SqlReader } from "./connection";
 
 /** What school.db holds: one JSON document under each name, read when a screen first needs it. */
@@ -16,6 +17,7 @@ export type SchoolDocuments = ReferenceDocuments & {
 	checklists: Checklist[];
 	pictures: Record<string, Picture>;
 	questions: Question[];
+	stanEval: StanEval;
 	routes: RouteBook;
 	riskItems: RiskItem[];
 	outlines: Outline[];

@@ -4,14 +4,18 @@ import InboxTile from "@/components/account/InboxTile";
 import AirplanePicker from "@/components/fleet/AirplanePicker";
 import Cluster from "@/components/ui/Cluster";
 import Sheet from "@/components/ui/Sheet";
+import { isOpenTo } from "@/domain/school";
 import { useHighlights } from "@/hooks/useHighlights";
+import { stanEvalText } from "@/i18n/stanEval";
 import { studyText } from "@/i18n/study";
+import { usePreferenceStore } from "@/store/usePreferenceStore";
 import ActionTile from "./ActionTile";
 
 const text = studyText.home;
 
 export default function StudyActions() {
 	const [comparing, setComparing] = useState(false);
+	const role = usePreferenceStore((state) => state.role);
 	const highlights = [...useHighlights().ids];
 	const compareWith = (tail: string) => {
 		setComparing(false);
@@ -38,6 +42,14 @@ export default function StudyActions() {
 				onPress={() => setComparing(true)}
 			/>
 			<InboxTile />
+			{isOpenTo(role, "instructor") && (
+				<ActionTile
+					icon="mic-outline"
+					title={stanEvalText.title}
+					hint={stanEvalText.tileHint}
+					onPress={() => router.push("/stan-eval")}
+				/>
+			)}
 			{highlights.length > 0 && (
 				<ActionTile
 					icon="bookmark-outline"

@@ -9,6 +9,7 @@ import { checkHandbookReferences } from "./checkHandbookReferences";
 import { checkProcedure } from "./checkProcedure";
 import { checkQuestions } from "./checkQuestions";
 import { checkRuleCitations } from "./checkRuleCitations";
+import { compileStanEval } from "./compileStanEval";
 import { createContext } from "./context";
 import { readChecklists } from "./readChecklists";
 import { readEditions } from "./readEditions";
@@ -46,6 +47,7 @@ export function compileSchool(
 		checklists: checklists.map(({ checklist }) => checklist),
 		riskItems: readRiskItems(problems),
 		pictures: readPictures(guide, problems),
+		stanEval: compileStanEval(guide, context),
 		questions: guide.flatMap(({ questions }) => questions),
 	};
 }

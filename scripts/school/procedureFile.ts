@@ -41,6 +41,15 @@ const question = z
 	)
 	.refine(({ wrong }) => wrong.length !== 1, "give at least two wrong choices");
 
+export const rulesSchema = listOf(
+	z
+		.string()
+		.regex(
+			/^((14|49) CFR \d+(\.\d+[a-z]?(\(\w+\))*)?|AIM \d+-\d+-\d+)$/,
+			'use a citation such as "14 CFR 91.103(a)" or "AIM 4-3-3"',
+		),
+);
+
 export const procedureFileSchema = z.strictObject({
 	title: textSchema,
 	phase: z.enum(phases),
@@ -67,14 +76,7 @@ export const procedureFileSchema = z.strictObject({
 			page: z.string().regex(/^\d+-\d+$/, "use the printed page, such as 6-3"),
 		}),
 	),
-	rules: listOf(
-		z
-			.string()
-			.regex(
-				/^((14|49) CFR \d+(\.\d+[a-z]?(\(\w+\))*)?|AIM \d+-\d+-\d+)$/,
-				'use a citation such as "14 CFR 91.103(a)" or "AIM 4-3-3"',
-			),
-	),
+	rules: rulesSchema,
 	pictures: listOf(textSchema),
 	diagram: z.enum(diagrams).optional(),
 	questions: listOf(question),

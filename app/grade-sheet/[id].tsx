@@ -1,0 +1,17 @@
+import { Stack, useLocalSearchParams } from "expo-router";
+import { lazy } from "react";
+import InstructorOnly from "@/components/shell/InstructorOnly";
+import { stanEvalText } from "@/i18n/stanEval";
+
+// Keeps expo-audio out of the main bundle.
+const GradeSheetPage = lazy(() => import("@/components/stan-eval/GradeSheetPage"));
+
+export default function GradeSheetRoute() {
+	const { id, maneuver } = useLocalSearchParams<{ id: string; maneuver?: string }>();
+	return (
+		<InstructorOnly>
+			<Stack.Screen options={{ title: stanEvalText.sheet }} />
+			<GradeSheetPage id={id} maneuverId={maneuver?.toString()} />
+		</InstructorOnly>
+	);
+}
