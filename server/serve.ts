@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { serve } from "@hono/node-server";
 import { millisecondsInHour } from "date-fns/constants";
 import { createApp, type Log } from "./app";
@@ -25,10 +26,22 @@ async function drain(server: Server): Promise<void> {
 	clearTimeout(cutOff);
 }
 
+/**
+ * Starts one request for each turn of the event loop. Node accepts one connection a turn, so in a
+ * rush the callers who are already connected would otherwise keep the rest waiting to the end.
+ */
+function inArrivalOrder<Input extends unknown[], Output>(handle: (...input: Input) => Output) {
+	let line: Promise<void> = Promise.resolve();
+	return (...input: Input) => {
+		line = line.then(() => nextTurn());
+		return line.then(() => handle(...input));
+	};
+}
+
 export async function startServer(settings: Settings, log: Log): Promise<RunningServer> {
 	const db = await openDatabase(settings);
 	const server = serve({
-		fetch: createApp({ db, settings, log }).fetch,
+		fetch: inArrivalOrder(createApp({ db, settings, log }).fetch),
 		hostname: settings.HOST,
 		port: settings.PORT,
 		serverOptions: { keepAliveTimeout: KEEP_ALIVE_MS },

@@ -28,5 +28,6 @@ export function supersedes(incoming: Version, held: Version | undefined): boolea
 	if (!held) return true;
 	if (incoming.updatedAt !== held.updatedAt) return incoming.updatedAt > held.updatedAt;
 	if (incoming.deleted || held.deleted) return !held.deleted;
+	if (JSON.stringify(incoming.data) === JSON.stringify(held.data)) return false;
 	return canonical(incoming.data) > canonical(held.data);
 }

@@ -19,6 +19,7 @@ export function readRoster(file: string, problems: Problems): (Member & { place:
 	if (columns.some((column) => /^password$/i.test(column))) {
 		problems.error(header, "remove the password column: each account gets a random password");
 	}
+	if (columns.length > 0 && rows.length === 0) problems.error(header, "the roster has no rows");
 	if (rows.length > LONGEST_ROSTER) {
 		problems.error({ file }, `the roster has over ${LONGEST_ROSTER} rows`);
 		return [];
