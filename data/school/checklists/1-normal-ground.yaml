@@ -50,7 +50,10 @@ checklists:
             response: Read
           - id: lights
             step: master
-            challenge: Lights, pitot heat and stall warning
+            challenge:
+              - when: { wing: high }
+                text: Lights and pitot heat
+              - text: Lights, pitot heat and stall warning
             response: Tested
           - id: master-off
             step: master
@@ -81,6 +84,11 @@ checklists:
             step: surfaces
             challenge: Frost, ice and snow
             response: All removed
+          - id: stall-horn
+            step: stall-horn
+            when: { wing: high }
+            challenge: Stall warning opening
+            response: Clear; horn sounds with suction
           - id: tail
             step: tail
             challenge:
@@ -142,6 +150,7 @@ checklists:
             challenge: Last look
             response: Taken from a distance
           - id: flaps-up
+            step: last-look
             when: { flapControl: manual }
             challenge: Flaps
             response: Up before anyone steps on the right one
@@ -169,7 +178,7 @@ checklists:
           - id: briefing
             step: exits
             challenge: Passenger briefing
-            response: Exits, extinguisher, propeller and quiet times
+            response: Belts, exits, extinguisher, propeller, emergencies and quiet times
           - id: exchange
             step: exchange
             challenge: Pilot in command and exchange of controls
@@ -341,6 +350,14 @@ checklists:
       - title: Taxi
         procedure: taxi
         items:
+          - id: weather
+            step: weather
+            challenge: Weather and altimeter
+            response: Received and set
+          - id: transponder
+            step: weather
+            challenge: Transponder
+            response: Code set, reporting altitude
           - id: clearance
             step: clearance
             challenge: Taxi route

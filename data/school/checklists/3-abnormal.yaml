@@ -262,6 +262,7 @@ checklists:
             step: reset
             challenge: Alternator
             response: Off, then on, once only
+            note: Some handbooks call for the radios off first, and for both sides of the master switch.
       - title: If it does not stay on line
         procedure: alternator-failure
         items:

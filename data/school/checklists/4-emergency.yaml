@@ -191,7 +191,10 @@ checklists:
             step: flaps
             memory: true
             challenge: Airspeed
-            response: "{Vapp}"
+            response:
+              - when: { flapControl: electric }
+                text: Upper half of {Vapp}
+              - text: "{Vapp}"
           - id: master
             step: master
             memory: true
@@ -208,8 +211,14 @@ checklists:
           - id: door
             step: land
             memory: true
-            challenge: Door
-            response: Unlatch
+            challenge:
+              - when: { doors: one }
+                text: Door
+              - text: Doors
+            response:
+              - when: { doors: one }
+                text: Unlatch, unless the handbook says otherwise
+              - text: Unlatch
           - id: land
             step: land
             memory: true
@@ -395,6 +404,11 @@ checklists:
             memory: true
             challenge: Field
             response: Choose one well within reach
+          - id: propeller
+            step: propeller
+            when: { prop: constant-speed }
+            challenge: Propeller control
+            response: Full decrease, if you need more distance
           - id: squawk
             step: mayday
             challenge: Transponder
@@ -466,7 +480,10 @@ checklists:
           - id: final
             step: flaps
             challenge: Final approach
-            response: "{Vapp}"
+            response:
+              - when: { flapControl: electric }
+                text: Upper half of {Vapp}
+              - text: "{Vapp}"
           - id: master
             step: master
             memory: true
@@ -579,7 +596,7 @@ checklists:
             memory: true
             challenge: Electric fuel pump
             response: Off
-      - title: If the fire lasts more than a few seconds
+      - title: Once the fire is out, or after a few seconds
         procedure: engine-fire-during-start
         items:
           - id: stop
@@ -612,7 +629,7 @@ checklists:
           - id: call
             step: fight
             challenge: Fire service
-            response: Call
+            response: Call, if it still burns
           - id: fight
             step: fight
             challenge: Extinguisher
@@ -814,11 +831,10 @@ checklists:
             step: land
             when: { gear: retractable }
             challenge: Gear, with the master off
-            response: Emergency lever, below {VgearEmergency}
-            note: Put the gear selector down first. The gear lights will be dark.
+            response: Selector down, then emergency lever, below {VgearEmergency}
+            note: The gear lights will be dark.
           - id: final
             step: land
-            when: { gear: fixed }
             challenge: Final approach
             response:
               - when: { flapControl: electric }
@@ -827,7 +843,11 @@ checklists:
             note:
               - when: { flapControl: electric }
                 text: The flaps will not move with the master off.
-              - text: The flaps work with the master off.
+              - text: With the master off the flaps work, but the stall warning does not.
+          - id: report
+            step: report
+            challenge: School, and NTSB after a fire
+            response: Notify at once
 
   - id: carbon-monoxide
     title: Carbon monoxide
@@ -957,7 +977,7 @@ checklists:
             step: dive
             memory: true
             challenge: Flaps
-            response: Up
+            response: Up, before the speed passes {Vfe}
           - id: power
             step: after
             challenge: Power

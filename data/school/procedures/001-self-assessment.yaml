@@ -14,7 +14,11 @@ steps:
     text: Do not fly within 8 hours of a drink, with an alcohol concentration of 0.04 or more, or while affected by alcohol or any drug.
     why: A hangover impairs you after the alcohol has gone, and many cold and allergy remedies sedate.
   - id: currency
-    text: Check your recency. To act as pilot in command you need a flight review within 24 calendar months, or as a student a current solo endorsement. Passengers need three takeoffs and landings within 90 days in the category and class, to a full stop at night for night flight.
+    text: Check your recency. To act as pilot in command you need a flight review within 24 calendar months. A student needs instead a solo endorsement for the make and model within 90 days, and may carry no passenger.
+  - id: carrying
+    text: To carry anyone, you need three takeoffs and landings within 90 days in the category and class. From an hour after sunset to an hour before sunrise, they must have been made in those hours, with each landing to a full stop.
+  - id: papers
+    text: Carry your pilot certificate, photo identification and proof of a current medical qualification. On a solo cross-country, a student also carries the endorsed logbook.
   - id: aircraft
     text: Ask whether the airplane suits the trip. It holds {usableFuel} of usable fuel and the school plans on {fuelBurn}. The legal VFR reserve is 30 minutes by day and 45 at night; plan to land with an hour.
   - id: environment
@@ -39,7 +43,18 @@ acs: [PA.I.H, CA.I.H]
 handbooks:
   - { book: PHAK, section: The PAVE Checklist, page: 2-8 }
   - { book: PHAK, section: Hazardous Attitudes and Antidotes, page: 2-5 }
-rules: [14 CFR 91.17(a), 14 CFR 61.53, 14 CFR 61.56(c), 14 CFR 61.57, 14 CFR 91.151(a), AIM 8-1-1]
+rules:
+  [
+    14 CFR 91.17(a),
+    14 CFR 61.3,
+    14 CFR 61.53,
+    14 CFR 61.56(c),
+    14 CFR 61.57,
+    14 CFR 61.87(n),
+    14 CFR 61.89(a),
+    14 CFR 91.151(a),
+    AIM 8-1-1,
+  ]
 questions:
   - id: imsafe
     step: imsafe

@@ -14,14 +14,17 @@ steps:
   - id: hundred
     text: Check the 100-hour inspection if the airplane carries people for hire or is provided for paid instruction. It may be overrun by up to 10 hours only to reach the place of inspection, and the excess counts toward the next 100.
   - id: avionics
-    text: Check the transponder test within 24 calendar months, the ELT inspection within 12, and the ELT battery date. For IFR, add the altimeter and static test within 24 calendar months and, to navigate by VOR, a VOR check within 30 days.
+    text: Check the transponder test within 24 calendar months, the ELT inspection within 12 calendar months, and the ELT battery date. For IFR, add the altimeter and static test within 24 calendar months and, to navigate by VOR, a VOR check within 30 days.
   - id: required
     text: If something does not work and there is no minimum equipment list, ask whether it is required by the day VFR type certification rules, the airplane's equipment list, 91.205 or another operating rule, or an airworthiness directive. If any requires it, do not fly.
   - id: equipment
     text:
-      - when: { prop: constant-speed, gear: retractable }
-        text: Know the day VFR list in 91.205(b). In this airplane it includes the manifold pressure gauge and the landing gear position indicator.
-      - text: Know the day VFR list in 91.205(b). Its engine instruments here are the tachometer, oil pressure, oil temperature and a fuel gauge for each tank.
+      - when: { gear: retractable }
+        text: Know the day VFR list in 91.205(b). Besides the airspeed indicator, altimeter and compass, its gauges here are the tachometer, oil pressure, oil temperature, a fuel gauge for each tank and the landing gear position indicator.
+      - text: Know the day VFR list in 91.205(b). Besides the airspeed indicator, altimeter and compass, its gauges here are the tachometer, oil pressure, oil temperature and a fuel gauge for each tank.
+    why:
+      - when: { prop: constant-speed }
+        text: That rule asks for a manifold pressure gauge only with an altitude engine, such as a turbocharged one. You still cannot fly without it, since the airplane's own equipment list requires it.
   - id: placard
     text: If it is not required, have it removed or deactivated and placarded "Inoperative", with any maintenance recorded. Then decide that its loss is no hazard to this flight.
   - id: permit
@@ -78,8 +81,8 @@ questions:
     step: equipment
     prompt: Besides the tachometer, which engine and system indicators does 91.205 require in this airplane by day?
     answer:
-      - when: { prop: constant-speed, gear: retractable }
-        text: Oil pressure, oil temperature, fuel gauges, manifold pressure and gear position
+      - when: { gear: retractable }
+        text: Oil pressure, oil temperature, fuel gauges and gear position
       - text: Oil pressure, oil temperature and fuel gauges
   - id: inoperative
     step: placard

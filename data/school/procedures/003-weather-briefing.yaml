@@ -16,6 +16,8 @@ steps:
     text: Read METARs, pilot reports and radar along the route. A ceiling is the lowest broken or overcast layer, or the vertical visibility. A closing temperature and dew point spread warns of fog.
   - id: forecast
     text: Read TAFs and the graphical forecasts from an hour before departure to an hour after arrival. Note the freezing level, and plan to stay 20 miles from severe thunderstorms.
+  - id: minimums
+    text: Compare the ceilings and visibility with your own minimums and with those of the airspace. In Class C, D and E below 10,000 ft MSL, VFR needs 3 statute miles, and 500 ft below, 1,000 ft above and 2,000 ft to the side of cloud.
   - id: winds
     text: Apply the winds aloft to a cruise speed of {cruiseSpeed} and recompute time and fuel. Written winds are true; the tower and ATIS give magnetic.
   - id: surface

@@ -13,7 +13,7 @@ steps:
   - id: limit
     text: Confirm that takeoff weight is no more than {maxWeight}, and that each baggage area is within its own limit.
   - id: balance
-    text: Multiply each weight by its arm, add the moments and divide by the total weight. Plot that center of gravity on the envelope, for takeoff and again for landing.
+    text: Multiply each weight by its arm, add the moments and divide by the total weight. Plot that center of gravity on the envelope, for takeoff and again for landing. If either point is outside, move or remove load and work it again.
     why: An aft center of gravity reduces stability and can make a stall or spin unrecoverable. A forward one raises the stall speed and makes the flare harder.
   - id: category
     text:

@@ -14,7 +14,10 @@ steps:
     text: Confirm the gear selector is down before the master switch goes on, then look for three green lights.
     why: Only a squat switch stands between a raised selector and a retraction on the ramp.
   - id: master
-    text: With the master on, read the fuel gauges and test the lights, pitot heat and stall warning. Then turn the master off.
+    text:
+      - when: { wing: high }
+        text: With the master on, read the fuel gauges and test the lights and pitot heat. Then turn the master off.
+      - text: With the master on, read the fuel gauges, test the lights and pitot heat, and lift the stall warning vane to hear it sound. Then turn the master off.
   - id: flaps
     text:
       - when: { flapControl: manual }
@@ -23,6 +26,10 @@ steps:
   - id: surfaces
     text: Walk around the wings and tail. Check skin, hinges, fasteners and free movement, and that the pitot opening, static ports and fuel vents are clear. Remove all frost, ice and snow.
     why: Even thin frost spoils the airflow, so the wing stalls sooner.
+  - id: stall-horn
+    when: { wing: high }
+    text: Check that the stall warning opening in the left wing is clear, and test the horn with gentle suction.
+    why: This horn works on airflow alone, so the master switch tells you nothing about it.
   - id: tail
     text:
       - when: { pitchControl: stabilator }
@@ -45,7 +52,10 @@ steps:
         text: Check tires, brakes and struts, then the wheel wells, doors, downlocks, switches and hydraulic lines.
       - text: Check the tires for wear and inflation, the brakes for pad thickness and leaks, and strut extension.
   - id: last-look
-    text: Remove tie-downs, chocks, covers and the tow bar, latch the baggage door, and stand back for one last look.
+    text:
+      - when: { flapControl: manual }
+        text: Remove tie-downs, chocks, covers and the tow bar, latch the baggage door, and stand back for one last look. Raise the flaps before anyone steps on the right one.
+      - text: Remove tie-downs, chocks, covers and the tow bar, latch the baggage door, and stand back for one last look.
 tolerances:
   private:
     - Inspect by the checklist, and confirm that the airplane is airworthy and safe to fly.

@@ -22,6 +22,8 @@ steps:
     why: After an accident you may be unable to help.
   - id: equipment
     text: Point out the vents, sick bags and fire extinguisher. Tell passengers to stay off the controls and, on the ground, to leave toward the tail, away from the propeller.
+  - id: emergencies
+    text: "Say what they must do in an emergency landing: tighten the harness, unlatch a door only when you ask, and get out and upwind as soon as the airplane stops."
   - id: sterile
     text: Ask for quiet during taxi, takeoff and landing, except to point out traffic or anything that seems wrong. Invite questions.
   - id: exchange
@@ -47,7 +49,7 @@ tolerances:
 errors:
   - Letting go of the controls before the other pilot confirms.
   - Describing the door latch without having the passenger try it.
-  - Leaving the tablet or checklist in a bag on the back.
+  - Leaving the tablet or checklist in a bag in the back.
 acs: [PA.II.B, CA.II.B]
 handbooks:
   - { book: AFH, section: Ground Operations, page: 2-14 }

@@ -28,7 +28,10 @@ steps:
   - when: { induction: injected }
     steps:
       - id: cold
-        text: "Cold: prime with the pump and mixture as the handbook lists, return the mixture to cutoff and crank. Advance the mixture as it fires."
+        text:
+          - when: { pump: priming }
+            text: "Cold: prime with the pump and mixture as the handbook lists, return the mixture to cutoff, turn the electric fuel pump off and crank. Advance the mixture as it fires."
+          - text: "Cold: prime with the pump and mixture as the handbook lists, return the mixture to cutoff and crank. Advance the mixture as it fires."
       - id: hot
         text: "Hot: do not prime at first. Crank with the mixture at cutoff and the throttle slightly open, and advance the mixture as it fires."
         why: Heat boils the fuel in the injector lines after shutdown, so the engine may stumble until the vapor clears.

@@ -7,8 +7,10 @@ setup:
   - Airport diagram in view, with the route and hot spots marked.
   - Program the avionics before you move.
 steps:
+  - id: weather
+    text: Copy the ATIS or automated weather, set the altimeter, and have the transponder reporting altitude before you move.
   - id: clearance
-    text: Write down the taxi clearance and read back the runway and every hold-short instruction. Without a tower, announce your route.
+    text: Write down the taxi clearance and read back the runway assignment, any clearance onto a runway and every hold-short instruction. Without a tower, announce your route.
   - id: brakes
     text: Roll forward, close the throttle and test the brakes, on both sides if two pilots are aboard.
   - id: speed
@@ -69,7 +71,7 @@ questions:
   - id: readback
     step: clearance
     prompt: Which parts of a taxi clearance must you always read back?
-    answer: The runway and every hold-short instruction
+    answer: The runway assignment, any clearance onto a runway and every hold-short instruction
   - id: lost
     step: lost
     prompt: You lose track of your position on a taxiway at a towered airport. What do you do?

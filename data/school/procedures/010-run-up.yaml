@@ -25,7 +25,7 @@ steps:
   - id: power
     text: With the engine warm, set {runupRpm}.
   - id: magnetos
-    text: Run on each magneto in turn, returning to both between them. Accept a smooth drop of no more than {magDrop}, with no more than {magDifference} between the two.
+    text: Run on each magneto in turn, returning the key to BOTH after each. Accept a smooth drop of no more than {magDrop}, with no more than {magDifference} between the two.
     why: No drop at all suggests a broken ground wire, which leaves a magneto live, or wrong timing.
   - id: rough
     text: If one magneto runs rough, try the handbook's leaning procedure for a fouled plug and test again. If it still fails, taxi back.
@@ -45,6 +45,8 @@ steps:
     text: Close the throttle to check a steady idle, then set {groundRpm}.
   - id: configure
     text:
+      - when: { pump: takeoff-landing, primer: hand }
+        text: Turn the electric fuel pump on, set trim and flaps for takeoff, and confirm the primer locked.
       - when: { pump: takeoff-landing }
         text: Turn the electric fuel pump on, and set trim and flaps for takeoff.
       - when: { pump: priming }
@@ -106,6 +108,8 @@ questions:
     step: configure
     prompt: After the run-up, what do you set or confirm besides trim and flaps?
     answer:
+      - when: { pump: takeoff-landing, primer: hand }
+        text: Electric fuel pump on and primer locked
       - when: { pump: takeoff-landing }
         text: Electric fuel pump on
       - when: { pump: priming }

@@ -10,7 +10,10 @@ steps:
   - id: runway
     text: State the kind of takeoff, the runway, its length against the distance you need, and the wind.
   - id: speeds
-    text: State the speeds. For a normal takeoff, rotate at {Vr} and climb at {Vy}. Best glide is {Vg}.
+    text:
+      - when: { gear: retractable }
+        text: State the speeds. For a normal takeoff, rotate at {Vr}, climb at {VyGearDown} until the gear is retracted and then at {Vy}. Best glide is {Vg}.
+      - text: State the speeds. For a normal takeoff, rotate at {Vr} and climb at {Vy}. Best glide is {Vg}.
   - id: reject-point
     text: Name a reject point that you can see. Expect 70% of liftoff speed by the runway's midpoint at the very latest.
     why: On a long runway, or with obstacles ahead, you should have it much sooner.
@@ -51,7 +54,7 @@ questions:
     typed: true
   - id: pair
     step: speeds
-    prompt: Which rotation and climb speeds do you brief for a normal takeoff?
+    prompt: For a normal takeoff, which speeds do you brief for rotation and for the best rate of climb once clean?
     answer: "{Vr}, then {Vy}"
     wrong:
       - "{Vr-10}, then {Vy}"

@@ -10,7 +10,7 @@ steps:
   - id: atis
     text: Copy the ATIS and set the altimeter.
   - id: call
-    text: Call ground with who you are calling, who you are, where you are and what you want, and the ATIS letter.
+    text: Call ground with who you are calling, who you are, where you are and what you want, and the ATIS letter. A solo student adds "student pilot" to the first call to each controller.
   - id: readback
     text: Read back runway assignments, hold-short instructions and takeoff and landing clearances, with your call sign. If in doubt, say "say again"; if you cannot comply safely, say "unable".
   - id: takeoff
@@ -18,6 +18,8 @@ steps:
   - id: inbound
     text: Inbound, copy the ATIS and call about 15 miles out. Enter Class D only after the controller answers with your call sign.
     why: '"Aircraft calling, stand by" does not establish communication; your call sign and "stand by" does.'
+  - id: landing
+    text: Fly the entry that the tower gives, and land only when cleared. Without a clearance on short final, ask for it or go around. A student declines any clearance to land and hold short.
   - id: exit
     text: After landing, taxi wholly past the holding marking, and change to ground when told to.
   - id: failure
@@ -41,7 +43,18 @@ acs: [PA.III.A, CA.III.A]
 handbooks:
   - { book: PHAK, section: Using Proper Radio Procedures, page: 14-22 }
   - { book: PHAK, section: Towered Airport, page: 14-2 }
-rules: [14 CFR 91.123, 14 CFR 91.125, 14 CFR 91.129, AIM 4-3-2, AIM 4-2-13, AIM 4-3-13, AIM 4-3-21]
+rules:
+  [
+    14 CFR 91.123,
+    14 CFR 91.125,
+    14 CFR 91.129,
+    AIM 4-3-2,
+    AIM 4-2-4,
+    AIM 4-2-13,
+    AIM 4-3-11,
+    AIM 4-3-13,
+    AIM 4-3-21,
+  ]
 pictures:
   - phak-25-14-42-light-gun-signals.png
 questions:

@@ -13,7 +13,7 @@ steps:
   - id: runway
     text: Choose the runway from the wind and the traffic. Make all turns left unless right traffic is published or shown.
   - id: entry
-    text: Reach pattern altitude before you join, at {Vdownwind}, and enter at 45° to the downwind, abeam midfield.
+    text: Be level at pattern altitude and {Vdownwind} before you join, and enter at 45° to the downwind, abeam midfield.
     why: A descending entry hides the traffic beneath you.
   - id: crossing
     text: From the far side, cross midfield at least 500 ft above pattern altitude, go about 2 miles clear, descend, and then turn back to join on the 45. Turbine traffic may be at 1,500 ft AGL.
@@ -44,7 +44,7 @@ errors:
   - Taking a quiet frequency for an empty pattern.
   - Asking "any traffic please advise".
   - Flying a straight-in approach that disrupts the pattern.
-acs: [PA.III.A, PA.III.B, AI.VI.B]
+acs: [PA.III.A, PA.III.B, CA.III.A, CA.III.B, AI.VI.B]
 handbooks:
   - { book: AFH, section: Non-Towered Airports, page: 8-4 }
   - { book: AFH, section: Safety Considerations, page: 8-5 }

@@ -8,7 +8,7 @@ setup:
   - You need a working two-way radio and an altitude-reporting transponder.
 steps:
   - id: training
-    text: Complete the FAA's special awareness course before flying VFR as pilot in command within 60 NM of the DCA VOR/DME. That covers every school base, and solo students too.
+    text: Complete the FAA's special awareness course before flying VFR as pilot in command within 60 NM of the DCA VOR/DME. That covers every school base, and solo students too. Keep its certificate, which you must show on request.
   - id: position
     text:
       - when: { base: [KHEF, KJYO] }
@@ -32,11 +32,13 @@ steps:
     text: Stay out of Class B unless you hear a clearance into it, and stay out of the Flight Restricted Zone, about 13 to 15 NM around DCA.
     why: An SFRA code is not a clearance into either.
   - id: towered
-    text: For pattern work with an operating tower, ask to remain in the pattern, squawk 1234 unless given another code, and stay in contact. Monitor 121.5 if able.
+    text: For pattern work with an operating tower, ask to remain in the pattern, squawk 1234 unless given another code, and stay in contact. If the airplane is equipped for it, you must also monitor 121.5.
   - id: non-towered
-    text: For pattern work without an operating tower, file an SFRA plan for it, get and squawk a discrete code, announce on the CTAF and monitor 121.5 if able.
+    text: For pattern work without an operating tower, file an SFRA plan for it, get and squawk a discrete code, announce on the CTAF and, if the airplane is equipped for it, monitor 121.5.
+  - id: leave-pattern
+    text: Before you leave the pattern, meet the rules for any other flight, with its SFRA plan, a discrete code and contact with ATC.
   - id: intercept
-    text: If you are intercepted, follow the interceptor and call on 121.5. If red and green warning lights are aimed at you, turn away from the center of the zone and call ATC at once.
+    text: If you are intercepted, follow the interceptor and call on 121.5. If alternating red and green lights are aimed at you, tell ATC at once. If you are not in contact, turn directly away from the center of the SFRA and call on 121.5.
 tolerances:
   private:
     - Identify the special flight rules area and meet each of its requirements.

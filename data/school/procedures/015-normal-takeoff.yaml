@@ -23,7 +23,7 @@ steps:
     when: { prop: constant-speed }
     text: Confirm propeller control full forward and alternate air closed.
   - id: line-up
-    text: Get the takeoff clearance or announce the departure, look along final and the runway, then line up and check the runway number against the heading.
+    text: Get the takeoff clearance or announce the departure, look along final and the runway, then line up with the whole runway ahead. Check its number against the heading, read the windsock and hold aileron into any crosswind.
   - id: power
     text: With your heels on the floor, advance smoothly to full throttle and hold the centerline with right rudder.
     why: Torque, slipstream and P-factor all pull the nose left, most of all at high power and low speed.
@@ -45,7 +45,7 @@ steps:
     when: { pump: takeoff-landing }
     text: Above 1,000 ft AGL, if leaving the pattern, turn the electric fuel pump off and check that fuel pressure holds.
   - id: checklist
-    text: At a safe height, complete the climb checklist. Lower the nose now and then to look for traffic.
+    text: At a safe height, complete the climb checklist and follow any noise abatement procedure. Lower the nose now and then to look for traffic.
 tolerances:
   private:
     - Hold Vy, {Vy}, within +10/−5 knots to a safe maneuvering altitude.
@@ -75,7 +75,7 @@ questions:
     typed: true
   - id: climb-speed
     step: climb
-    prompt: You are airborne and clean after a normal takeoff, with no obstacle ahead. What speed do you pitch for?
+    prompt: You are airborne and clean after a normal takeoff, with no obstacle ahead. What speed gives the best rate of climb?
     answer: "{Vy}"
     wrong: ["{Vx}", "{Vy+6}", "{Vy-5}"]
   - id: fuel-setting

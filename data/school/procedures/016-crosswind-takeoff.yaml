@@ -28,7 +28,7 @@ steps:
   - id: ease
     text: As the ailerons take effect, ease off to just enough to hold the upwind wing down.
   - id: rotate
-    text: Keep the airplane on the ground until slightly above the normal {Vr}, then lift off positively.
+    text: Keep the airplane on the ground until slightly above the normal rotation speed of {Vr}, then lift off positively.
     why: Settling back while drifting puts a side load on the wheels.
   - id: crab
     text: Once clear of the runway, make a coordinated turn into the wind, level the wings and center the ball.
@@ -85,7 +85,7 @@ questions:
     prompt: In a crosswind, when do you lift off?
     answer: Slightly above {Vr}
     wrong:
-      - Slightly below {Vr-5}
+      - Slightly below {Vr}
       - As soon as you pass {Vs0}
   - id: crab
     step: crab

@@ -8,7 +8,7 @@ setup:
   - Practice only with an instructor, on a long runway, after telling the tower or traffic.
 steps:
   - id: decide
-    text: Reject for low power, roughness, a bad gauge, no airspeed, an open door, smoke, loss of direction or anything on the runway. Reject too if you reach your point without the speed you briefed; rotation is at {Vr}.
+    text: While there is runway to stop on, reject for low power, roughness, a bad gauge, no airspeed, an open door, smoke, loss of direction or anything on the runway. Reject too if you reach your point without the speed you briefed; rotation is at {Vr}.
   - id: throttle
     memory: true
     text: Close the throttle.
@@ -18,7 +18,7 @@ steps:
     text: Keep straight with rudder, with aileron into the wind. If just airborne with runway ahead, lower the nose and land first.
   - id: brake
     memory: true
-    text: Brake firmly without skidding, easing the wheel back as you slow.
+    text: Brake firmly, easing the wheel back as you slow. If a tire skids, ease the brakes and reapply them.
     why: A locked wheel stops less well, cannot steer and may burst its tire.
   - id: flaps
     text:
@@ -50,7 +50,7 @@ errors:
   - Braking with power still on.
   - Using the radio before the airplane is under control.
   - Reopening the throttle after deciding to stop.
-acs: [PA.IV.A]
+acs: [PA.IV.A, CA.IV.A]
 handbooks:
   - { book: AFH, section: Rejected Takeoff/Engine Failure, page: 6-14 }
 rules: [14 CFR 91.3]

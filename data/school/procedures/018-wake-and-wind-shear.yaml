@@ -13,7 +13,7 @@ steps:
     text: Take most care in a light quartering tailwind.
     why: It holds the upwind vortex on the runway and carries the wake forward into the touchdown zone.
   - id: depart
-    text: Departing behind a larger aircraft, lift off before its rotation point and turn upwind, clear of its path. If you cannot stay above or clear, wait.
+    text: Departing behind a larger aircraft, lift off before its rotation point and stay above its climb path until you can turn upwind, clear of it. If you cannot stay above or clear, wait.
     why: A trainer cannot outclimb a jet.
   - id: land
     text: Landing behind a larger arrival, stay at or above its path and touch down beyond its touchdown point. Behind a larger departure, touch down well before its rotation point.
@@ -23,7 +23,7 @@ steps:
     text: Expect shear near thunderstorms, virga, fronts and strong inversions, and downwind of ridges and buildings. Do not take off or land with a storm near the field or a microburst alert.
     why: A sudden gain in airspeed can be the first edge of a microburst, with a downdraft and tailwind to follow.
   - id: gusts
-    text: In gusts, add half the gust factor to the final approach speed of {Vapp}.
+    text: In gusts, add half the gust factor to the final approach speed of {Vapp}. The gust factor is the peak gust less the steady wind.
   - id: escape
     text: If speed or sink rate changes sharply near the ground, apply full power, level the wings and pitch to climb, easing off at any stall warning. Clean up only once climbing away, then hold {Vy}.
   - id: report

@@ -15,12 +15,15 @@ steps:
   - id: enter
     text:
       - when: { prop: constant-speed }
-        text: Raise the nose to the climb attitude and set {climbPower}, propeller first and then throttle.
+        text: Raise the nose to the climb attitude and set {climbPower}, propeller first and then throttle. To clear an obstacle, or for the handbook's best rate, use takeoff power instead.
       - text: Raise the nose to the climb attitude and apply {climbPower}.
   - id: rudder
     text: Add right rudder as the speed falls, to hold the heading with the wings level and the ball centered.
   - id: trim
     text: Let the speed settle, correct it with a small change of pitch, and trim.
+  - id: turns
+    text: Keep a climbing turn shallow, and lower the nose a little to hold the speed.
+    why: Bank takes lift from the climb and raises the stall speed.
   - id: monitor
     text: Every 500 ft, lower the nose or turn gently to look ahead. If the oil temperature nears its limit, climb faster and enrich the mixture.
   - id: lead
@@ -35,7 +38,7 @@ tolerances:
   private:
     - Enter, hold and leave a coordinated climb at a constant airspeed, in trim.
   cfi:
-    - Enter, hold and leave a coordinated climb at a constant airspeed, in trim.
+    - Enter, hold and level off from straight climbs and climbing turns while explaining them, and correct a learner's common errors.
 errors:
   - Chasing the airspeed needle.
   - Holding the heading with right aileron instead of rudder.

@@ -28,7 +28,7 @@ tolerances:
   private:
     - Hold altitude and heading by outside references, coordinated and in trim.
   cfi:
-    - Hold altitude and heading by outside references, coordinated and in trim.
+    - Establish and hold straight-and-level flight while explaining it, and correct a learner's common errors.
 errors:
   - Sighting over the center of the cowling instead of straight ahead.
   - Flying one wing low and holding the heading with rudder.

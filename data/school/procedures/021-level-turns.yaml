@@ -11,26 +11,27 @@ steps:
     text:
       - when: { wing: high }
         text: Lift the inside wing and look beneath it before you turn.
-      - text: Look across the other side, then above and behind the inside wing, before you turn.
+      - text: Before you turn, look to the outside, which the rising wing will hide, and then all through the turn.
   - id: roll
     text: Roll in with aileron and rudder together, in the same direction.
     why: The rising wing makes more drag and pulls the nose away from the turn. Rudder cancels this adverse yaw.
   - id: hold
     text: At the bank you want, bring the ailerons near neutral and ease off the rudder.
+    why: A medium bank stays where you put it. A shallow one tends to level itself, and a steep one to steepen.
   - id: pitch
     text: Add enough back pressure to hold the nose on its line along the horizon.
     why: Part of the lift now turns the airplane, so the wing must make more to hold altitude.
   - id: ball
     text: Keep the ball centered by pressing the pedal on its side. A ball to the inside is a slip; a ball to the outside is a skid.
   - id: stall
-    text: "Remember that bank in a level turn raises the stall speed above the wings-level {Vs1}: by about 7% at 30° and 19% at 45°."
+    text: "Allow for a higher stall speed: it is {Vs1} clean with the wings level, and about 7% more at 30° of bank and 19% more at 45°."
   - id: rollout
     text: Lead the rollout by half the bank angle. Use aileron and rudder together and release the back pressure as the wings level.
 tolerances:
   private:
     - Clear the area, then enter, hold and leave a coordinated level turn.
   cfi:
-    - Clear the area, then enter, hold and leave a coordinated level turn.
+    - Enter, hold and roll out of a level turn while explaining it, and correct a learner's common errors.
 errors:
   - Leaning away from the turn.
   - Climbing in right turns and descending in left ones, because the nose looks different from one seat.
@@ -74,4 +75,4 @@ questions:
     answer:
       - when: { wing: high }
         text: Lift the inside wing and look beneath it
-      - text: Look across the other side, then above and behind the inside wing
+      - text: Look to the outside, which the rising wing will hide, then all through the turn

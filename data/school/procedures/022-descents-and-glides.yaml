@@ -23,7 +23,7 @@ steps:
         text: At low power, ice forms easily and the exhaust has little heat to melt it.
       - text: This installation is less prone to ice, though not immune.
   - id: powered
-    text: For a powered descent, reduce power, lower the nose for about 500 ft/min and trim. Stay below {Vno} unless the air is smooth, and below maneuvering speed in turbulence.
+    text: For a powered descent, reduce power, lower the nose for about 500 ft/min and trim. Enter the yellow arc, which begins at {Vno}, only in smooth air, and stay below maneuvering speed in turbulence.
   - id: glide
     text: For a glide, close the throttle, hold altitude until the speed falls to {Vg}, then lower the nose to hold it and trim.
     why: Any other speed, faster or slower, shortens a still-air glide.
@@ -37,13 +37,13 @@ steps:
   - id: level
     text:
       - when: { induction: carburetor }
-        text: About 100 ft above the target, add power and raise the nose to level. Set carburetor heat off and {cruisePower}, then trim.
+        text: About 100 ft above the target, add power and raise the nose to level. Set {cruisePower}, turn carburetor heat off and trim.
       - text: About 100 ft above the target, add power and raise the nose to level. Set {cruisePower}, then trim.
 tolerances:
   private:
     - Enter, hold and leave a coordinated descent at a constant airspeed, in trim.
   cfi:
-    - Enter, hold and leave a coordinated descent at a constant airspeed, in trim.
+    - Enter, hold and level off from straight descents and descending turns while explaining them, and correct a learner's common errors.
 errors:
   - Raising the nose to stretch a glide.
   - Lowering the nose at once and wasting the spare speed.
@@ -62,7 +62,7 @@ questions:
     typed: true
   - id: rough
     step: powered
-    prompt: In a cruise descent, which speed may you exceed only in smooth air?
+    prompt: In a cruise descent, at what speed does the yellow arc, for smooth air only, begin?
     answer: "{Vno}"
     wrong:
       - "{Vne}"

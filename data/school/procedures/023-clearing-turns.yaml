@@ -19,8 +19,12 @@ steps:
       - text: Set the fuel selector to BOTH, and enrich the mixture.
   - id: cabin
     text: Check the engine gauges, tighten belts, stow loose items and turn on the landing light.
+  - id: autopilot
+    when: { autopilot: fitted }
+    text: Disconnect the autopilot.
+    why: Left engaged, it trims nose up to hold altitude as you slow, which works against a stall recovery.
   - id: speed
-    text: Slow to {Vmaneuver}, or less if maneuvering speed at today's weight is lower. That is {Va} at maximum weight, and {VaLighter}.
+    text: Slow to {Vmaneuver}, or less if maneuvering speed at today's weight is lower. Maneuvering speed is {Va} at maximum weight, falling to {VaLighter}.
   - id: call
     text: Announce your position, altitude and intentions on the practice area frequency.
   - id: turns
@@ -39,7 +43,7 @@ errors:
   - Turning without really looking.
   - Forgetting to look below before a stall.
   - Taking so long to set up that the area is no longer clear.
-acs: [PA.V.A, PA.VII.A, AI.X.A]
+acs: [PA.V.A, PA.VII.A, CA.V.A, CA.VII.A, AI.X.A]
 handbooks:
   - { book: AFH, section: Stall Training, page: 5-16 }
 rules: [14 CFR 91.113(b), 14 CFR 91.119, AIM 8-1-8]

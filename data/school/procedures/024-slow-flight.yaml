@@ -6,6 +6,7 @@ keywords:
 objective: Fly straight, turn, climb and descend just above the stall warning, without setting it off.
 setup:
   - Pre-maneuver check and clearing turns complete, high enough to finish no lower than 1,500 ft AGL.
+  - These steps use the landing configuration. An evaluator may ask for any other.
 steps:
   - id: reduce
     text:
@@ -31,10 +32,12 @@ steps:
   - id: maneuver
     text: Turn at a shallow bank with a little more power. Climb and descend by changing power at the same speed. If the warning sounds, lower the nose and add power at once.
   - id: recover
-    text: Recover with full power, lowering the nose to hold altitude. Retract the flaps to {flapsGoAround}, then the rest in stages as speed builds past {Vx}.
+    text: Recover with full power, lowering the nose to hold altitude, and retract the flaps to {flapsGoAround}.
   - id: gear-up
     when: { gear: retractable }
-    text: Raise the gear below {VloUp}.
+    text: Holding altitude and accelerating, raise the gear while still below {VloUp}.
+  - id: clean
+    text: As speed builds past {Vx}, retract the remaining flap in stages.
   - id: cruise
     text: Return to cruise at {cruisePower}, and trim.
 tolerances:

@@ -21,9 +21,9 @@ steps:
   - id: stall
     text: Raise the nose smoothly and hold it up with increasing back pressure, straight or at up to 20° of bank, with the ball centered. Expect the stall near {Vs0} with the wings level.
   - id: cues
-    text: "Call out the cues: soft controls, the warning and the buffet. Private applicants go on to the full stall; Commercial applicants recover at the first indication or the full stall, as asked."
+    text: "Call out the cues: soft controls, the warning and the buffet. Private applicants go on to the full stall; Commercial and CFI applicants recover at the first indication or the full stall, as asked."
   - id: unload
-    text: "Reduce the angle of attack: move the wheel forward until the warning and buffet stop."
+    text: "Reduce the angle of attack: move the wheel forward until the warning and buffet stop. Stop any yaw with rudder."
     why: Only a lower angle of attack ends a stall. Power just limits the height lost.
   - id: level
     text: Then level the wings with coordinated aileron and rudder.
@@ -49,7 +49,7 @@ tolerances:
     - Recover at the first indication or after a full stall, as asked, no lower than 1,500 ft AGL.
   cfi:
     - Heading ±10° if straight; in a turn, the assigned bank of no more than 20°, ±5°.
-    - Explain the cues and the recovery as you fly them.
+    - Recover at the first indication or after a full stall, as asked, no lower than 1,500 ft AGL, explaining the cues and the recovery.
 errors:
   - Adding power without lowering the nose.
   - Pulling up too soon, into a secondary stall.

@@ -14,6 +14,9 @@ steps:
       - when: { carbHeat: routine }
         text: Apply carburetor heat, set {abeamPower} and hold altitude as you slow.
       - text: Set {abeamPower} and hold altitude as you slow.
+  - id: gear
+    when: { gear: retractable }
+    text: For a takeoff stall, lower the gear below {VloDown} and confirm three green lights.
   - id: slow
     text:
       - when: { prop: constant-speed }
@@ -26,12 +29,12 @@ steps:
         text: Set carburetor heat off and apply full throttle, or an assigned setting of at least 65% power.
       - text: Apply full throttle, or an assigned setting of at least 65% power.
   - id: pitch
-    text: Raise the nose smoothly above the climb attitude and hold it, straight or at up to 20° of bank. Judge attitude by the wingtips. With power on, the stall comes a little below the power-off {Vs1}.
+    text: Raise the nose smoothly above the climb attitude and hold it, straight or at up to 20° of bank. Judge attitude by the wingtips. With power on, the stall comes a little below the clean, power-off stall speed of {Vs1}.
   - id: rudder
     text: Add right rudder as the speed falls, keeping the ball centered and the ailerons near neutral.
     why: A stall with yaw is how a spin begins, usually to the left.
   - id: cues
-    text: "Call out the cues: soft controls, the warning and the buffet. Private applicants go on to the full stall; Commercial applicants recover at the first indication or the full stall, as asked."
+    text: "Call out the cues: soft controls, the warning and the buffet. Private applicants go on to the full stall; Commercial and CFI applicants recover at the first indication or the full stall, as asked."
   - id: unload
     text: "Reduce the angle of attack: move the wheel forward until the warning and buffet stop. Stop any yaw with rudder. If rotation begins, use the spin recovery."
   - id: level
@@ -40,7 +43,7 @@ steps:
     when: { gear: retractable }
     text: If the gear is extended, wait for a positive rate of climb and raise the gear below {VloUp}.
   - id: climb
-    text: As speed returns, ease into a climb at {Vy}. Level at the assigned altitude and return to cruise.
+    text: As speed returns, ease into a climb, retract any flap in stages and hold {Vy}. Level at the assigned altitude and return to cruise.
 tolerances:
   private:
     - Heading ±10° if straight; in a turn, the assigned bank of no more than 20°, ±10°.
@@ -50,7 +53,7 @@ tolerances:
     - Recover at the first indication or after a full stall, as asked, no lower than 1,500 ft AGL.
   cfi:
     - Heading ±10° if straight; in a turn, the assigned bank of no more than 20°, ±10°.
-    - Explain the cues and the recovery as you fly them.
+    - Recover at the first indication or after a full stall, as asked, no lower than 1,500 ft AGL, explaining the cues and the recovery.
 errors:
   - Too little right rudder.
   - Pulling up abruptly instead of letting the speed decay.

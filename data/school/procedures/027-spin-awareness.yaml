@@ -14,6 +14,9 @@ steps:
   - id: prevent
     text: A spin needs a stall and yaw together. Keep the ball centered, and lower the nose at the first stall warning. If you overshoot final, go around rather than hurry the turn with rudder.
     why: At pattern height there may be no room to recover.
+  - id: phases
+    text: "Know its four phases: the entry; the incipient phase, while the rotation builds; the developed spin, steady in rotation, airspeed and descent; and the recovery."
+    why: The earlier you recover, the less height it takes.
   - id: recognize
     text: "In a spin the nose is low, rotation is fast and the airspeed stays low. If the airspeed is rising fast it is a spiral dive: close the throttle, level the wings and ease out."
   - when: { spinRecovery: throttle-first }
@@ -70,7 +73,7 @@ steps:
     why: Rudder held too long can spin the airplane the other way.
   - id: dive
     memory: true
-    text: Ease out of the dive, without a second stall and before the speed nears {Vne}. Retract the flaps if they are down.
+    text: Ease out of the dive, without a second stall and before the speed nears {Vne}. Retract any flap as you do, before the speed passes {Vfe}.
   - id: after
     text: Add power once the nose is above the horizon and the speed is falling. Land, and report the spin so that the airplane can be inspected.
 tolerances:

@@ -22,7 +22,7 @@ steps:
   - id: upwind-side
     text: Steepen the bank again as you come around. On the upwind side, crab with the nose outside the circle.
   - id: exit
-    text: Fly at least two circles, looking for traffic and checking altitude. Leave on the entry heading and climb at {Vy}.
+    text: Fly at least two circles, to the left or right as assigned, looking for traffic and checking altitude. Leave on the entry heading and climb at {Vy}.
 tolerances:
   private:
     - Enter at 600 to 1,000 ft AGL, and hold altitude within ±100 ft and airspeed within ±10 knots.

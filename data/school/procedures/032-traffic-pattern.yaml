@@ -8,9 +8,9 @@ setup:
   - A tower's instructions replace the standard entry and departure.
 steps:
   - id: entry
-    text: Join level at pattern altitude, at 45° to the downwind abeam midfield.
+    text: Join level at pattern altitude, at 45° to the downwind abeam midfield. Report as the tower asks, or without one announce each leg.
   - id: downwind
-    text: Fly downwind half a mile to a mile from the runway, at {downwindPower} and {Vdownwind}, crabbing to stay parallel.
+    text: Fly downwind half a mile to a mile from the runway, crabbing to stay parallel. Set {downwindPower} for {Vdownwind}.
   - id: check
     text:
       - when: { selector: left-right }

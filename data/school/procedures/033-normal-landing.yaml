@@ -30,7 +30,7 @@ steps:
   - id: base
     text: With the touchdown point 45° behind the wing, turn base. Below {Vfe}, select flaps {flapsSecond} and slow to {Vbase}.
   - id: final
-    text: On final, confirm the runway and that it is clear. Select flaps {flapsFull} and trim for {Vapp}, plus half of any gust factor.
+    text: On final, confirm that it is the right runway, that it is clear, and that you are cleared to land or have announced. Select flaps {flapsFull} and trim for {Vapp}, plus half of any gust factor.
   - id: final-check
     when: { gear: retractable }
     text: On final, set the propeller control full forward and say aloud "gear down, three green".
@@ -46,10 +46,10 @@ steps:
   - id: touch-and-go
     text:
       - when: { induction: carburetor }
-        text: "For a touch and go, with enough runway and your instructor's approval: keep straight, flaps up, trim for takeoff, carburetor heat off, then full throttle."
+        text: "For a touch and go, with enough runway and your instructor's approval: keep straight, raise the flaps and see that they are up, trim for takeoff, carburetor heat off, then full throttle."
       - when: { gear: retractable }
         text: "For a touch and go, with enough runway and your instructor's approval: keep straight, identify the flap lever before raising the flaps, trim for takeoff, then full throttle."
-      - text: "For a touch and go, with enough runway and your instructor's approval: keep straight, flaps up, trim for takeoff, then full throttle."
+      - text: "For a touch and go, with enough runway and your instructor's approval: keep straight, raise the flaps and see that they are up, trim for takeoff, then full throttle."
 tolerances:
   private:
     - Approach speed +10/−5 knots, with the gust factor applied.

@@ -25,14 +25,14 @@ steps:
         text: Apply full carburetor heat before reducing power.
       - text: Leave carburetor heat off unless you suspect icing.
   - id: pattern
-    text: Abeam the touchdown point, set {abeamPower}. Below {VfeFirst}, select flaps {flapsFirst}. Crab on each leg, and turn final early if base has a tailwind.
+    text: Abeam the touchdown point, set {abeamPower}. Below {VfeFirst}, select flaps {flapsFirst} and descend at {Vabeam}. Crab on each leg, and turn final early if base has a tailwind.
   - id: final
     text:
       - when: { slips: flap-caution }
         text: On final, crab along the centerline with the least flap that the runway allows, and no more than {flapsSecond} for a long sideslip.
       - text: On final, crab along the centerline with the least flap that the runway allows.
   - id: speed
-    text: Fly between the full-flap {Vapp} and the flaps-up {VappFlapsUp}, to suit the flap in use, plus half the gust factor.
+    text: Fly {Vapp} with full flap, {VappFlapsUp} with none, and between them with partial flap. Add half the gust factor.
   - id: final-check
     when: { gear: retractable }
     text: On final, set the propeller control full forward and say aloud "gear down, three green".
@@ -88,7 +88,7 @@ questions:
       - Both mains
   - id: gust
     step: speed
-    prompt: You are landing flaps up in a crosswind of 6 knots gusting 16. What speed do you fly on final?
+    prompt: You are landing flaps up, with the wind 30° off the runway at 6 knots gusting 16. What speed do you fly on final?
     answer: "{VappFlapsUp+5}"
     typed: true
   - id: flaps

@@ -9,7 +9,7 @@ steps:
   - id: diagnose
     text:
       - when: { flapControl: electric }
-        text: If the flaps will not move, check the circuit breaker and the electrical system away from the pattern. Then leave the switch matching the flaps.
+        text: If the flaps will not move, check the circuit breaker and the electrical system away from the pattern. Then set the switch to match the flaps, so that they cannot move unexpectedly.
       - text: If the flap lever will not move or latch, do not force it. Leave the flaps up.
   - id: split
     text: If the airplane rolls as the flaps move, they are split. Hold the wings level and return the flap control to its last position.

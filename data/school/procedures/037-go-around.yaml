@@ -25,7 +25,7 @@ steps:
   - id: attitude
     memory: true
     text: Stop the descent and hold the nose near the horizon until there is speed to climb, with right rudder. Be ready to push.
-    why: Landing trim and full power pitch the nose up toward a stall.
+    why: Landing trim and full power pitch the nose up toward a stall, and yaw it left.
   - when: { flapControl: electric }
     steps:
       - id: flaps
@@ -57,7 +57,7 @@ steps:
       - id: clean
         text: Clear of obstacles and climbing, retract the remaining flap a notch at a time.
   - id: vy
-    text: Accelerate to {Vy} and trim.
+    text: Accelerate to {Vy} and trim, correcting for drift to stay over the runway.
   - id: sidestep
     text: If an airplane is on the runway or departing, move to the side and fly parallel where you can see it, unless the tower directs otherwise.
   - id: call

@@ -35,6 +35,8 @@ steps:
         text: Once committed, close the throttle and set mixture to cutoff, fuel selector OFF, electric fuel pump off and magnetos off.
       - when: { selector: both }
         text: Once committed, set mixture to cutoff, fuel selector OFF and magnetos off.
+      - when: { selector: both-with-shutoff }
+        text: Once committed, set mixture to cutoff, pull the fuel shutoff valve out to OFF and turn the magnetos off.
       - text: Once committed, set mixture to cutoff, fuel shutoff valve OFF and magnetos off.
     why: Cutting fuel and ignition lowers the risk of fire. If there is time for only one thing, fly the airplane.
   - id: gear
@@ -43,7 +45,11 @@ steps:
     text: For a firm, smooth surface, select gear down and check three greens. For water or soft, rough ground, leave it retracted.
   - id: flaps
     memory: true
-    text: Extend flaps as needed, to {flapsFull} once the landing area is assured, and slow to {Vapp}.
+    text:
+      - when: { flapControl: electric }
+        text: Extend flaps as needed, to {flapsFull} once the landing area is assured, and keep to the upper half of {Vapp}.
+      - text: Extend flaps as needed, to {flapsFull} once the landing area is assured, and fly {Vapp}.
+    why: Without power, speed is all that you have for the flare.
   - id: master
     memory: true
     text:
@@ -61,7 +67,10 @@ steps:
         text: The gear pump and position lights need electrical power.
   - id: land
     memory: true
-    text: Unlatch the door, and touch down wings level at the lowest speed that keeps full control.
+    text:
+      - when: { doors: one }
+        text: Unlatch the door, unless the handbook says otherwise, and touch down wings level at the lowest speed that keeps full control.
+      - text: Unlatch the doors, and touch down wings level at the lowest speed that keeps full control.
 tolerances:
   private:
     - Establish best glide, {Vg}, and hold it within ±10 knots.
@@ -74,7 +83,7 @@ errors:
   - Turning back from too low, or hurrying the turn with rudder.
   - Troubleshooting or talking on the radio instead of flying.
   - Raising the nose to stretch the glide.
-acs: [PA.IX.B, PA.IX.C]
+acs: [PA.IX.B, PA.IX.C, CA.IX.B, CA.IX.C]
 handbooks:
   - { book: AFH, section: Engine Failure After Takeoff (Single-Engine), page: 18-7 }
   - { book: AFH, section: Rejected Takeoff/Engine Failure, page: 6-14 }
@@ -113,7 +122,10 @@ questions:
     step: flaps
     certificate: commercial
     prompt: After an engine failure on takeoff, your field is assured. What flap setting and speed do you finish with?
-    answer: "{flapsFull} at {Vapp}"
+    answer:
+      - when: { flapControl: electric }
+        text: "{flapsFull}, in the upper half of {Vapp}"
+      - text: "{flapsFull} at {Vapp}"
   - id: turn-back
     step: ahead
     certificate: commercial

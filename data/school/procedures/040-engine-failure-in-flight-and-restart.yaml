@@ -42,7 +42,7 @@ steps:
         text: Confirm fuel shutoff valve ON, pushed fully in, and fuel selector on BOTH.
       - id: pump
         memory: true
-        text: Turn the auxiliary fuel pump on.
+        text: Turn the electric fuel pump on.
         why: It supplies the injectors if the engine-driven pump has failed.
       - id: mixture
         memory: true
@@ -78,7 +78,9 @@ steps:
   - id: restored
     text:
       - when: { pump: priming }
-        text: If power returns, turn the auxiliary fuel pump off, and back on if fuel flow drops. Land at the nearest suitable airport.
+        text: If power returns, turn the electric fuel pump off, and back on if fuel flow drops. Land at the nearest suitable airport.
+      - when: { selector: [on-off, both] }
+        text: If power returns, keep the settings that restored it and land at the nearest suitable airport.
       - text: If power returns, keep the tank and settings that restored it and land at the nearest suitable airport.
   - id: declare
     text: If it does not, squawk 7700, call Mayday on the frequency in use or 121.5, and fly the forced landing. Stop troubleshooting by 1,000 ft AGL.
@@ -134,7 +136,7 @@ questions:
       - when: { induction: carburetor, selector: [on-off, both, both-with-shutoff] }
         text: Carburetor heat, fuel, mixture, primer, magnetos
       - when: { selector: both-with-shutoff }
-        text: Shutoff valve, selector, auxiliary pump, mixture, magnetos
+        text: Shutoff valve, selector, electric pump, mixture, magnetos
       - when: { induction: carburetor }
         text: Other tank, pump, mixture, carburetor heat, primer, magnetos
       - text: Other tank, pump, mixture, alternate air, magnetos

@@ -14,6 +14,10 @@ steps:
   - id: field
     memory: true
     text: Choose a field well within reach. Judge wind, length, surface, slope and obstacles, and assume that wires run beside every road.
+  - id: propeller
+    when: { prop: constant-speed }
+    text: If you need more distance, pull the propeller control to full decrease. In practice, return it to full forward before any go-around.
+    why: A windmilling propeller makes less drag at a coarse pitch. The control works only while there is oil pressure.
   - id: mayday
     text: Squawk 7700 and call Mayday on the frequency in use or 121.5, giving call sign, position, problem and people aboard. Switch the ELT on if it has a panel switch.
     why: Call early, because radio range shrinks as you descend.
@@ -29,6 +33,8 @@ steps:
         text: Once committed, close the throttle and set mixture to cutoff, fuel selector OFF, electric fuel pump off and magnetos off.
       - when: { selector: both }
         text: Once committed, set mixture to cutoff, fuel selector OFF and magnetos off.
+      - when: { selector: both-with-shutoff }
+        text: Once committed, set mixture to cutoff, pull the fuel shutoff valve out to OFF and turn the magnetos off.
       - text: Once committed, set mixture to cutoff, fuel shutoff valve OFF and magnetos off.
   - id: gear
     when: { gear: retractable }
@@ -36,7 +42,10 @@ steps:
     text: For a firm, smooth surface, select gear down once the field is assured and check three greens. For water or soft, rough ground, leave it retracted.
     why: The gear steepens the glide sharply. An automatic extension system, if fitted, may lower it unless you override it.
   - id: flaps
-    text: When the field is assured, extend flaps in stages to {flapsFull} and fly final at {Vapp}.
+    text:
+      - when: { flapControl: electric }
+        text: When the field is assured, extend flaps in stages to {flapsFull} and fly final in the upper half of {Vapp}.
+      - text: When the field is assured, extend flaps in stages to {flapsFull} and fly final at {Vapp}.
     why: Flaps bring the touchdown nearer. You can always add drag, but you cannot get height back.
   - id: master
     memory: true
@@ -117,7 +126,10 @@ questions:
     step: flaps
     certificate: commercial
     prompt: Your forced-landing field is assured and you have full flap. What speed do you fly on final?
-    answer: "{Vapp}"
+    answer:
+      - when: { flapControl: electric }
+        text: The upper half of {Vapp}
+      - text: "{Vapp}"
   - id: doors
     step: doors
     prompt: Why unlatch the door before an off-airport touchdown?

@@ -37,7 +37,7 @@ steps:
       - when: { selector: left-right }
         text: Turn the electric fuel pump on, switch to the other tank if it holds fuel, and check fuel pressure.
       - when: { selector: both-with-shutoff }
-        text: Confirm fuel selector on BOTH and shutoff valve ON. If fuel flow is low or wavering, turn the auxiliary fuel pump on.
+        text: Confirm fuel selector on BOTH and shutoff valve ON. If fuel flow is low or wavering, turn the electric fuel pump on.
       - when: { selector: on-off }
         text: Confirm fuel shutoff valve ON and check the fuel quantity.
       - text: Confirm fuel selector on BOTH and check the fuel quantity.

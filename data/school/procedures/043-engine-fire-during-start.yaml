@@ -25,7 +25,7 @@ steps:
         memory: true
         text:
           - when: { selector: both-with-shutoff }
-            text: Set the fuel shutoff valve OFF and the auxiliary fuel pump off.
+            text: Pull the fuel shutoff valve out to OFF and turn the electric fuel pump off.
           - when: { selector: on-off }
             text: Set the fuel shutoff valve OFF.
           - text: Set the fuel selector OFF.
@@ -44,8 +44,8 @@ steps:
     memory: true
     text:
       - when: { panel: glass }
-        text: If the fire lasts more than a few seconds, stop cranking and turn magnetos, standby battery and master switch off.
-      - text: If the fire lasts more than a few seconds, stop cranking and turn magnetos and master switch off.
+        text: Once the fire is out, or after a few seconds if it is not, stop cranking and turn magnetos, standby battery and master switch off.
+      - text: Once the fire is out, or after a few seconds if it is not, stop cranking and turn magnetos and master switch off.
   - id: evacuate
     memory: true
     text:
@@ -53,7 +53,7 @@ steps:
         text: Get everyone out through the cabin door, right seat first, then away behind the wing and upwind. Take the extinguisher if it is at hand.
       - text: Get everyone out through both doors, then away behind the wing and upwind. Take the extinguisher if it is at hand.
   - id: fight
-    text: Call the fire service. If the fire is small, aim the extinguisher at its base through the cowl openings, and leave the cowling closed.
+    text: If it still burns, call the fire service. If the fire is small, aim the extinguisher at its base through the cowl openings, and leave the cowling closed.
     why: Opening the cowling gives the fire air and puts your face in its path.
   - id: ground
     text: Report the fire, and do not start again until a mechanic has inspected the airplane.
@@ -99,7 +99,7 @@ questions:
       - when: { selector: left-right }
         text: Electric pump off and selector OFF
       - when: { selector: both-with-shutoff }
-        text: Shutoff valve OFF and auxiliary pump off
+        text: Shutoff valve OFF and electric pump off
       - when: { selector: on-off }
         text: Shutoff valve OFF
       - text: Selector OFF

@@ -17,11 +17,13 @@ steps:
         text:
           - when: { selector: both }
             text: Set the fuel selector OFF.
+          - when: { selector: both-with-shutoff }
+            text: Pull the fuel shutoff valve out to OFF.
           - text: Set the fuel shutoff valve OFF.
       - id: pump
         when: { pump: priming }
         memory: true
-        text: Turn the auxiliary fuel pump off.
+        text: Turn the electric fuel pump off.
       - id: master
         memory: true
         text: Turn the master switch off.
@@ -89,7 +91,7 @@ questions:
       - when: { selector: left-right }
         text: Fuel selector OFF, throttle closed, mixture cutoff, pump off, heater and defroster off
       - when: { selector: both-with-shutoff }
-        text: Mixture cutoff, shutoff valve OFF, auxiliary pump off, master off, cabin heat and air off
+        text: Mixture cutoff, shutoff valve OFF, electric pump off, master off, cabin heat and air off
       - when: { selector: on-off }
         text: Mixture cutoff, shutoff valve OFF, master off, cabin heat and air off
       - text: Mixture cutoff, fuel selector OFF, master off, cabin heat and air off

@@ -45,8 +45,10 @@ steps:
       - when: { flapControl: electric }
         text: Land as soon as possible, off airport if a fire still burns. With the master off the flaps will not move, so fly final at {VappFlapsUp}.
       - when: { gear: retractable }
-        text: Land as soon as possible, off airport if a fire still burns. With the master off, slow below {VgearEmergency} and lower the gear with the emergency lever; the gear lights will be dark.
-      - text: Land as soon as possible, off airport if a fire still burns. The manual flaps work with the master off, so fly final at the usual {Vapp}.
+        text: Land as soon as possible, off airport if a fire still burns. With the master off, slow below {VgearEmergency}, put the gear selector down and lower the gear with the emergency lever. The gear lights and stall warning will be dead, but the flaps work, so fly final at {Vapp}.
+      - text: Land as soon as possible, off airport if a fire still burns. With the master off there is no stall warning, but the flaps work, so fly final at the usual {Vapp}.
+  - id: report
+    text: Tell the school, and leave the airplane for a mechanic. After any fire in flight, the NTSB must be notified at once.
 tolerances:
   private:
     - Identify the source, carry out the immediate actions from memory and complete the checklist.
@@ -95,7 +97,7 @@ questions:
     answer: Heat off, vents open
     wrong:
       - Master off, vents closed
-      - Descend and turn up the heat
+      - Lean the mixture and fly on
       - Turn up the heat
   - id: landing
     step: land
@@ -105,7 +107,7 @@ questions:
       - when: { flapControl: electric }
         text: No flaps, so fly final at {VappFlapsUp}
       - when: { gear: retractable }
-        text: Use the emergency gear lever below {VgearEmergency}, with no gear lights
+        text: Gear selector down, then the emergency lever below {VgearEmergency}, with no gear lights
       - text: The flaps still work, so fly final at {Vapp}
   - id: breaker
     step: isolate

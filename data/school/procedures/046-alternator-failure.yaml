@@ -21,12 +21,12 @@ steps:
   - id: breaker
     text: Check the alternator switch and circuit breakers. If there is any smell of burning, reset nothing and use the electrical fire procedure.
   - id: reset
-    text: Reduce the load, then cycle the alternator off and on once, as the checklist directs.
+    text: Reduce the load, then switch the alternator off and on once. Some handbooks call for the radios off first, and for both sides of the master switch.
     why: That resets an overvoltage trip caused by a passing spike. A second trip means a real fault.
   - id: off
     text: If it does not stay on line, turn the alternator side of the master switch off and leave the battery side on.
   - id: shed
-    text: "Turn off all that you can spare: the second radio, autopilot, unneeded lights and chargers, and pitot heat unless you need it. Keep one radio and the transponder."
+    text: "Turn off all that you can spare: the second radio, other spare avionics, unneeded lights and chargers, and pitot heat unless you need it. Keep one radio and the transponder."
     why: Heaters, lights and transmitting drain the battery fastest.
   - id: standby
     when: { panel: glass }
@@ -44,7 +44,7 @@ steps:
       - when: { flapControl: electric }
         text: Leave the flaps until the landing is assured. If the battery is flat, land without them at {VappFlapsUp}.
       - when: { gear: retractable }
-        text: Lower the gear early, below {VloDown}, and check three greens while you still have power. If the battery is flat, use the emergency extension below {VgearEmergency}.
+        text: Lower the gear early, below {VloDown}, and check three greens while you still have power. If the battery is flat, use the emergency extension below {VgearEmergency}, and expect no gear lights, electric fuel pump or stall warning.
       - text: Land normally at {Vapp}. The flaps are manual, but a flat battery leaves you without the electric fuel pump and stall warning.
     why:
       - when: { flapControl: electric }
