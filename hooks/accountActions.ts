@@ -5,9 +5,10 @@ import {
 	removeAccount,
 	replacePassword,
 } from "@/api/account";
-import { eraseOwner, takeOver } from "@/db/sync/owners";
+import { eraseOwner, presentOwner, takeOver } from "@/db/sync/owners";
 import { userDatabase } from "@/db/userDatabase";
 import { accountText } from "@/i18n/account";
+import { erasePersonalSettings, takeOverSettings } from "@/store/personalSettings";
 import { queryClient } from "@/store/queryClient";
 import { endSession, withToken } from "@/store/signedIn";
 import { showNotice } from "@/store/useNoticeStore";
@@ -20,6 +21,7 @@ import { ALL_RECORDS } from "./useRecords";
 export async function signIn(credentials: Credentials): Promise<void> {
 	const { token, expiresAt: _, ...user } = await openSession(credentials);
 	const parked = await takeOver(await userDatabase(), user.id);
+	await takeOverSettings(user.id, parked);
 	// Resetting, unlike invalidating, never shows the last person's records while the new ones load.
 	if (parked) queryClient.resetQueries(ALL_RECORDS);
 	else queryClient.invalidateQueries(ALL_RECORDS);
@@ -52,13 +54,21 @@ export async function signOut(): Promise<void> {
 	);
 }
 
+async function eraseFromDevice(account: string): Promise<void> {
+	const database = await userDatabase();
+	// By the time of a Retry, someone else may have signed in.
+	if ((await database.read(presentOwner))?.id === account) {
+		await erasePersonalSettings();
+	}
+	await eraseOwner(database, account);
+	queryClient.resetQueries(ALL_RECORDS);
+}
+
 export async function deleteAccount(password: string): Promise<void> {
 	const session = await currentSession();
 	await withToken((token) => removeAccount(token, password));
 	await endSession();
-	const erased = await attempt(async () => {
-		if (session) await eraseOwner(await userDatabase(), session.user.id);
-		queryClient.resetQueries(ALL_RECORDS);
-	}, accountText.notErased);
-	if (erased) showNotice({ message: accountText.deleted });
+	if (session && (await attempt(() => eraseFromDevice(session.user.id), accountText.notErased))) {
+		showNotice({ message: accountText.deleted });
+	}
 }

@@ -5,6 +5,7 @@ import { commonText } from "@/i18n/common";
 import { showNotice } from "./useNoticeStore";
 
 const loading: Promise<void>[] = [];
+const stores = new Map<string, { reset: () => void; reload: () => unknown }>();
 
 async function setItem(name: string, value: string): Promise<void> {
 	try {
@@ -25,13 +26,22 @@ export function persisted<State extends object>(
 			loaded = resolve;
 		}),
 	);
-	return create<State>()(
+	const store = create<State>()(
 		persist(() => initial, {
 			name,
 			storage: createJSONStorage(() => ({ ...AsyncStorage, setItem })),
 			onRehydrateStorage: () => () => loaded(),
 		}),
 	);
+	stores.set(name, { reset: () => store.setState(initial, true), reload: store.persist.rehydrate });
+	return store;
+}
+
+/** Gives a setting another stored text, or with null its defaults, whether or not it is in use yet. */
+export async function replaceSetting(name: string, stored: string | null): Promise<void> {
+	stores.get(name)?.reset();
+	await (stored === null ? AsyncStorage.removeItem(name) : AsyncStorage.setItem(name, stored));
+	await stores.get(name)?.reload();
 }
 
 /** Resolves once every store made so far holds what was stored. */

@@ -34,13 +34,13 @@ async function unpark(sql: SqlConnection, owner: string): Promise<void> {
 }
 
 /**
- * Puts an account's records in use, and resolves to whether another account's were parked for it.
+ * Puts an account's records in use, and resolves to the account whose records it parked, if any.
  * Records that have no owner yet become this account's.
  */
-export function takeOver(database: UserDatabase, account: string): Promise<boolean> {
+export function takeOver(database: UserDatabase, account: string): Promise<string | undefined> {
 	return database.write(async (sql) => {
 		const previous = await presentOwner(sql);
-		if (previous?.id === account) return false;
+		if (previous?.id === account) return undefined;
 		// A reset made while trying the app out must not erase the history that the account brings.
 		if (!previous) await dropResets(sql);
 		const parked = await sql.getAllAsync("SELECT 1 FROM parked_records WHERE owner = ? LIMIT 1", [
@@ -58,7 +58,7 @@ export function takeOver(database: UserDatabase, account: string): Promise<boole
 			"INSERT INTO owners (id, present) VALUES (?, 1) ON CONFLICT DO UPDATE SET present = 1",
 			[account],
 		);
-		return previous !== undefined;
+		return previous?.id;
 	});
 }
 
