@@ -16,6 +16,7 @@ import { usePreferenceStore } from "@/store/usePreferenceStore";
 import { currentSession, keepSession } from "@/store/useSessionStore";
 import { useSyncStore } from "@/store/useSyncStore";
 import { attempt } from "./attempt";
+import { eraseRecordings } from "./eraseRecordings";
 import { ALL_RECORDS } from "./useRecords";
 
 export async function signIn(credentials: Credentials): Promise<void> {
@@ -58,6 +59,7 @@ async function eraseFromDevice(account: string): Promise<void> {
 	const database = await userDatabase();
 	// By the time of a Retry, someone else may have signed in.
 	if ((await database.read(presentOwner))?.id === account) {
+		await eraseRecordings();
 		await erasePersonalSettings();
 	}
 	await eraseOwner(database, account);

@@ -153,7 +153,7 @@ export const studyText = {
 		reset: "Reset study progress",
 		resetTitle: "Reset study progress?",
 		resetMessage:
-			"Every card and review is deleted, for every airplane. Knowledge Check results are kept. This cannot be undone.",
+			"Every card and review is deleted, for every airplane and on each device that you sync. Knowledge Check results are kept. This cannot be undone.",
 		resetConfirm: "Reset",
 		resetDone: "Study progress was reset.",
 	},

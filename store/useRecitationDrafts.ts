@@ -1,5 +1,5 @@
 import type { Subject } from "@/domain/stanEval/types";
-import { persisted } from "./persisted";
+import { persisted, storedSettingsLoaded } from "./persisted";
 
 /** What has been typed or recorded and not yet marked. A recording's id becomes its recitation's. */
 export type Draft = { text?: string; recording?: { id: string; seconds: number } };
@@ -11,6 +11,13 @@ const keyOf = ({ sheetId, maneuverId, airplane }: Subject) =>
 
 export function useDraft(subject: Subject): Draft {
 	return useRecitationDrafts((drafts) => drafts[keyOf(subject)]) ?? {};
+}
+
+export async function draftRecordingIds(): Promise<string[]> {
+	await storedSettingsLoaded();
+	return Object.values(useRecitationDrafts.getState()).flatMap(
+		({ recording }) => recording?.id ?? [],
+	);
 }
 
 export function changeDraft(subject: Subject, change: Draft): void {
