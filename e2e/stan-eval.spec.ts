@@ -109,8 +109,15 @@ test.describe("with the microphone allowed", () => {
 		await button(page, /^Steep turns/).click();
 		await expect.poll(() => recordings(page)).toBe(1);
 		await expect(button(page, /Play recording/)).toHaveCount(0);
-		await button(page, /^Normal takeoff/).click();
-		await expect(button(page, /Play recording/)).toBeVisible();
+
+		// A file that belongs to no recitation or draft is swept away; the draft's is not.
+		await page.evaluate(async () =>
+			(await caches.open("kept-files")).put("/kept-files/recordings/gone.m4a", new Response("x")),
+		);
+		await page.goto(TAKEOFF);
+		await expect.poll(() => recordings(page)).toBe(1);
+		await button(page, /Play recording/).click();
+		await expect(button(page, /Stop playing \(0:01\)/)).toBeVisible();
 		await button(page, "Discard recording").click();
 		await button(page, "Discard recording").last().click();
 		await expect.poll(() => recordings(page)).toBe(0);

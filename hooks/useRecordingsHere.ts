@@ -1,18 +1,25 @@
 import { useQuery } from "@tanstack/react-query";
-import { listDeletedIds } from "@/db/deletedRecords";
+import { listHeldIds } from "@/db/heldRecords";
 import { userDatabase } from "@/db/userDatabase";
 import { listRecordings, removeRecording } from "@/device/recordings";
 import { recitationKind } from "@/domain/stanEval/recitationRecord";
 import { queryClient } from "@/store/queryClient";
+import { listDraftRecordings } from "@/store/useRecitationDrafts";
 import { recordsKey } from "./useRecords";
 
 const recordingsKey = [...recordsKey(recitationKind), "files"];
 
-/** A recitation deleted on another device leaves its recording here, until this runs. */
+/** A recitation deleted on another device, or with its account, leaves its recording until this runs. */
 async function sweepRecordings(): Promise<string[]> {
-	const deleted = await (await userDatabase()).read((sql) => listDeletedIds(sql, recitationKind));
-	for (const id of await listRecordings()) if (deleted.includes(id)) await removeRecording(id);
-	return listRecordings();
+	const files = await listRecordings();
+	// A recording becomes a draft and then a record, and may take either step while this reads.
+	const wanted = new Set([
+		...(await listDraftRecordings()),
+		...(await (await userDatabase()).read((sql) => listHeldIds(sql, recitationKind))),
+		...(await listDraftRecordings()),
+	]);
+	for (const id of files) if (!wanted.has(id)) await removeRecording(id);
+	return files.filter((id) => wanted.has(id));
 }
 
 /** The ids of the recordings on this device. Undefined until that is known. */

@@ -33,3 +33,10 @@ export function dropFromDraft(subject: Subject, saved: Draft): void {
 		recording: recording?.id === saved.recording?.id ? undefined : recording,
 	});
 }
+
+export async function listDraftRecordings(): Promise<string[]> {
+	await storedSettingsLoaded();
+	return Object.values(useRecitationDrafts.getState()).flatMap(
+		({ recording }) => recording?.id ?? [],
+	);
+}
