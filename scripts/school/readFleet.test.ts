@@ -13,6 +13,8 @@ const savedAs = {
 	"Excel's mark and line ends": (text) => `\ufeff${text.replaceAll("\n", "\r\n")}`,
 	"an upper-case header": (text) => text.replace(/.*/, (header) => header.toUpperCase()),
 	"empty rows": (text) => text.replaceAll("\n", "\n,,\n\n"),
+	"a column of remarks": (text) => text.replace(/.*/, "$&,Remarks"),
+	"codes in lower case": (text) => text.replaceAll("C172,SG,EB1", "c172,sg,eb1"),
 	"a title row": (text) => `Our fleet, spring\n\n${separated(";")(text)}`,
 };
 
@@ -39,6 +41,13 @@ test.each([
 	["fleet.csv", "N012PR,C172S", "N011PR,C172S", /fleet.csv:3: error: tail "N011PR" appears twice/],
 	["fleet.csv", "C152,KHEF", "C150,KHEF", /fleet.csv:5: error: model is "C150"/],
 	["models.csv", "injected,none", "injected,routine", /does not go with induction/],
+	["models.csv", "autopilot", "autopilot,Vy", /models.csv:1: error: the column "Vy" is not known/],
+	["fleet.csv", "SG", "SG.", /fleet.csv:2: error: equipment codes is "SG\."; use only A to Z/],
+	["bases.csv", /$/, "```", /bases.csv:7: error: code is "```"/],
+	["bases.csv", /\n.*/s, "", /^\S*bases.csv:1: error: the file has no base under its header$/],
+	["models.csv", /\n.*/s, "", /^\S*models.csv:1: error: the file has no model under its header$/],
+	["figures.csv", /\n.*/s, "", /^\S*figures.csv:1: error: the file has no figure under/],
+	["fleet.csv", /\n.*/s, "", /^\S*fleet.csv:1: error: the file has no airplane under/],
 	["bases.csv", "code", "id", /needs these columns: code/],
 	["school.yaml", "2027-01-06", "01/02/2027", /could be 2027-01-02 or 2027-02-01/],
 ])("%s with %j as %j is refused", (file, right, wrong, expected) =>

@@ -27,6 +27,14 @@ const OPTIONAL_TAIL_COLUMNS = [
 	"color",
 ];
 
+/** A code such as KHEF or SG, in capitals; undefined when the cell is empty. */
+function readCode(row: CsvRow, column: string, problems: Problems): string | undefined {
+	const code = row.cell(column).toUpperCase();
+	if (!/^[A-Z\d]*$/.test(code))
+		problems.error(row.place, `${column} is "${row.cell(column)}"; use only A to Z and digits`);
+	return code || undefined;
+}
+
 function readEquipment(row: CsvRow, keys: EquipmentKey[], problems: Problems): Partial<Equipment> {
 	return Object.fromEntries(
 		keys.map((key) => [key, readOption<string>(row, key, equipmentOptions[key], problems)]),
@@ -96,9 +104,9 @@ function readTail(
 		checkEquipment({ ...model.equipment, ...ownEquipment }, row, problems);
 
 	const filing = {
-		typeDesignator: optional("type designator"),
-		equipmentCodes: optional("equipment codes"),
-		surveillanceCodes: optional("surveillance codes"),
+		typeDesignator: readCode(row, "type designator", problems),
+		equipmentCodes: readCode(row, "equipment codes", problems),
+		surveillanceCodes: readCode(row, "surveillance codes", problems),
 		color: optional("color"),
 	};
 	const callSign = optional("call sign") ?? tail;
@@ -117,25 +125,34 @@ function readTail(
 }
 
 export function readFleet(dir: string, problems: Problems): Fleet {
-	const baseTable = readCsv(join(dir, "bases.csv"), ["code", "name"], problems);
-	const bases = uniqueRows(baseTable.rows, "code", problems).map(({ cell }) => ({
-		code: cell("code").toUpperCase(),
-		name: cell("name") || cell("code"),
+	const read = (name: string, required: string[], subject: string) => {
+		const before = problems.errors.length;
+		const table = readCsv(join(dir, name), required, problems);
+		if (table.rows.length === 0 && problems.errors.length === before)
+			problems.error(table.header, `the file has no ${subject} under its header`);
+		return table;
+	};
+
+	const baseTable = read("bases.csv", ["code", "name"], "base");
+	const bases = uniqueRows(baseTable.rows, "code", problems).map((row) => ({
+		code: readCode(row, "code", problems) ?? "",
+		name: row.cell("name") || row.cell("code"),
 	}));
 
-	const modelTable = readCsv(join(dir, "models.csv"), MODEL_COLUMNS, problems);
+	const modelTable = read("models.csv", MODEL_COLUMNS, "model");
+	refuseOtherColumns(modelTable, MODEL_COLUMNS, problems);
 	const models = uniqueRows(modelTable.rows, "model", problems).map((row) =>
 		readModel(row, problems),
 	);
 	if (problems.errors.length > 0) return { bases, models, tails: [], definitions: {} };
 
 	const figureColumns = [...FIGURE_COLUMNS, ...models.map(({ id }) => id)];
-	const figureTable = readCsv(join(dir, "figures.csv"), figureColumns, problems);
+	const figureTable = read("figures.csv", figureColumns, "figure");
 	refuseOtherColumns(figureTable, figureColumns, problems);
 	const definitions = readFigures(figureTable, models, problems);
 	if (problems.errors.length > 0) return { bases, models, tails: [], definitions };
 
-	const tailTable = readCsv(join(dir, "fleet.csv"), TAIL_COLUMNS, problems);
+	const tailTable = read("fleet.csv", TAIL_COLUMNS, "airplane");
 	refuseOtherColumns(
 		tailTable,
 		[...TAIL_COLUMNS, ...OPTIONAL_TAIL_COLUMNS, ...equipmentKeys, ...Object.keys(definitions)],
@@ -144,7 +161,5 @@ export function readFleet(dir: string, problems: Problems): Fleet {
 	const tails = uniqueRows(tailTable.rows, "tail", problems).flatMap((row) =>
 		readTail(row, { bases, models, definitions }, problems),
 	);
-	if (tails.length === 0 && problems.errors.length === 0)
-		problems.error(tailTable.header, "the fleet has no airplane");
 	return { bases, models, tails, definitions };
 }

@@ -108,7 +108,7 @@ export function readOption<Option extends string>(
 
 /** A misspelt column would otherwise drop its values without a word. */
 export function refuseOtherColumns(table: CsvTable, known: string[], problems: Problems): void {
-	const keys = new Set([...known, "notes"].map(columnKey));
+	const keys = new Set([...known, "notes", "remarks", "comments"].map(columnKey));
 	for (const column of table.columns.filter((name) => !keys.has(columnKey(name)))) {
 		problems.error(
 			table.header,

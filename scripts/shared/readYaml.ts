@@ -2,6 +2,7 @@ import { isNode, LineCounter, parseDocument } from "yaml";
 import type { core, ZodType } from "zod";
 import type { Place, Problems } from "./problems";
 import { readText } from "./readText";
+import { yamlFaults } from "./yamlFaults";
 
 export type YamlFile<Value> = { value: Value; placeOf: (...path: PropertyKey[]) => Place };
 
@@ -12,6 +13,16 @@ function explain(issue: core.$ZodIssue): { path: PropertyKey[]; message: string 
 			path: [...issue.path, key],
 			message: "this key is not known",
 		}));
+	}
+	if (issue.code === "invalid_type" && (issue.input === undefined || issue.input === null))
+		return [
+			{ path: issue.path, message: issue.input === null ? "this is empty" : "this is missing" },
+		];
+	if (issue.code === "invalid_value") {
+		const found = issue.input === undefined ? "missing" : JSON.stringify(issue.input);
+		return [
+			{ path: issue.path, message: `this is ${found}; use one of: ${issue.values.join(", ")}` },
+		];
 	}
 	if (issue.code !== "invalid_union" || issue.errors.length === 0) return [issue];
 	const forms = issue.errors.map((form) => form.flatMap(explain));
@@ -37,14 +48,9 @@ export function readYaml<Value>(
 		logLevel: "error",
 	});
 	const at = (offset: number): Place => ({ file, line: lineCounter.linePos(offset).line });
-	const [syntax] = document.errors;
-	if (syntax) {
-		problems.error(
-			at(syntax.pos[0]),
-			`${syntax.message}. Text that starts with "{" or holds ": " needs quotation marks.`,
-		);
-		return undefined;
-	}
+	const faults = yamlFaults(document, text);
+	for (const { offset, message } of faults) problems.error(at(offset), message);
+	if (faults.length > 0) return undefined;
 	const placeOf = (...path: PropertyKey[]): Place => {
 		const node = document.getIn(path, true);
 		if (isNode(node) && node.range) return at(node.range[0]);
@@ -57,7 +63,7 @@ export function readYaml<Value>(
 		problems.error({ file }, (error as Error).message);
 		return undefined;
 	}
-	const result = schema.safeParse(data);
+	const result = schema.safeParse(data, { reportInput: true });
 	if (result.success) return { value: result.data, placeOf };
 	for (const { path, message } of result.error.issues.flatMap(explain)) {
 		problems.error(placeOf(...path), `${path.join(".") || "the file"}: ${message}`);
