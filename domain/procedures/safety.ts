@@ -39,6 +39,26 @@ const mentions: Mention[] = [
 		message: "uses a propeller control, but the propeller is fixed-pitch",
 	},
 	{
+		pattern: /\bstandby battery/i,
+		wrongFor: ({ equipment }) => equipment.panel !== "glass",
+		message: "uses a standby battery, but the panel is not glass",
+	},
+	{
+		pattern: /\bthe (hand )?primer\b|\bprimer (in|locked)\b/i,
+		wrongFor: ({ equipment }) => equipment.primer !== "hand",
+		message: "uses a hand primer, but none is fitted",
+	},
+	{
+		pattern: /\bopen (the )?alternate air\b/i,
+		wrongFor: ({ equipment }) => equipment.alternateAir !== "lever",
+		message: "opens the alternate air, but there is no lever for it",
+	},
+	{
+		pattern: /\b(fuller|fullest|other) tank\b|\bswitch tanks\b/i,
+		wrongFor: ({ equipment }) => equipment.selector === "on-off",
+		message: "chooses a tank, but the fuel valve has only ON and OFF",
+	},
+	{
 		pattern: /(?<!\b(?:never|not) )\b(enter|initiate|start) (a|the) spin\b/i,
 		wrongFor: ({ equipment }) => equipment.spins === "prohibited",
 		message: "enters a spin, but spins are prohibited",

@@ -24,6 +24,11 @@ test.each([
 	["Gear down.", "", /it is fixed/],
 	["Enter the spin to the left.", "", /spins are prohibited \(PA-28-161, PA-28-181, PA-28R-201\)/],
 	["Electric fuel pump on.", "", /none is fitted \(C152, C172N/],
+	["Standby battery off.", "", /panel is not glass .*C172R, C172S N022PR, PA/],
+	["Lock the primer.", "", /hand primer, but none is fitted \(C172R, C172S.*PA-28R-201\)/],
+	["Open the alternate air.", "induction: injected", /no lever for it \(C172R, C172S/],
+	["Select the fuller tank.", "", /only ON and OFF \(C152\)/],
+	["[{ text: Go. }, { when: { wing: low }, text: Stop. }]", "", /hides those after it/],
 	["Stay below {VloUp}.", "", /does not apply to the airplane/],
 	["Go.", "gear: floats", /trial.yaml:8: .*gear/],
 	["Go.", "base: KXXX", /KXXX is not in bases.csv/],
@@ -64,6 +69,28 @@ test.each([
 ])("refuses the question { %s }", (fields, expected) =>
 	expect(errorsOf(step("Go."), { rest: `questions:\n  - { id: q, ${fields} }` })).toMatch(expected),
 );
+
+test("an answer's figure must be in its step", () => {
+	const warningsOf = (answer) => {
+		const rest = `questions:\n  - { id: q, step: go, prompt: Speed?, answer: "${answer}" }`;
+		return compileWith({ "procedures/trial.yaml": procedureFile(step("Fly {Vy}."), { rest }) })
+			.warnings;
+	};
+	expect(warningsOf("{Vx}")).toMatch(/trial.yaml:9: .*uses \{Vx\}, but step "go" does not/);
+	expect(warningsOf("{Vy+5}")).not.toMatch(/the answer uses/);
+});
+
+describeWithSource("acs", "tolerances", () => {
+	test("one that the certificate's own task lacks draws a warning", () => {
+		const rest =
+			"acs: [PA.IV.A, CA.IV.A]\ntolerances:\n  private:\n    - Vy +10/−5 knots.\n    - Vy ±5 knots.";
+		const { warnings } = compileWith({
+			"procedures/trial.yaml": procedureFile(step("Go."), { rest }),
+		});
+		expect(warnings).toMatch(/trial.yaml:12: warning: ±5 knots is in no private task/);
+		expect(warnings).not.toMatch(/trial.yaml:11/);
+	});
+});
 
 describeWithSource("handbooks/afh-3c-toc.csv", "handbook references", () => {
 	test("a wrong page or section is refused", () => {

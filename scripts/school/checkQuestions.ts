@@ -1,10 +1,26 @@
 import { variantName } from "@/domain/fleet/airplanes";
+import type { Airplane } from "@/domain/fleet/types";
 import { equipmentFaults } from "@/domain/procedures/safety";
 import { questionFaults } from "@/domain/questions/faults";
-import { renderQuestions } from "@/domain/questions/render";
+import { type RenderedQuestion, renderQuestions } from "@/domain/questions/render";
+import type { Wording } from "@/domain/templates/branching";
+import { renderWording, valuesIn } from "@/domain/templates/render";
 import { checkCondition, checkPlaceholders } from "./checkWording";
 import type { SchoolContext } from "./context";
 import type { GuideEntry } from "./readGuide";
+
+/** The figures of an answer that its step, where a learner is sent to look, does not give. */
+function untaughtFigures(
+	answer: Wording,
+	{ step }: RenderedQuestion,
+	airplane: Airplane,
+): string[] {
+	const taught = [step, step.why].flatMap((text) => (text ? valuesIn(text) : []));
+	const shown = renderWording(answer, airplane);
+	return (shown ? valuesIn(shown) : [])
+		.map(({ key }) => key)
+		.filter((key) => !taught.some((value) => value.key === key));
+}
 
 export function checkQuestions(
 	{ procedure, questions, placeOf }: GuideEntry,
@@ -33,11 +49,14 @@ export function checkQuestions(
 					.flatMap((text) => equipmentFaults(text, airplane))
 					.map((fault) => `the question ${fault}`),
 			];
-			for (const fault of faults)
-				problems.error(
-					placeOf("questions", ids.indexOf(rendered.id)),
-					fault,
-					variantName(airplane),
+			const index = ids.indexOf(rendered.id);
+			const [place, name] = [placeOf("questions", index), variantName(airplane)];
+			for (const fault of faults) problems.error(place, fault, name);
+			for (const key of untaughtFigures(questions[index]?.answer ?? "", rendered, airplane))
+				problems.warn(
+					place,
+					`the answer uses {${key}}, but step "${rendered.step.id}" does not`,
+					name,
 				);
 		}
 	}

@@ -20,8 +20,11 @@ export function checkCondition(
 /** Checks every alternative, whether or not an airplane uses it. */
 export function checkPlaceholders(wording: Wording, place: Place, context: SchoolContext): void {
 	const { definitions } = context.school.fleet;
-	if (typeof wording !== "string")
+	if (typeof wording !== "string") {
 		for (const { when } of wording) checkCondition(when, place, context);
+		if (wording.slice(0, -1).some(({ when }) => !when))
+			context.problems.error(place, 'the text without a "when" hides those after it: put it last');
+	}
 	for (const template of everyTemplate(wording)) {
 		if (hasStrayBrace(template))
 			context.problems.error(place, "a placeholder is malformed: write {Vy} or {Vy+10}");
