@@ -47,6 +47,27 @@ test("a figure that the section lacks is an error at the note", () => {
 	]);
 });
 
+test.each([
+	["14 CFR", "14 CFR 141 Appendix B"],
+	["AIM", "AIM Appendix 4"],
+])("a note on an appendix of %s is checked like any other", (source, appendix) => {
+	const problems = new Problems();
+	const notes = [{ id: appendix, summary: "Stay below 500 feet.", place }];
+	const sections = [{ id: source }, { ...original, id: appendix }];
+	const approved = new Map([[appendix, approvalOf(original)]]);
+	checkNotes({ notes, keyTerms: [] }, sections, approved, problems);
+	expect(problems.errors).toEqual([expect.stringContaining(`does not occur in ${appendix}`)]);
+});
+
+test("a note on a reserved section cannot be approved", () => {
+	const problems = new Problems();
+	const statements = statementsOf({ ...filesOf("Rest."), keyTerms: [] });
+	approve([id], { statements, sections: new Map([[id, section()]]), approvals }, problems);
+	expect(problems.errors).toEqual([
+		`notes.yaml:2: error: ${id} has no text: move or delete its note`,
+	]);
+});
+
 test("spacing and a new split into paragraphs withhold nothing", () => {
 	const respaced = section("Fly  a kite\u00a0below 1500 feet.Rest for 1.5 hours.");
 	expect(check("Rest.", respaced).withheld.size).toBe(0);

@@ -19,14 +19,18 @@ export function statementsOf({ notes, keyTerms }: NoteFiles): Statement[] {
 	];
 }
 
-export function checkFigures(
+export function checkStatement(
 	{ text, place }: Statement,
 	section: Section,
 	problems: Problems,
 ): void {
-	for (const figure of missingFigures(text, wordingOf(section)))
+	const wording = wordingOf(section);
+	if (wording === "") problems.error(place, `${section.id} has no text: move or delete its note`);
+	for (const figure of missingFigures(text, wording))
 		problems.error(place, `the figure "${figure}" does not occur in ${section.id}`);
 }
+
+const sourceOf = (id: string) => (id.startsWith("AIM") ? "AIM" : `${Number.parseInt(id, 10)} CFR`);
 
 /** Returns the ids of the sections whose summary and key terms must be withheld. */
 export function checkNotes(
@@ -40,10 +44,10 @@ export function checkNotes(
 	for (const statement of statementsOf(files)) {
 		const { id, place } = statement;
 		const section = byId.get(id);
-		const sourceIsAbsent = !byId.has(id.slice(0, id.lastIndexOf(" ")));
+		const sourceIsAbsent = !byId.has(sourceOf(id));
 		if (sourceIsAbsent || withheld.has(id)) continue;
 		if (section && isApproved(section, approvals)) {
-			checkFigures(statement, section, problems);
+			checkStatement(statement, section, problems);
 			continue;
 		}
 		withheld.add(id);

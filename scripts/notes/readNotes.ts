@@ -15,8 +15,8 @@ export type NoteFiles = { notes: Placed<StudyNote>[]; keyTerms: Placed<KeyTerm>[
 const sectionId = z
 	.string()
 	.regex(
-		/^(\d+ CFR \d+\.\d+[a-z]?|AIM \d+-\d+-\d+)$/,
-		'write a section as "14 CFR 61.57" or "AIM 4-3-13"',
+		/^(\d+ CFR \d+(\.\d+[a-z]?| Appendix [A-Z])|AIM (\d+-\d+-\d+|Appendix \d+))$/,
+		'write a section as "14 CFR 61.57", "14 CFR 141 Appendix B" or "AIM 4-3-13"',
 	);
 
 /** One line of text, cut after each `separator`. */

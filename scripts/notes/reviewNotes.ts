@@ -1,7 +1,7 @@
 import type { Section } from "@/domain/library/types";
 import type { Problems } from "@/scripts/shared/problems";
 import { type Approvals, approvalOf, isApproved } from "./approvals";
-import { checkFigures, type Statement } from "./checkNotes";
+import { checkStatement, type Statement } from "./checkNotes";
 import { missingFigures } from "./figures";
 import { type WordingChange, wordingChanges, wordingOf } from "./wording";
 
@@ -49,7 +49,7 @@ export function approve(ids: string[], review: Review, problems: Problems): Appr
 		if (!noted.has(id)) throw new Error(`No note is on "${id}". Write an id as "14 CFR 61.57".`);
 		if (!section) throw new Error(`${id} is not in the sources: move or delete its note.`);
 		for (const statement of review.statements)
-			if (statement.id === id) checkFigures(statement, section, problems);
+			if (statement.id === id) checkStatement(statement, section, problems);
 		approvals.set(id, approvalOf(section));
 	}
 	return approvals;
