@@ -91,12 +91,12 @@ notes:
     questions: Who is PIC on a checkride? Is the examiner a passenger? Can the DPE act as pilot in command?
   - id: 14 CFR 61.49
     title: Retesting
-    summary: After failing a knowledge or practical test you need more training and an instructor's endorsement before you try again.
+    summary: After failing a knowledge or practical test you need more training, and an endorsement from the instructor who gave it, before you try again. An instructor applicant who failed on stalls or spins must teach spins on the retest, in an aircraft certificated for them.
     terms: failed checkride, failed written, retake, retest, bust
     questions: What if I fail my checkride? How do I retake the written test? Do I need a new endorsement after failing?
   - id: 14 CFR 61.51
     title: Logging time
-    summary: Log the training and experience that you use for a certificate, rating, flight review or currency. A rated pilot logs pilot-in-command time as sole manipulator of the controls; a student does so only when solo and endorsed, and carries the logbook on solo cross-country flights.
+    summary: Log the training and experience that you use for a certificate, rating, flight review or currency. A certificated pilot's ways to log pilot-in-command time include being sole manipulator of an aircraft for which the pilot is rated, its sole occupant, or the instructor giving training. A student logs it only when solo and endorsed, and carries the logbook and student certificate on solo cross-country flights.
     terms: logbook entries, log PIC, logging time, dual received, safety pilot time, hood time, actual instrument, SIC time, sole manipulator
     questions: When can I log PIC time? What must a logbook entry contain? Can a safety pilot log time? Can a student log PIC? When can I log instrument time? How do I log an approach? Do I have to carry my logbook? Can a CFI log PIC while instructing? Do I have to log every flight? When can I log second in command?
   - id: 14 CFR 61.53
@@ -311,7 +311,7 @@ notes:
     questions: What can an AGI do? Can a ground instructor sign me off for the written? Can a ground instructor give the ground part of a flight review?
   - id: 14 CFR 61.315
     title: Sport pilot limits
-    summary: A sport pilot may carry one passenger and share expenses, but may not fly for pay or business. Other limits cover altitude, visibility, airspace and night, some of which further training lifts.
+    summary: A sport pilot may carry one passenger and share expenses, paying at least half, but may not fly for pay or business. Other limits cover altitude, visibility, airspace and night, some of which further training lifts.
     terms: sport pilot privileges, light sport, LSA, MOSAIC
     questions: What can a sport pilot do? How high can a sport pilot fly? Can a sport pilot carry passengers?
   - id: 14 CFR 61.316

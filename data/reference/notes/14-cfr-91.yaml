@@ -1,7 +1,7 @@
 notes:
   - id: 14 CFR 91.3
     title: The pilot in command's authority
-    summary: The pilot in command is directly responsible for the aircraft and has the final say. In an emergency needing immediate action you may break any rule of this part as far as needed, and you report in writing if the FAA asks.
+    summary: The pilot in command is directly responsible for the aircraft and has the final say. In an in-flight emergency needing immediate action you may break any rule of this part as far as needed, and you report in writing if the FAA asks.
     terms: PIC authority, final authority, emergency authority, emergency deviation
     questions: Who is responsible for the flight? Can I break the rules in an emergency? Must I file a report after declaring an emergency?
   - id: 14 CFR 91.7
@@ -36,7 +36,7 @@ notes:
     questions: How long after drinking can I fly? What is the blood alcohol limit for pilots? Can I carry a drunk passenger?
   - id: 14 CFR 91.19
     title: Carrying drugs
-    summary: You may not fly knowing that narcotics, marijuana or depressant or stimulant drugs are aboard, unless federal law or a federal agency authorizes it.
+    summary: You may not fly knowing that narcotics, marijuana or depressant or stimulant drugs are aboard. The exception is carriage authorized by a federal or state statute or agency; do not assume that a state's legalizing a drug is such authority.
     terms: weed, cannabis, pot
     questions: Can I carry marijuana in an airplane? What if my passenger has drugs? Does state law make it legal to fly with cannabis?
   - id: 14 CFR 91.21
@@ -131,7 +131,7 @@ notes:
     questions: What do I need to enter Class C? Do I need a clearance for Class C? How do I leave a satellite airport in Class C?
   - id: 14 CFR 91.131
     title: Class B operations
-    summary: You need an ATC clearance before entering, a two-way radio, an altitude-reporting transponder and ADS-B Out. The pilot holds at least a private certificate or has the required training and endorsement, and some primary airports admit no student pilots.
+    summary: You need an ATC clearance before entering, a two-way radio, an altitude-reporting transponder and ADS-B Out. The pilot in command holds at least a private certificate or has the required training and endorsement, and to take off or land at certain listed airports must hold at least a private certificate.
     terms: Class Bravo, Bravo clearance, Class B entry, Class B equipment
     questions: What do I need to enter Class B? Do I need a clearance for the Bravo? What certificate do I need in Class B?
   - id: 14 CFR 91.133
@@ -256,7 +256,7 @@ notes:
     questions: What must I report under IFR? Do I report unforecast weather? Are position reports needed in radar contact?
   - id: 14 CFR 91.185
     title: Lost communications under IFR
-    summary: In VFR conditions, stay VFR and land as soon as practicable. Otherwise fly the route assigned, vectored to, expected or filed, in that order, at the highest of the assigned, minimum and expected altitudes for each segment.
+    summary: If you are in VFR conditions or reach them later, stay VFR and land as soon as practicable. Otherwise fly the route assigned, vectored to, expected or filed, in that order, at the highest of the assigned, minimum and expected altitudes for each segment. When to leave the clearance limit depends on whether an approach begins there, and on your expect-further-clearance time or estimated arrival.
     terms: lost comms, AVEF, AVE-F, MEA, NORDO, radio failure in IMC, clearance limit, EFC
     questions: What do I do if I lose my radios IFR? What route do I fly with lost comms? What altitude do I fly after radio failure? When do I leave the clearance limit?
   - id: 14 CFR 91.187
@@ -281,7 +281,7 @@ notes:
     questions: When must the ELT battery be replaced? How often is the ELT inspected? Can I fly without an ELT?
   - id: 14 CFR 91.209
     title: Aircraft lights
-    summary: Position lights must be on from sunset to sunrise. Anticollision lights, if fitted, must be on whenever you operate, unless the pilot in command judges it safer to turn them off.
+    summary: Outside Alaska, position lights must be on from sunset to sunrise. Anticollision lights, if fitted, must be on whenever you operate, by day too, unless the pilot in command judges it safer to turn them off.
     terms: nav lights, navigation lights, strobes, beacon
     questions: When must nav lights be on? Can I turn off the strobes? Must the beacon be on in daytime?
   - id: 14 CFR 91.211
@@ -291,7 +291,7 @@ notes:
     questions: When do I need oxygen? When must passengers be given oxygen? How high can I fly without oxygen?
   - id: 14 CFR 91.213
     title: Inoperative equipment
-    summary: Without a minimum equipment list, a small piston airplane may fly with an item inoperative only if no certification rule, equipment list, operating rule or airworthiness directive requires it. It must be removed or deactivated, placarded, and judged no hazard.
+    summary: Without a minimum equipment list or a special flight permit, a small piston airplane may take off with an item inoperative only if no day-VFR certification rule, equipment list, operating rule for that flight or airworthiness directive requires it. The item must be removed or deactivated, and placarded, with any maintenance recorded, and a rated pilot or mechanic must find it no hazard.
     terms: MEL, KOEL, inop, broken instrument, deferred, placard, kinds of operations equipment list
     questions: Can I fly with something broken? What is a minimum equipment list? How do I placard inoperative equipment? Can I fly with a burned-out light?
   - id: 14 CFR 91.215
@@ -316,12 +316,12 @@ notes:
     questions: When do I need a parachute? Are parachutes required for spin training? How often must a parachute be repacked?
   - id: 14 CFR 91.313
     title: Restricted category aircraft
-    summary: A restricted category aircraft flies only for its special purpose and related needs, and without a waiver not over dense population, in a congested airway or near a busy passenger airport.
+    summary: A restricted category aircraft flies only for its special purpose and related needs, and does not carry people or property for hire. Without a waiver or special operating limitations it may not fly over dense population, in a congested airway or near a busy passenger airport.
     terms: crop duster, ag plane
     questions: What can a restricted category aircraft do? Can it carry passengers? Can it fly over a city?
   - id: 14 CFR 91.319
     title: Experimental aircraft
-    summary: An experimental aircraft flies only for its certificated purpose and generally not for hire. Everyone carried must be told that it is experimental.
+    summary: An experimental aircraft flies only for its certificated purpose and generally not for hire; unless authorized, only by day under VFR and not over dense population. Everyone carried, and ATC when you use its services, must be told that it is experimental.
     terms: homebuilt, kit plane, amateur-built
     questions: What are the limits on an experimental? Can I carry passengers in a homebuilt? Can an experimental fly at night or IFR?
   - id: 14 CFR 91.403
@@ -331,12 +331,12 @@ notes:
     questions: Who is responsible for maintaining the airplane? Who must see that ADs are complied with? Is the renter or the owner responsible for maintenance?
   - id: 14 CFR 91.405
     title: Maintenance required
-    summary: The owner or operator has the aircraft inspected, has defects repaired between inspections, and sees that the records show its return to service.
+    summary: The owner or operator has the aircraft inspected, has defects repaired between inspections, and sees that the records show its return to service. An item lawfully left inoperative may wait until the next required inspection, when it is repaired, replaced, removed or inspected.
     terms: squawks, discrepancies
     questions: Must squawks be fixed between inspections? Who makes sure the logbook entry is made? How long can an item stay inoperative?
   - id: 14 CFR 91.407
     title: Flying after maintenance
-    summary: After maintenance an aircraft needs a recorded approval for return to service. If the work may have appreciably changed how it flies, a rated pilot with at least a private certificate checks it in flight before others are carried.
+    summary: After maintenance an aircraft needs a recorded approval for return to service. If the work may have appreciably changed how it flies, and ground checks do not prove otherwise, a rated pilot with at least a private certificate flies it and logs the check before anyone but crew is carried.
     terms: test flight, return to service, post-maintenance flight
     questions: Is a test flight needed after maintenance? Who can do a maintenance check flight? Can I carry passengers after a major repair?
   - id: 14 CFR 91.409

@@ -14,6 +14,11 @@ notes:
     summary: Shall is an order, may is permission, and "no person may" is a prohibition. A list after "includes" is not complete.
     terms: shall versus may, rules of construction
     questions: What does shall mean? What does may mean in the regulations? Does the singular include the plural?
+  - id: 14 CFR 3.403
+    title: False statements and records
+    summary: Nobody may make a fraudulent or intentionally false statement in, or knowingly leave a material fact out of, an application or a record kept to show compliance, such as a medical application or a logbook. Doing so is grounds for denial, suspension or revocation of any certificate held, and for a civil penalty.
+    terms: lying on MedXPress, falsification, false medical statement, padding a logbook, pencil whipping, forged endorsement
+    questions: What if I lie on my medical application? Can a false answer cost my pilot certificate? What happens if I falsify my logbook?
   - id: 14 CFR 21.181
     title: How long an airworthiness certificate lasts
     summary: A standard airworthiness certificate stays effective as long as the aircraft is maintained as the rules require and is registered in the United States.
@@ -36,7 +41,7 @@ notes:
     questions: Can I overfly an AD? What if an AD has not been done? Is flying with an overdue AD illegal?
   - id: 14 CFR 43.3
     title: Who may do maintenance
-    summary: Maintenance is for certificated mechanics, repair stations and those they supervise. A certificated pilot may do preventive maintenance on an aircraft that the pilot owns or operates outside air carrier service, with narrower rights for sport pilots.
+    summary: Maintenance is for certificated mechanics and repair stations, and for people whom a mechanic supervises in person, who may not do required inspections. A certificated pilot may do only the listed preventive maintenance, on an aircraft that the pilot owns or operates outside air carrier service; a sport pilot only on a light-sport category aircraft.
     terms: owner maintenance, pilot maintenance, oil change, tire change, A&P, GPS database update
     questions: Can I work on my own airplane? Can a pilot change the oil? Who can do preventive maintenance? Can I update the GPS database myself?
   - id: 14 CFR 43.5
@@ -91,7 +96,7 @@ notes:
     questions: What is the hearing standard for pilots? How is hearing tested? Is vertigo disqualifying?
   - id: 14 CFR 67.307
     title: Third-class mental standards
-    summary: Psychosis, bipolar disorder, a severe personality disorder, and substance dependence or recent abuse are disqualifying, as is any other mental condition found to make flying unsafe.
+    summary: Without special issuance, a history of psychosis, bipolar disorder or a severe personality disorder is disqualifying, as is any other mental condition found to make flying unsafe. So is substance abuse in the last 2 years, and dependence unless the FAA accepts evidence of recovery with at least 2 years of abstinence.
     terms: mental health, depression, ADHD, alcoholism, disqualifying conditions
     questions: Which mental conditions are disqualifying? Can I get a medical after substance abuse? Is bipolar disorder disqualifying?
   - id: 14 CFR 67.311
@@ -109,11 +114,6 @@ notes:
     summary: A person who does not meet a medical standard may still be certificated through a time-limited authorization or, for a condition that does not progress, a statement of demonstrated ability.
     terms: SODA, medical waiver, medical flight test
     questions: What is a special issuance medical? What is a SODA? Can I fly with a disqualifying condition?
-  - id: 14 CFR 67.403
-    title: False medical statements
-    summary: A fraudulent or intentionally false statement on a medical application is grounds for losing every airman certificate you hold.
-    terms: lying on MedXPress, falsification
-    questions: What if I lie on my medical application? Can a false answer cost my pilot certificate? What if my application was incorrect?
   - id: 14 CFR 67.409
     title: Denied medical
     summary: A person denied a medical certificate may ask the Federal Air Surgeon in writing to reconsider within 30 days.
@@ -171,12 +171,12 @@ notes:
     questions: Can I ever enter a prohibited area? Who authorizes flight in a prohibited area? Which rule closes prohibited areas?
   - id: 14 CFR 93.335
     title: Washington, DC airspace terms
-    summary: Gives the boundaries of the Special Flight Rules Area and the Flight Restricted Zone, and names the fringe airports. Their flight plans include no search and rescue.
+    summary: The Special Flight Rules Area covers a 30-mile radius of the DCA VOR/DME, from the surface up to but not including FL 180, with the Flight Restricted Zone inside it. An SFRA or FRZ flight plan is separate from a VFR flight plan and gives no search and rescue.
     terms: DC SFRA boundary, FRZ boundary, DC ADIZ
     questions: How big is the DC SFRA? What is a fringe airport? Is an SFRA flight plan a VFR flight plan?
   - id: 14 CFR 93.339
     title: Flying in the DC SFRA
-    summary: Before operating in the area you normally need a flight plan, a discrete transponder code with altitude reporting, and two-way contact with ATC. That is not a Class B clearance; pattern work has its own procedures, and NOTAMs add more.
+    summary: Before operating in the area you normally need a flight plan, a discrete transponder code with altitude reporting, and two-way contact with ATC, none of which is a Class B clearance. Never squawk 1200 inside it. A VFR pilot's SFRA plan closes on leaving the area or landing in it. Pattern work with an operating tower uses 1234 unless another code is assigned, and without a tower needs a plan and a discrete code; NOTAMs add more.
     terms: Washington SFRA, SFRA flight plan, SFRA squawk, SFRA pattern work, Potomac
     questions: What do I need to enter the SFRA? How do I do pattern work in the SFRA? Does an SFRA code clear me into Class B?
   - id: 14 CFR 93.341
@@ -196,7 +196,7 @@ notes:
     questions: What do I squawk leaving a fringe airport? Do I need a flight plan from a fringe airport? Can I return to a fringe airport the same way?
   - id: 14 CFR 99.7
     title: Special security instructions
-    summary: Pilots must follow the special security instructions that the FAA issues in the interest of national security.
+    summary: In an air defense identification zone or the Defense Area, pilots must follow the special security instructions that the FAA issues in the interest of national security.
     terms: security TFR, security NOTAM
     questions: What are special security instructions? Which rule is behind security TFRs? Must I follow a security NOTAM?
   - id: 14 CFR 119.1
@@ -216,7 +216,7 @@ notes:
     questions: What does a chief instructor need? How many hours must a chief instructor have? Who can be chief of an instrument course?
   - id: 14 CFR 141.37
     title: Check instructors
-    summary: A check instructor is tested, designated in writing and approved to give stage checks and end-of-course tests, and may not test a student for whom they were the principal instructor.
+    summary: A check instructor is tested, designated in writing and approved to give stage checks and end-of-course tests. They may not test a student whose principal instructor they were, or whom they recommended for the check.
     terms: stage check, progress check, EOC
     questions: Who can give a stage check? Can my own instructor give my stage check? How is a check instructor approved?
   - id: 14 CFR 141.41

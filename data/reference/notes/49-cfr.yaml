@@ -46,6 +46,6 @@ notes:
     questions: How long do I keep citizenship records? What is the TSA logbook endorsement? Must I copy the student's passport?
   - id: 49 CFR 1552.31
     title: TSA approval for non-citizens
-    summary: A candidate who is not a US citizen or national applies to TSA for a security threat assessment, with identification and fingerprints, before flight training.
+    summary: A candidate who is not a US citizen or national must pass TSA's security threat assessment and receive a determination of eligibility before flight training begins; applying is not enough. It lasts 5 years at most, and ends sooner if permission to stay in the country does.
     terms: AFSP, FTSP, international student, fingerprints, background check
     questions: How does a foreign student get TSA approval? Does a green card holder need a threat assessment? How long does TSA approval last?

@@ -21,7 +21,7 @@ notes:
     questions: How does DME work? What is slant range? How accurate is DME?
   - id: AIM 1-1-8
     title: Navaid range
-    summary: Gives the altitudes and distances within which each class of VOR, DME and NDB can be relied on.
+    summary: Gives the standard altitudes and distances within which each class of VOR, DME and NDB is usable. Terrain can still block the signal, and a station's own restrictions are in NOTAMs and the Chart Supplement.
     terms: VOR service volume, VOR range, terminal low high, SSV
     questions: How far away can I receive a VOR? What are the VOR service volumes? What is the range of a low VOR?
   - id: AIM 1-1-9
@@ -51,7 +51,7 @@ notes:
     questions: What is RNP? How does RNP differ from RNAV? Which RNP applies on an approach?
   - id: AIM 1-2-3
     title: GPS in place of ground aids
-    summary: A suitable RNAV system may stand in for VOR, DME or ADF in many uses, but never for lateral guidance on a localizer course without the raw localizer signal.
+    summary: A suitable IFR-approved RNAV system may stand in for VOR, DME or ADF in many uses. On the final segment of a VOR or NDB approach the station must be working and monitored, unless the title says "or GPS", and a localizer course always needs the raw localizer signal.
     terms: GPS in lieu of DME, GPS substitution
     questions: Can I use GPS instead of DME? Can I fly a VOR approach with GPS? Can GPS replace an ADF?
   - id: AIM 1-2-4
@@ -66,7 +66,7 @@ notes:
     questions: What are approach lights for? How long is an approach light system? What is the rabbit?
   - id: AIM 2-1-2
     title: VASI and PAPI
-    summary: On a two-bar VASI, red over white is on the glide path, all red is low and all white is high. A PAPI shows the same with a single row of lights, with more red as you sink lower.
+    summary: "On a two-bar VASI, red over white is on the glide path, all red is low and all white is high. A PAPI shows the same with a single row of lights, with more red as you sink lower. Do not descend on either until lined up: obstacle clearance holds only within 10 degrees of the centerline, to 4 NM for a VASI and typically 3.4 NM for a PAPI, and may be less locally."
     terms: red over white, glide path lights, four reds, tri-color, pulsating VASI
     questions: How do I read a PAPI? What does red over white mean? How far out does a VASI clear obstacles?
   - id: AIM 2-1-3
@@ -86,7 +86,7 @@ notes:
     questions: What do red centerline lights mean? What are touchdown zone lights? What are the green and yellow lights leaving the runway?
   - id: AIM 2-1-6
     title: Runway status lights
-    summary: Red lights in the pavement warn automatically that it is unsafe to enter a runway or take off. Their going out is not a clearance.
+    summary: Red lights in the pavement warn automatically that it is unsafe to enter a runway or take off. Even with a clearance, stop if you safely can and tell ATC. Their going out is not a clearance.
     terms: RWSL, runway entrance lights, takeoff hold lights
     questions: What are runway status lights? What if the red lights conflict with my clearance? What are takeoff hold lights?
   - id: AIM 2-1-8
@@ -112,22 +112,22 @@ notes:
   - id: AIM 2-3-3
     title: Runway markings
     summary: Runway markings are white and show the number, threshold, aiming point and touchdown zone. Pavement before a displaced threshold may be used for taxi, takeoff and rollout but not touchdown; pavement with yellow chevrons is unusable.
-    terms: displaced threshold, blast pad, chevrons, thousand footers, piano keys, runway numbers
-    questions: Can I land on a displaced threshold? What do yellow chevrons mean? How are runways numbered? How far down are the aiming point markers?
+    terms: displaced threshold, blast pad, chevrons, thousand footers, piano keys, runway numbers, white arrows, arrowheads, threshold bar, threshold stripes, touchdown zone bars, demarcation bar, overrun
+    questions: Can I land on a displaced threshold? What do yellow chevrons mean? How are runways numbered? How far down are the aiming point markers? What do arrows painted on a runway mean? What do the stripes at the threshold tell me?
   - id: AIM 2-3-4
     title: Taxiway markings
     summary: Taxiway markings are yellow. An enhanced centerline, with dashes on both sides, warns that a runway holding position is ahead.
-    terms: yellow line, enhanced centerline, taxiway edge
+    terms: yellow line, enhanced centerline, taxiway edge, double yellow line, dashed yellow edge, pink spot, shoulder stripes
     questions: What do dashes beside the taxiway centerline mean? Can I cross a double yellow edge line? What do painted taxiway signs show?
   - id: AIM 2-3-5
     title: Hold lines
-    summary: A runway holding position is two solid and two dashed yellow lines. Stop on the solid side; you are clear of the runway only when the whole aircraft is past the marking.
-    terms: hold short line, hold bars, ILS hold line, ladder marking
+    summary: A runway holding position is two solid and two dashed yellow lines. Hold on the solid side until the tower clears you onto or across the runway or, with no tower, until you have made sure that it is clear. Leaving a runway, you are clear only when the whole aircraft is past the marking.
+    terms: hold short line, hold bars, ILS hold line, ladder marking, solid and dashed yellow lines, single dashed yellow line
     questions: Which side of the hold short line do I stop on? What does the ILS hold marking look like? When am I clear of the runway?
   - id: AIM 2-3-6
     title: Other markings
     summary: Covers VOR checkpoints, vehicle roads, the boundary of the movement area, and the yellow X of a closed runway or taxiway.
-    terms: closed runway, non-movement area boundary, X on runway
+    terms: closed runway, non-movement area boundary, X on runway, yellow cross, lighted X, zipper marking, painted circle with an arrow
     questions: What does an X on a runway mean? What is the non-movement area line? How is a VOR checkpoint marked?
   - id: AIM 2-3-8
     title: Red signs
@@ -156,7 +156,7 @@ notes:
     questions: Which rules apply where airspace overlaps? Which class is most restrictive? Does Class C override Class D?
   - id: AIM 3-1-4
     title: VFR minimums table
-    summary: Tabulates the visibility and distance from clouds that VFR needs in each class of airspace.
+    summary: Tabulates the visibility and distance from clouds that VFR needs in each class of airspace. VFR beneath the ceiling in an airport's surface area also needs a ceiling of at least 1,000 feet, unless under special VFR, and student pilots have stricter limits of their own.
     terms: cloud clearance chart, 3-152
     questions: What are the VFR cloud clearances? What visibility does each class need? What are the Class G minimums?
   - id: AIM 3-1-5
@@ -211,7 +211,7 @@ notes:
     questions: What is a prohibited area? Why are prohibited areas set up? Are prohibited areas charted?
   - id: AIM 3-4-3
     title: Restricted areas
-    summary: These hold unusual and often invisible hazards such as gunnery or missiles. Entering without authorization can be extremely dangerous.
+    summary: These hold unusual and often invisible hazards such as gunnery or missiles. While one is in use, entering needs permission from the using or controlling agency. Temporary ones are not charted.
     terms: hot or cold, R area
     questions: What is a restricted area? Can I cross a restricted area that is not active? Will ATC route me through one under IFR?
   - id: AIM 3-4-4
@@ -251,12 +251,12 @@ notes:
     questions: What is a TFR? How do I find TFRs? Who may fly in a TFR?
   - id: AIM 3-5-4
     title: Parachute jumping
-    summary: Jump areas are listed in the Chart Supplement. Near one, listen for the jump aircraft's calls and keep away from jumpers.
+    summary: Jump areas are listed in the Chart Supplement. At an airport without a tower, the jump pilot should announce the drop on the CTAF and should not release jumpers in a pattern that has traffic.
     terms: skydiving, drop zone, jumpers away
     questions: Where are parachute areas listed? How do I avoid skydivers? What does a jump pilot announce?
   - id: AIM 3-5-5
     title: VFR routes near Class B
-    summary: A flyway keeps you outside Class B and a corridor is an opening through it; neither needs a clearance. A transition route needs a clearance in Class B, and radio contact in Class C or D.
+    summary: A flyway keeps you outside Class B and a corridor is an opening through it. Neither needs a clearance, but a flyway through a Class C or D surface area still needs radio contact. A transition route needs a clearance in Class B, and radio contact in Class C or D.
     terms: VFR flyway, VFR corridor, transition route
     questions: What is a VFR corridor? Do I need a clearance for a flyway? What is a Class B transition route?
   - id: AIM 3-5-6

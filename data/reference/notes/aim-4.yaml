@@ -56,7 +56,7 @@ notes:
     questions: What do I say on initial contact? How do I acknowledge a frequency change? How do I call Flight Service?
   - id: AIM 4-2-4
     title: Call signs
-    summary: Use your full call sign until the controller shortens it. A student should say "student pilot" on first contact to get extra help.
+    summary: Use your full call sign on first contact and until the controller shortens it, and never shorten it when a similar one is on the frequency. A student should say "student pilot" on first contact to get extra help.
     terms: callsign, tail number, abbreviated call sign, MEDEVAC
     questions: When can I shorten my call sign? Should I say that I am a student pilot? What if another call sign sounds like mine?
   - id: AIM 4-2-7
@@ -66,7 +66,7 @@ notes:
     questions: What is the phonetic alphabet? How do I pronounce numbers? What is the Morse code for a letter?
   - id: AIM 4-2-8
     title: Saying numbers
-    summary: Round hundreds and thousands are spoken as such, and other numbers digit by digit, with "point" for a decimal.
+    summary: Round hundreds and thousands up to 9,900 are spoken as such; above that, say each digit before "thousand", as in "one zero thousand". Airway numbers are grouped, and other numbers go digit by digit, with "point" for a decimal.
     terms: pronounce frequency
     questions: How do I say a frequency? How do I say numbers on the radio? How do I say an airway number?
   - id: AIM 4-2-9
@@ -81,7 +81,7 @@ notes:
     questions: How do I convert to Zulu time? What is UTC? How does daylight time change the conversion?
   - id: AIM 4-2-13
     title: Radio failure at a towered airport
-    summary: Stay outside or above Class D until you know the traffic flow, then join the pattern and watch for light signals. Acknowledge by rocking your wings by day or blinking your lights at night.
+    summary: Arriving, stay outside or above Class D until you know the traffic flow, then join the pattern and watch for light signals, transmitting your position or listening if either half of the radio works. In flight, acknowledge by rocking your wings by day or blinking your lights at night.
     terms: NORDO, lost comms VFR, dead radio
     questions: How do I land at a towered airport with no radio? How do I acknowledge light signals? What if I can hear but not transmit?
   - id: AIM 4-3-2
@@ -121,12 +121,12 @@ notes:
     questions: What do runway condition codes mean? How do I read a FICON? What is the RCAM?
   - id: AIM 4-3-10
     title: Intersection takeoffs
-    summary: You may ask for, or decline, a takeoff from an intersection, and ask for the distance left. Expect a wake turbulence delay behind larger aircraft.
+    summary: You may ask for, or decline, a takeoff from an intersection, and ask for the distance left; accept only if it is enough for your takeoff. Expect a wake turbulence delay behind larger aircraft.
     terms: intersection departure, full length
     questions: Can I refuse an intersection takeoff? How much runway is left from an intersection? Is there a wake delay at an intersection?
   - id: AIM 4-3-11
     title: Land and hold short
-    summary: The pilot in command may decline a land and hold short clearance, and student pilots should not take part. Once you accept, read it back and comply; it does not rule out a go-around.
+    summary: Accept a land and hold short clearance only if you can stop within the available landing distance. The pilot in command may decline it, and student pilots should not take part. Once you accept, read it back and comply; it does not rule out a go-around.
     terms: LAHSO, available landing distance, ALD
     questions: What is LAHSO? Must I accept a LAHSO clearance? Can a student pilot accept LAHSO?
   - id: AIM 4-3-12
@@ -136,7 +136,7 @@ notes:
     questions: What is a low approach? Do I need approval for a low pass? What do I announce with no tower?
   - id: AIM 4-3-13
     title: Light gun signals
-    summary: The tower directs aircraft without radio by green, red and white lights, whose meanings differ on the ground and in flight. Acknowledge by moving the ailerons or rudder by day, or blinking a light at night.
+    summary: The tower directs aircraft without radio by green, red and white lights, whose meanings differ on the ground and in flight. By day, acknowledge by moving the ailerons or rudder, which in flight means rocking your wings; at night, blink the landing or navigation lights.
     terms: light gun, NORDO, steady green, flashing red, alternating red and green
     questions: What do the tower's light signals mean? What does a flashing green light mean? How do I acknowledge a light gun?
   - id: AIM 4-3-14
@@ -161,7 +161,7 @@ notes:
     questions: How do I ask for a practice approach? Can I fly the missed on a practice approach? Does ATC separate practice approaches?
   - id: AIM 4-3-23
     title: Cleared for the option
-    summary: The option lets you make a touch-and-go, low approach, missed approach, stop-and-go or full stop.
+    summary: With the tower's approval, the option lets you make a touch-and-go, low approach, missed approach, stop-and-go or full stop. Tell the tower as soon as you can of any delay on the runway.
     terms: the option, touch and go, stop and go
     questions: What does cleared for the option mean? When do I ask for the option? Can I stop and go on an option clearance?
   - id: AIM 4-3-24

@@ -11,7 +11,7 @@ notes:
     questions: What are the types of NOTAM? What is an FDC NOTAM? Where do I find NOTAMs? How do I read a NOTAM?
   - id: AIM 5-1-5
     title: Filing a VFR flight plan
-    summary: A VFR flight plan is strongly recommended for search and rescue protection. You must activate it yourself, and close it.
+    summary: "A VFR flight plan is normally optional, and strongly recommended for search and rescue protection. Flights abroad, into an ADIZ or in the Washington, DC SFRA have their own filing requirements. A tower does not activate it for you: do that with Flight Service."
     terms: open flight plan, activate, ICAO flight plan, stopover
     questions: Is a VFR flight plan required? How do I open my flight plan? How do I file VFR?
   - id: AIM 5-1-6
@@ -26,7 +26,7 @@ notes:
     questions: When do I report an airspeed change? What counts as a flight plan change? Must I report a new destination?
   - id: AIM 5-1-14
     title: Closing a VFR flight plan
-    summary: Close your flight plan with Flight Service; a tower does not do it for you. A search starts if it is still open half an hour after your arrival time.
+    summary: Close your flight plan with Flight Service; a tower does not do it for you. Search and rescue begins if it is still open half an hour after your estimated time of arrival.
     terms: forgot to close, overdue, cancel VFR flight plan
     questions: How do I close my flight plan? What if I forget to close it? Does the tower close my VFR flight plan?
   - id: AIM 5-1-15
@@ -86,7 +86,7 @@ notes:
     questions: How do I enter a hold? What are the maximum holding speeds? How long is a holding leg? When do I start timing outbound? How do I correct for wind in a hold?
   - id: AIM 5-4-1
     title: Arrival procedures
-    summary: A STAR is a published route from the en route structure to the terminal area. Its altitudes are yours to descend on only when cleared to "descend via".
+    summary: "A STAR is a published route from the en route structure to the terminal area. Being cleared along one is no clearance to descend: keep your assigned altitude until told to descend or to \"descend via\". Its published speeds apply either way."
     terms: STAR, descend via
     questions: What is a STAR? What does descend via mean? Can I decline a STAR?
   - id: AIM 5-4-5
@@ -96,7 +96,7 @@ notes:
     questions: How do I read an approach plate? What is a VDP? What does the MSA guarantee? What is a terminal arrival area? What do the RNAV minimums lines mean?
   - id: AIM 5-4-6
     title: Approach clearance
-    summary: When cleared for an approach, keep your last assigned altitude until established on a published segment, unless given another.
+    summary: When cleared for an approach, keep your last assigned altitude until established on a published segment, unless given another. Fly a charted course reversal unless you are vectored to final, cleared straight in or on a NoPT route.
     terms: cleared for the approach, established
     questions: When can I descend after an approach clearance? What does cleared approach allow? Where do I begin the approach?
   - id: AIM 5-4-7
@@ -111,22 +111,22 @@ notes:
     questions: When is a procedure turn required? When can I skip the procedure turn? What is a hold in lieu of a procedure turn?
   - id: AIM 5-4-11
     title: Radar approaches
-    summary: A controller talks you down, with course and glidepath on a precision approach or course alone on a surveillance approach. On a no-gyro approach, turn at standard rate, and half of that on final.
+    summary: A controller talks you down, with course and glidepath on a precision approach or course alone on a surveillance approach. On a no-gyro approach, turn at standard rate, and at half of that when told to after the turn onto final.
     terms: PAR, ASR, no-gyro, GCA
     questions: What is an ASR approach? How does a no-gyro approach work? What is a PAR approach?
   - id: AIM 5-4-19
     title: Side-step
-    summary: You fly the approach to one runway and land on a close parallel, moving over as soon as it is in sight.
+    summary: When cleared to, you fly the approach to one runway and land on a close parallel, moving over as soon as it is in sight. Step-down altitudes still apply, and the side-step has its own minimum descent altitude, even from an ILS.
     terms: sidestep
     questions: What is a side-step maneuver? When do I begin the side-step? Which minimums apply to a side-step?
   - id: AIM 5-4-20
     title: Landing and circling minimums
-    summary: Explains straight-in and circling minimums and the area protected for circling. Stay at or above circling altitude until you can descend normally to the runway.
+    summary: Explains straight-in and circling minimums. Circling, stay inside the protected area, obey charted restrictions, and keep at or above circling altitude until you can descend to the runway at a normal rate with normal maneuvers.
     terms: circle to land, circling radius, circling approach, RVR conversion
     questions: How do I fly a circling approach? How big is the circling area? Why does an approach have only circling minimums?
   - id: AIM 5-4-21
     title: Missed approach
-    summary: If you go missed early, you may climb but should not turn before the missed approach point. If you lose sight while circling, begin a climbing turn toward the landing runway.
+    summary: If you go missed early, you may climb but should not turn before the missed approach point. If you lose sight while circling, begin a climbing turn toward the landing runway and continue it onto the missed approach course. Obstacle clearance assumes at least 200 feet per nautical mile, begun no later than that point and no lower than minimums.
     terms: going missed, MAP, go missed early
     questions: How do I fly a missed approach? Can I turn before the missed approach point? What if I lose the runway while circling?
   - id: AIM 5-4-23
@@ -171,7 +171,7 @@ notes:
     questions: What do red and green lights near Washington mean? What do I do if the warning system lights me? Is the warning laser harmful?
   - id: AIM 6-1-1
     title: Authority in an emergency
-    summary: The pilot in command may depart from the rules as far as an emergency requires, and tells ATC of any departure from a clearance as soon as possible.
+    summary: In an emergency needing immediate action, the pilot in command may depart from the rules as far as it requires. After departing from a clearance, tell ATC as soon as possible and get an amended one.
     terms: emergency authority
     questions: What may I do in an emergency? Must I tell ATC that I deviated? Who is in charge in an emergency?
   - id: AIM 6-1-2
@@ -181,7 +181,7 @@ notes:
     questions: When should I declare an emergency? Is being lost an emergency? How do distress and urgency differ?
   - id: AIM 6-2-1
     title: Radar help in difficulty
-    summary: ATC can guide a VFR pilot in trouble. If weather blocks the way, say whether you are qualified and equipped for IFR; if not, declare distress.
+    summary: ATC can guide a VFR pilot in trouble, but may not know that a heading leads into cloud. Without an instrument rating, choose any course that stays VFR; if there is none, say that you are not rated and declare distress. If rated, current and equipped, ask for an IFR clearance.
     terms: VFR into IMC, inadvertent IMC, lost, stuck on top
     questions: What if I fly into clouds under VFR? Can ATC help if I am lost? What do I tell ATC when trapped by weather?
   - id: AIM 6-2-2
@@ -221,7 +221,7 @@ notes:
     questions: What is the hijack squawk? What does 7500 mean? How does ATC answer a hijack code?
   - id: AIM 6-4-1
     title: Radio failure
-    summary: In VFR conditions, stay VFR and land as soon as practicable. In IFR conditions, follow the rule's order for route, altitude and leaving the clearance limit.
+    summary: "For a flight under IFR: if you are in VFR conditions or reach them later, stay VFR and land as soon as practicable, which does not mean as soon as possible. In IFR conditions, follow the rule's order for route, altitude and leaving the clearance limit."
     terms: lost comms, NORDO, AVEF
     questions: What do I do when my radio fails? Which altitude do I fly with lost comms? When do I start the approach with no radio?
   - id: AIM 6-4-2

@@ -11,7 +11,7 @@ notes:
     questions: What is the GFA? What replaced the area forecast? Where do I find forecast cloud tops?
   - id: AIM 7-1-5
     title: Weather briefings
-    summary: A standard briefing is complete, an abbreviated one updates what you have, and an outlook is for a departure six or more hours away.
+    summary: "A standard briefing is complete, and an abbreviated one updates what you have. An outlook, for a departure six or more hours away, is for planning only: get one of the others before you fly."
     terms: types of briefing, VNR, VFR not recommended, WX-BRIEF
     questions: What are the types of weather briefing? When do I ask for an outlook briefing? What is in a standard briefing?
   - id: AIM 7-1-6
@@ -26,7 +26,7 @@ notes:
     questions: What is marginal VFR? What is low IFR? What ceiling counts as IFR?
   - id: AIM 7-1-9
     title: Weather in the cockpit
-    summary: Datalink weather is for planning a wide route around hazards, and not for picking a way through them, because it is older than it looks.
+    summary: Datalink weather is for planning a wide route around hazards, and not for picking a way through them. It does not replace a preflight briefing, and its NOTAMs are incomplete.
     terms: NEXRAD delay, FIS-B, XM weather, latency
     questions: Can I use datalink radar to dodge storms? How old is cockpit weather? Which products does FIS-B carry?
   - id: AIM 7-1-10
@@ -104,11 +104,16 @@ notes:
     summary: Explains each group of a METAR and a TAF, with examples.
     terms: SPECI, TEMPO, PROB30, FM, remarks, AO2, terminal forecast
     questions: What does each part of a METAR mean? How long is a TAF valid? What does TEMPO mean? Are METAR winds true or magnetic?
-  - id: AIM 7-2-2
+  - id: AIM 7-2-1
     title: What misleads an altimeter
     summary: Nonstandard pressure and temperature, and faults of the instrument, make indicated altitude differ from true altitude.
     terms: altimeter error, true altitude
     questions: Why is my altimeter wrong? How does temperature affect the altimeter? What kinds of altimeter error are there?
+  - id: AIM 7-2-2
+    title: Pressure beyond the altimeter's scale
+    summary: If the pressure is above 31.00 inches and your altimeter cannot be set that high, you are higher than it shows. If it is below 28.00 and cannot be set, you are lower than it shows, and flight is not recommended.
+    terms: very high pressure, very low pressure, Kollsman window limit
+    questions: What if I cannot set the altimeter high enough? What if the pressure is below 28 inches?
   - id: AIM 7-2-3
     title: Altimeter errors
     summary: An altimeter that is off field elevation by 75 feet or more is suspect. Flying toward lower pressure or colder air, you are lower than it shows.
@@ -121,7 +126,7 @@ notes:
     questions: How does cold affect my altimeter? Am I higher or lower in cold air? How big is the cold temperature error?
   - id: AIM 7-3-4
     title: Cold temperature airports
-    summary: A snowflake and a temperature on an approach chart mean that altitudes need correcting at or below that temperature.
+    summary: A snowflake and a temperature on an approach chart mean that altitudes need correcting at or below that temperature. Tell ATC the corrected altitude on every segment but the final one.
     terms: CTA, snowflake symbol
     questions: What does the snowflake on a plate mean? What is a cold temperature airport? When must I correct approach altitudes?
   - id: AIM 7-4-3
@@ -136,7 +141,7 @@ notes:
     questions: How does wake turbulence move? Which wind is worst for wake turbulence? How far do vortices sink?
   - id: AIM 7-4-6
     title: Avoiding wakes
-    summary: Landing behind a larger aircraft, stay at or above its path and touch down beyond its touchdown point. Departing behind one, lift off before its rotation point and climb above its path.
+    summary: Landing behind a larger aircraft that landed, stay at or above its path and touch down beyond its touchdown point; behind one that departed, land well before its rotation point. Departing behind one, rotate before its rotation point and stay above its path until you turn clear. After its low approach, missed approach or touch-and-go, wait at least 2 minutes.
     terms: caution wake turbulence, behind a jet, behind a heavy
     questions: How do I avoid wake turbulence? Where do I land behind a big jet? How do I take off behind a heavy?
   - id: AIM 7-4-7
@@ -146,12 +151,12 @@ notes:
     questions: How far should I stay from a hovering helicopter? Do helicopters make wake turbulence? What is rotor wash?
   - id: AIM 7-4-9
     title: Wake separation
-    summary: Gives the distances and waiting times that ATC applies behind larger aircraft. You may ask for more.
+    summary: Gives the distances and waiting times that ATC applies behind larger aircraft, and you may ask for more. A VFR aircraft gets the distances only with Class B, Class C or TRSA service or radar sequencing.
     terms: wake turbulence delay, wake hold, waive
     questions: How long do I wait behind a heavy? Can I waive a wake delay? How far behind a heavy will ATC keep me?
   - id: AIM 7-5-2
     title: Avoiding birds
-    summary: Most strikes happen low. Avoid known concentrations, and climb if you meet birds en route.
+    summary: Avoid known concentrations of birds and low flight during migration, and climb if you meet birds en route.
     terms: bird strike, geese, flock
     questions: How do I avoid a bird strike? Should I climb or dive for birds? Where are bird strikes most likely?
   - id: AIM 7-5-6
@@ -196,7 +201,7 @@ notes:
     questions: What is a NASA report? How do I file an ASRS report? Does a report protect me from penalties?
   - id: AIM 7-7-2
     title: Reporting accidents
-    summary: Restates which accidents and incidents go to the NTSB, what to say and when to file.
+    summary: Restates which accidents and incidents go to the NTSB, what to say and when to file. Its list of incidents is shorter than the NTSB's own rule, which governs.
     terms: NTSB report, crash
     questions: How do I report an accident? Which incidents are reportable? When is the written report due?
   - id: AIM 7-7-3
@@ -216,12 +221,12 @@ notes:
     questions: What are the symptoms of hypoxia? How long after scuba diving can I fly? How do I clear my ears? When is oxygen recommended at night?
   - id: AIM 8-1-3
     title: Hyperventilation
-    summary: Stress can make you overbreathe, causing dizziness and tingling that resemble hypoxia. Slow your breathing to recover.
+    summary: Stress can make you overbreathe, causing dizziness and tingling that resemble hypoxia, and you can have both at once. If you are using oxygen, first set it to 100 percent and check the system; then slow your breathing.
     terms: breathing too fast, paper bag, lightheaded
     questions: What are the symptoms of hyperventilation? How do I treat hyperventilation? How does it differ from hypoxia?
   - id: AIM 8-1-4
     title: Carbon monoxide
-    summary: Exhaust leaking through the cabin heater causes headache, drowsiness and dizziness. Turn off the heater and open the vents.
+    summary: Carbon monoxide has no smell, and can leak in with exhaust through the cabin heater, causing headache, drowsiness and dizziness. Turn off the heater and open the vents at once, and get treatment if symptoms are severe or last after landing.
     terms: CO poisoning, exhaust smell, cabin heat
     questions: What are the signs of carbon monoxide poisoning? What do I do if I smell exhaust? How does CO get into the cabin?
   - id: AIM 8-1-5
