@@ -9,8 +9,11 @@ export async function fillIn(scope, entries) {
 /** Each label stands in a row with that value. */
 export async function expectRows(page, rows) {
 	for (const [label, value] of Object.entries(rows)) {
-		const row = shown(page, new RegExp(`^${label}$`)).locator("../..");
-		await expect(row.locator("> *").getByText(value, { exact: true }).last()).toBeVisible();
+		// A field may have the same label; results come after the fields.
+		const row = shown(page, new RegExp(`^${label}$`))
+			.last()
+			.locator("../../..");
+		await expect(row.getByText(value, { exact: true })).toBeVisible();
 	}
 }
 

@@ -40,8 +40,10 @@ export const holdingText = {
 		wind: "Solid: the pattern's track in this wind. Dashed: a sketch of your arrival and entry.",
 		calm: "Solid: the pattern in still air. Dashed: a sketch of your arrival and entry.",
 	},
+	needsCourse: "Enter the inbound course and your heading",
 	needsWind: "Add the true airspeed and the wind for headings and times.",
 	windSection: "Headings and times",
+	methodInShort: "Solved exactly for standard-rate turns, not by rule of thumb",
 	altitude: "Altitude",
 	altitudes: { 60: "14,000 ft MSL or below", 90: "Above 14,000 ft" },
 	figures: {

@@ -12,6 +12,8 @@ export const minimumsText = {
 	gustsCount: "Gusts count against this.",
 	nightFlying: "Night flying",
 	nightRule: (allowed: boolean) => (allowed ? "Day or night" : "Day only"),
+	yourNightRule: (allowed: boolean) =>
+		allowed ? "You fly by day or night" : "You fly by day only",
 	today: "Today's conditions",
 	todayHint: "Enter the worst that you expect during the flight.",
 	circumstances: { noCeiling: "No ceiling", variableWind: "Variable wind", night: "At night" },
@@ -24,7 +26,7 @@ export const minimumsText = {
 		gust: "Gusting to",
 	},
 	hints: {
-		ceiling: "The lowest broken or overcast layer. BKN025 is 2,500 ft.",
+		ceiling: "The lowest broken or overcast layer, or the vertical visibility. BKN025 is 2,500 ft.",
 		visibility: "As a decimal: 2½ is 2.5.",
 		windFrom: "Magnetic, as the runway is. Tower and ATIS winds are magnetic; a METAR's are true.",
 	},

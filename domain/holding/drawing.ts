@@ -18,7 +18,7 @@ export type HoldDrawing = {
 	sectorLabels: (Spot & { entry: Entry })[];
 };
 
-/** The arrival and the entry as a sketch, with legs of about `legNm`. */
+/** The entry as a sketch, with legs of about `legNm`. */
 function entryCommands(hold: Hold, entry: Entry, legNm: number): [string, ...Point[]][] {
 	if (entry === "direct") return [];
 	const at = (back: number, aside: number) =>
@@ -43,7 +43,7 @@ export function drawHold(
 	track: Point[],
 ): HoldDrawing {
 	const legNm = Math.max(...track.map(({ east, north }) => Math.hypot(east, north))) * 0.72;
-	const start = move(FIX, headingDeg + 180, legNm);
+	const start = move(FIX, headingDeg + 180, 0.75 * legNm);
 	const commands = entryCommands(hold, entry, legNm);
 	// A sector lies where the airplane comes from, opposite its heading.
 	const inSector = (degrees: number, share: number) =>
@@ -52,7 +52,7 @@ export function drawHold(
 	// The direct sector's middle is under the pattern, so its name stands on the other side.
 	const names = SECTORS.map(({ entry: name, startDeg, widthDeg }) => ({
 		name,
-		point: inSector(startDeg + (name === "direct" ? 130 : widthDeg / 2), 0.85),
+		point: inSector(startDeg + (name === "direct" ? 130 : widthDeg / 2), 1.15),
 	}));
 
 	const project = fitTo([

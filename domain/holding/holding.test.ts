@@ -172,6 +172,15 @@ describe("the pattern in wind", () => {
 		expect(shown.map(({ value }) => value)).toEqual(figures);
 	});
 
+	test.each([
+		[270, "From wings level"],
+		[360, "From wings level"],
+		[180, "From abeam the fix. From wings level, 1:48."],
+	])("in a wind from %i, timing starts at the later point: %s", (fromDeg, hint) => {
+		const flight = inWind(fromDeg, 15);
+		expect(patternFigures(flight, solvePattern(flight))[2].hint).toBe(hint);
+	});
+
 	test("the rule of thumb corrects into the wind", () => {
 		expect(tripledDriftHeading(north, solvePattern(inWind(270, 15)))).toBe("209°");
 	});

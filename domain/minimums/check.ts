@@ -86,7 +86,7 @@ export function checkConditions(
 			atMost(named(labels.crosswind), Math.abs(crosswindKt), minimums.maxCrosswindKt),
 			{
 				label: night ? text.night : text.day,
-				comparison: text.nightRule(minimums.nightAllowed),
+				comparison: text.yourNightRule(minimums.nightAllowed),
 				within: !night || minimums.nightAllowed,
 			},
 		],

@@ -36,18 +36,12 @@ export default function HoldPlan({ hold, headingDeg, flight }: Props) {
 			{!flight && <Banner tone="muted" message={text.needsWind} />}
 			{flight && !pattern && <Banner tone="caution" message={text.tooStrong} />}
 			{flight && pattern && (
-				<Section title={text.windSection}>
+				<Section title={text.windSection} hint={text.methodInShort}>
 					<RowGroup>
 						{patternFigures(flight, pattern).map((figure) => (
 							<Row key={figure.label} {...figure} />
 						))}
 					</RowGroup>
-					<AppText variant="small" color="muted">
-						{text.method(tripledDriftHeading(hold, pattern))}
-					</AppText>
-					<AppText variant="small" color="muted">
-						{text.firstCircuit}
-					</AppText>
 				</Section>
 			)}
 			{drawn && (
@@ -57,6 +51,12 @@ export default function HoldPlan({ hold, headingDeg, flight }: Props) {
 					legend={pattern ? text.legend.wind : text.legend.calm}
 				/>
 			)}
+			{pattern &&
+				[text.method(tripledDriftHeading(hold, pattern)), text.firstCircuit].map((note) => (
+					<AppText key={note} variant="small" color="muted">
+						{note}
+					</AppText>
+				))}
 		</>
 	);
 }

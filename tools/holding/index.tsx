@@ -1,7 +1,10 @@
 import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import NumberFields from "@/components/calculators/NumberFields";
 import ChoiceChips from "@/components/ui/ChoiceChips";
+import EmptyState from "@/components/ui/EmptyState";
 import Page from "@/components/ui/Page";
+import { SPLIT_WIDTH } from "@/constants/layout";
 import { type ByField, readFields } from "@/domain/calculators/form";
 import { formatQuantity } from "@/domain/fleet/quantity";
 import { type Hold, turnDirections } from "@/domain/holding/entry";
@@ -13,6 +16,7 @@ import HoldPlan from "./HoldPlan";
 type Name = keyof typeof text.fields;
 
 export default function HoldingPlanner() {
+	const wide = useWindowDimensions().width >= SPLIT_WIDTH;
 	const holdingSpeed = useAirplane().figures.Vinstrument?.quantity;
 	const [typed, setTyped] = useState<ByField<Name, string>>({});
 	const [turns, setTurns] = useState<Hold["turns"]>("right");
@@ -38,8 +42,8 @@ export default function HoldingPlanner() {
 		onChange: (name: Name, entry: string) => setTyped({ ...typed, [name]: entry }),
 	};
 
-	return (
-		<Page>
+	const inputs = (
+		<>
 			<NumberFields {...form} fields={entryFields} errors={arrival.errors} />
 			<ChoiceChips
 				label={text.turnsLabel}
@@ -56,9 +60,29 @@ export default function HoldingPlanner() {
 				nameOf={(option) => text.altitudes[option]}
 				onChange={setInboundSeconds}
 			/>
-			{hold && arrival.values && (
-				<HoldPlan hold={hold} headingDeg={arrival.values.heading} flight={flight} />
-			)}
+		</>
+	);
+	const plan =
+		hold && arrival.values ? (
+			<HoldPlan hold={hold} headingDeg={arrival.values.heading} flight={flight} />
+		) : (
+			<EmptyState icon="repeat-outline" title={text.needsCourse} />
+		);
+
+	return wide ? (
+		<View style={styles.columns}>
+			<Page style={styles.column}>{inputs}</Page>
+			<Page style={styles.column}>{plan}</Page>
+		</View>
+	) : (
+		<Page>
+			{inputs}
+			{plan}
 		</Page>
 	);
 }
+
+const styles = StyleSheet.create({
+	columns: { flex: 1, flexDirection: "row" },
+	column: { flex: 1 },
+});

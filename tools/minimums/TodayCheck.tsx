@@ -1,12 +1,15 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import NumberFields from "@/components/calculators/NumberFields";
 import Banner from "@/components/ui/Banner";
 import Chip from "@/components/ui/Chip";
 import Cluster from "@/components/ui/Cluster";
 import Hero from "@/components/ui/Hero";
+import Pill from "@/components/ui/Pill";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
+import { space } from "@/constants/layout";
 import type { ByField } from "@/domain/calculators/form";
 import {
 	type Circumstances,
@@ -64,8 +67,14 @@ export default function TodayCheck({ minimums }: { minimums: PersonalMinimums })
 								key={label}
 								label={label}
 								hint={comparison}
-								icon={within ? "checkmark-outline" : "warning-outline"}
-								value={within ? text.within : text.outside}
+								actions={
+									<View style={styles.verdict}>
+										<Pill
+											tone={within ? "good" : "danger"}
+											label={within ? text.within : text.outside}
+										/>
+									</View>
+								}
 							/>
 						))}
 					</RowGroup>
@@ -76,3 +85,5 @@ export default function TodayCheck({ minimums }: { minimums: PersonalMinimums })
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ verdict: { paddingRight: space.lg } });
