@@ -16,6 +16,7 @@ export const checklistText = {
 		`These items and figures are for ${tail}, not the airplane chosen at the top.`,
 	progress: (done: number, total: number) => `${done} of ${total} checked`,
 	progressLabel: "Items checked",
+	uses: { "one-of": "Do the one case that fits", "if-needed": "Skip this if it does not apply" },
 	oldTicks: "An old run: resume or start over",
 	memory: "Memory item",
 	fromMemory: (challenge: string) => `[Memory] ${challenge}`,

@@ -70,8 +70,8 @@ export default function ChecklistRunner({ airplane, id, onOpen }: Props) {
 				{revised && <Banner tone="caution" message={text.revised} />}
 			</RunnerBar>
 			<Page key={id}>
-				{checklist.sections.map(({ title, items }) => (
-					<Section key={items[0]?.id} title={title}>
+				{checklist.sections.map(({ title, use, items }) => (
+					<Section key={items[0]?.id} title={title} hint={use && text.uses[use]}>
 						<RowGroup>
 							{items.map((item) => (
 								<ItemRow

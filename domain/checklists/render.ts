@@ -1,7 +1,7 @@
 import type { Airplane } from "@/domain/fleet/types";
 import { holds } from "@/domain/templates/branching";
 import { renderWording } from "@/domain/templates/render";
-import { type Checklist, type ChecklistItem, checklistKinds } from "./types";
+import { type Checklist, type ChecklistItem, checklistKinds, type SectionUse } from "./types";
 
 export type RenderedItem = {
 	id: string;
@@ -11,8 +11,10 @@ export type RenderedItem = {
 	memory: boolean;
 };
 
+export type RenderedSection = { title: string; use?: SectionUse; items: RenderedItem[] };
+
 export type RenderedChecklist = Pick<Checklist, "id" | "title" | "kind" | "phase"> & {
-	sections: { title: string; items: RenderedItem[] }[];
+	sections: RenderedSection[];
 };
 
 export function isChecklistFor({ models, when }: Checklist, airplane: Airplane): boolean {
@@ -42,6 +44,7 @@ function renderChecklist(
 			.filter(({ when }) => holds(when, airplane))
 			.map((section) => ({
 				title: section.title,
+				use: section.use,
 				items: section.items.flatMap((item) => renderItem(item, airplane) ?? []),
 			}))
 			.filter(({ items }) => items.length > 0),

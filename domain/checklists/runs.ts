@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineRecord } from "@/domain/records";
+import { itemsOwed } from "./owed";
 import { itemsOf, type RenderedChecklist, type RenderedItem } from "./render";
 
 const FRESH_MS = 2 * 60 * 60 * 1000;
@@ -48,17 +49,16 @@ export function standingOf(
 	checklist: RenderedChecklist,
 	now: number,
 ): Standing {
-	const items = itemsOf(checklist);
-	const total = items.length;
-	if (!run) return { ticked: [], total, stale: false, revised: false };
-	const kept = items.filter((item) =>
+	if (!run) return { ticked: [], total: itemsOwed(checklist, []), stale: false, revised: false };
+	const kept = itemsOf(checklist).filter((item) =>
 		run.ticks.some(({ id, wording }) => id === item.id && wording === wordingOf(item)),
 	);
 	// A run from the future means that the clock was changed, so its age is not known.
 	const old = Math.abs(now - (run.resumedAt ?? run.startedAt)) > FRESH_MS;
+	const ticked = old ? [] : kept;
 	return {
-		ticked: old ? [] : kept,
-		total,
+		ticked,
+		total: itemsOwed(checklist, ticked),
 		stale: old && kept.length > 0,
 		revised: !old && kept.length < run.ticks.length,
 	};

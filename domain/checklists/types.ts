@@ -7,6 +7,10 @@ export type ChecklistKind = (typeof checklistKinds)[number];
 export const checklistPhases = ["preflight", "takeoff", "landing", "other"] as const;
 export type ChecklistPhase = (typeof checklistPhases)[number];
 
+/** `one-of`: this section or a neighbouring `one-of`. `if-needed`: only in the case that its title names. */
+export const sectionUses = ["one-of", "if-needed"] as const;
+export type SectionUse = (typeof sectionUses)[number];
+
 export type ChecklistItem = {
 	/** Stable, and unique among the items of one checklist that any one airplane sees. */
 	id: string;
@@ -22,6 +26,7 @@ export type ChecklistItem = {
 export type ChecklistSection = {
 	title: string;
 	when?: Condition;
+	use?: SectionUse;
 	procedure?: string;
 	items: ChecklistItem[];
 };

@@ -7,6 +7,7 @@ import {
 	type ChecklistSection,
 	checklistKinds,
 	checklistPhases,
+	sectionUses,
 } from "@/domain/checklists/types";
 import { bothConditions } from "@/domain/templates/branching";
 import type { Place } from "@/scripts/shared/problems";
@@ -39,6 +40,7 @@ const itemGroup = z.strictObject({ when: conditionSchema, items: z.array(item).m
 const section = z.strictObject({
 	title,
 	when,
+	use: z.enum(sectionUses).optional(),
 	procedure: idSchema.optional(),
 	items: z.array(z.union([item, itemGroup])).min(1),
 });

@@ -86,7 +86,7 @@ notes:
     questions: How do I enter a hold? What are the maximum holding speeds? How long is a holding leg? When do I start timing outbound? How do I correct for wind in a hold?
   - id: AIM 5-4-1
     title: Arrival procedures
-    summary: "A STAR is a published route from the en route structure to the terminal area. Being cleared along one is no clearance to descend: keep your assigned altitude until told to descend or to \"descend via\". Its published speeds apply either way."
+    summary: 'A STAR is a published route from the en route structure to the terminal area. Being cleared along one is no clearance to descend: keep your assigned altitude until told to descend or to "descend via". Its published speeds apply either way.'
     terms: STAR, descend via
     questions: What is a STAR? What does descend via mean? Can I decline a STAR?
   - id: AIM 5-4-5

@@ -14,6 +14,7 @@ checklists:
             response: Look, call "Clear" and wait, before each try
             note: Then use the one case that fits, within the cranking limit at the end of this list.
       - title: If cold
+        use: one-of
         procedure: hot-cold-flooded-start
         items:
           - id: preheat
@@ -53,6 +54,7 @@ checklists:
                 text: Engage at once; lock the primer once it runs
               - text: Engage; advance the mixture as it fires
       - title: If hot
+        use: one-of
         procedure: hot-cold-flooded-start
         items:
           - id: hot-prime
@@ -81,6 +83,7 @@ checklists:
                 text: Engage
               - text: Engage; advance the mixture as it fires
       - title: If flooded
+        use: one-of
         procedure: hot-cold-flooded-start
         items:
           - id: flooded-pump
@@ -222,6 +225,7 @@ checklists:
             response: L, then R, then BOTH
             note: If it is smooth on only one, stay on that one with a rich mixture and reduced power.
       - title: Unless found and cured
+        use: if-needed
         procedure: engine-roughness-and-induction-icing
         items:
           - id: tell
@@ -264,6 +268,7 @@ checklists:
             response: Off, then on, once only
             note: Some handbooks call for the radios off first, and for both sides of the master switch.
       - title: If it does not stay on line
+        use: if-needed
         procedure: alternator-failure
         items:
           - id: off
@@ -342,6 +347,7 @@ checklists:
             response: Keep one in gliding reach
             note: If the engine stops, pitch for {Vg} and go to Forced landing.
       - title: If failure is near and no airport is in reach
+        use: if-needed
         procedure: low-oil-pressure-and-precautionary-landing
         items:
           - id: decide
@@ -470,6 +476,7 @@ checklists:
             challenge: A green light that is out
             response: Swap its bulb with one that works
       - title: If there are still not three green
+        use: if-needed
         procedure: emergency-gear-extension-and-gear-up-landing
         items:
           - id: slow

@@ -34,6 +34,7 @@ checklists:
               - when: { gear: retractable }
                 text: Leave the gear selector alone.
       - title: If you will leave the runway
+        use: if-needed
         procedure: rejected-takeoff
         items:
           - id: mixture
@@ -110,6 +111,7 @@ checklists:
             response: Land ahead, within about 30° of the nose
             note: Shallow turns only.
       - title: Only if height allows
+        use: if-needed
         when: { selector: left-right }
         procedure: engine-failure-after-takeoff
         items:
@@ -354,6 +356,7 @@ checklists:
             challenge: Engine gauges
             response: Read, if height allows
       - title: If power returns
+        use: one-of
         procedure: engine-failure-in-flight-and-restart
         items:
           - id: pump-off
@@ -371,6 +374,7 @@ checklists:
             challenge: Land
             response: At the nearest suitable airport
       - title: If it does not
+        use: one-of
         procedure: engine-failure-in-flight-and-restart
         items:
           - id: squawk
@@ -552,6 +556,7 @@ checklists:
                 challenge: Fuel selector
                 response: OFF
       - title: If the engine starts
+        use: one-of
         when: { selector: [on-off, both, both-with-shutoff] }
         procedure: engine-fire-during-start
         items:
@@ -566,6 +571,7 @@ checklists:
             challenge: Engine
             response: Shut down for inspection
       - title: If it does not start
+        use: one-of
         when: { selector: [on-off, both, both-with-shutoff] }
         procedure: engine-fire-during-start
         items:
@@ -809,6 +815,7 @@ checklists:
             challenge: Tripped circuit breakers
             response: Do not reset
       - title: Only if you need power to land safely
+        use: if-needed
         procedure: electrical-fire-cabin-smoke-and-carbon-monoxide
         items:
           - id: master-on
