@@ -80,6 +80,10 @@ export async function printedPages(page) {
 }
 
 export async function expectAccessible(page) {
+	// Text that is still fading in has less contrast than it ends with.
+	await page.waitForFunction(() =>
+		document.getAnimations().every(({ animationName }) => animationName !== "entrance"),
+	);
 	const { violations } = await new AxeBuilder({ page }).exclude("#printout").analyze();
 	const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
 	expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
