@@ -49,7 +49,7 @@ test("an endorsement is filled in, copied, kept as a draft and deleted @phone", 
 	await page.getByRole("searchbox", { name: "Search endorsements" }).fill("spin");
 	await button(page, /^Spin training.*A\.49/).click();
 	await field(page, "Pilot's name (first, middle initial, last)").fill("Test Q. Pilot");
-	await field(page, "Date of signature").fill("2027-03-09");
+	await field(page, "Date of signature").fill("March 9, 2027");
 	await field(page, "Your name").fill("Test Signer");
 	await field(page, "Your certificate number").fill("1234567");
 	await field(page, "Recent experience end date").fill("2099-05-31");

@@ -31,6 +31,12 @@ export const commonText = {
 	clearSearch: "Clear the search",
 	signKey: "±",
 	changeSign: (field: string) => `Change the sign of ${field}`,
+	date: {
+		shape: "As in 3/9/2027 or March 9, 2027",
+		bad: "Enter a real date, as in 3/9/2027 or March 9, 2027.",
+		today: "Today",
+		todayFor: (field: string) => `Set to today: ${field}`,
+	},
 	exportPdf: "Export PDF",
 	notFound: "There is nothing at this address",
 	notFoundHint: "It may belong to another edition of the school's content.",

@@ -1,8 +1,4 @@
 export const paperworkText = {
-	dateShape: "Year-month-day, as in 2027-03-09",
-	badDate: "Enter a real date as year-month-day, as in 2027-03-09.",
-	today: "Today",
-	todayFor: (field: string) => `Set to today: ${field}`,
 	saving: { untouched: "Saved as you type", saving: "Saving", saved: "Saved" },
 	notSaved: "Your latest changes are not saved.",
 	confirmDelete: (name: string) => `Delete “${name}”?`,

@@ -115,9 +115,8 @@ export const studyText = {
 		custom: "Other dates",
 		from: "From",
 		to: "To",
-		dateShape: "YYYY-MM-DD",
 		faults: {
-			date: "Enter a date as YYYY-MM-DD.",
+			date: "Enter a date.",
 			order: "The end is before the start.",
 			length: "A report covers two years at most.",
 		},

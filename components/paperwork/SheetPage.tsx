@@ -1,6 +1,7 @@
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import ChoiceChips from "@/components/ui/ChoiceChips";
+import DateField from "@/components/ui/DateField";
 import Hero from "@/components/ui/Hero";
 import Page from "@/components/ui/Page";
 import ProgressBar from "@/components/ui/ProgressBar";
@@ -19,7 +20,6 @@ import { useAutosave } from "@/hooks/useAutosave";
 import { useSchool } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { paperworkText as text } from "@/i18n/paperwork";
-import DateField from "./DateField";
 import Outcome from "./Outcome";
 import RequirementLine from "./RequirementLine";
 import SaveBar from "./SaveBar";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import ChoiceChips from "@/components/ui/ChoiceChips";
 import Cluster from "@/components/ui/Cluster";
-import TextField from "@/components/ui/TextField";
+import DateField from "@/components/ui/DateField";
 import { studyDayAt } from "@/domain/study/days";
 import { type DateRange, lastDays, rangeFault } from "@/domain/study/reportRange";
 import { studyText } from "@/i18n/study";
@@ -37,15 +37,12 @@ export default function ReportRangeChoice({ range, onChange }: Props) {
 			{span === "custom" && (
 				<Cluster style={{ alignItems: "flex-start" }}>
 					{(["from", "to"] as const).map((field) => (
-						<TextField
+						<DateField
 							key={field}
 							label={text[field]}
-							hint={text.dateShape}
-							keyboardType="numbers-and-punctuation"
-							maxLength={10}
 							value={typed[field]}
 							error={problem?.field === field ? text.faults[problem.fault] : undefined}
-							onChangeText={(date) => change({ ...typed, [field]: date })}
+							onChange={(date) => change({ ...typed, [field]: date })}
 							style={{ flexGrow: 1, flexBasis: 150 }}
 						/>
 					))}

@@ -1,7 +1,7 @@
-import DateField from "@/components/paperwork/DateField";
 import Chip from "@/components/ui/Chip";
 import ChoiceChips from "@/components/ui/ChoiceChips";
 import Cluster from "@/components/ui/Cluster";
+import DateField from "@/components/ui/DateField";
 import TextField from "@/components/ui/TextField";
 import type { Blank } from "@/domain/endorsements/blanks";
 

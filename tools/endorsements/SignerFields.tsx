@@ -1,5 +1,5 @@
-import DateField from "@/components/paperwork/DateField";
 import ChoiceChips from "@/components/ui/ChoiceChips";
+import DateField from "@/components/ui/DateField";
 import Section from "@/components/ui/Section";
 import TextField from "@/components/ui/TextField";
 import { lapsedBefore } from "@/domain/endorsements/fill";

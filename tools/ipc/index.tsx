@@ -1,7 +1,7 @@
 import { useState } from "react";
-import DateField from "@/components/paperwork/DateField";
 import DateRows from "@/components/paperwork/DateRows";
 import SheetBrowser from "@/components/paperwork/SheetBrowser";
+import DateField from "@/components/ui/DateField";
 import Section from "@/components/ui/Section";
 import { currencyLines } from "@/domain/paperwork/describe";
 import { paperworkText as text } from "@/i18n/paperwork";
