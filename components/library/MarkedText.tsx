@@ -13,12 +13,9 @@ import { sectionRoute } from "./sectionRoute";
 
 type Props = { rich: RichText; marker?: string; variant?: TextVariant; color?: keyof Palette };
 
-/** Only a browser can raise or lower text within a line; a device shows an exponent after a caret. */
-const SHIFTS = Platform.OS === "web";
-const shifted = {
-	sub: { verticalAlign: "sub" },
-	sup: { verticalAlign: "super" },
-} as unknown as Record<"sub" | "sup", TextStyle>;
+/** Only a browser can lower text within a line. */
+const lowered =
+	Platform.OS === "web" && ({ verticalAlign: "sub", lineHeight: 1 } as unknown as TextStyle);
 
 export default function MarkedText({ rich, marker, variant = "body", color }: Props) {
 	const palette = usePalette();
@@ -28,16 +25,14 @@ export default function MarkedText({ rich, marker, variant = "body", color }: Pr
 
 	const drawRun = ({ from, text, styles: looks, found }: Run) => {
 		if (looks.length === 0 && !found) return text;
-		const shift = looks.find((look) => look === "sub" || look === "sup");
 		const style = [
 			(looks.includes("bold") || looks.includes("italic")) && styles.stressed,
-			shift && { fontSize: fontSize * 0.75 },
-			shift && SHIFTS && [shifted[shift], styles.shifted],
+			looks.includes("sub") && [{ fontSize: fontSize * 0.75 }, lowered],
 			found && { backgroundColor: palette.caution, color: palette.page },
 		];
 		return (
 			<Text key={from} style={style}>
-				{shift === "sup" && !SHIFTS ? `^${text}` : text}
+				{text}
 			</Text>
 		);
 	};
@@ -84,7 +79,6 @@ export default function MarkedText({ rich, marker, variant = "body", color }: Pr
 const styles = StyleSheet.create({
 	// No italic face is bundled, and iOS does not slant an upright one.
 	stressed: { fontFamily: fonts.semibold },
-	shifted: { lineHeight: 1 },
 	link: { textDecorationLine: "underline" },
 	term: { textDecorationLine: "underline", textDecorationStyle: "dotted", textAlign: "left" },
 });

@@ -3,7 +3,7 @@ export type SectionKind = "regulation" | "aim" | "glossary";
 /** The ids of editions.json. */
 export type SourceId = "cfr-14" | "cfr-49" | "aim" | "pcg";
 
-export type TextStyle = "bold" | "italic" | "sub" | "sup";
+export type TextStyle = "bold" | "italic" | "sub";
 
 /** Applies to the characters `from` up to `to`. Styles may overlap anything; terms and links never overlap each other. */
 export type Mark = { from: number; to: number } & (

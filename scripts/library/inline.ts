@@ -4,7 +4,9 @@ import { richText, sliceRich } from "@/domain/library/richText";
 import type { Mark, RichText, TextStyle } from "@/domain/library/types";
 import { describeElement, type Findings, hasClass } from "./markup";
 
-const tagStyles: Record<string, TextStyle> = {
+type Style = TextStyle | "sup";
+
+const tagStyles: Record<string, Style> = {
 	i: "italic",
 	em: "italic",
 	b: "bold",
@@ -15,7 +17,7 @@ const tagStyles: Record<string, TextStyle> = {
 };
 
 /** The Government Publishing Office's typeface codes, in `<E T="52">`. */
-const typefaces: Record<string, TextStyle | "plain"> = {
+const typefaces: Record<string, Style | "plain"> = {
 	"01": "plain",
 	"02": "bold",
 	"03": "italic",
@@ -35,6 +37,23 @@ const typefaces: Record<string, TextStyle | "plain"> = {
 const PLAIN_TAGS = new Set(["a", "span", "font", "dfn", "u", "ftref", "e", "fr", "ac", "br"]);
 const LINE_TAGS = new Set(["p", "div", "li", "ol", "ul", "aside"]);
 const RAISED = { plain: "0123456789+-−()", raised: "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁽⁾" };
+const LOWERED = "₀₁₂₃₄₅₆₇₈₉";
+
+/** Both publishers also spell a fraction as a superscript over a subscript. */
+export function withFractions(markup: string): string {
+	return markup.replace(
+		/<sup(?: [^>]*)?>\s*(\d+)\s*(?:<\/sup>\s*[⁄/]|[⁄/]<\/sup>)\s*(?:<sub(?: [^>]*)?>\s*(\d+)(\s*)<\/sub>|(\d+))/g,
+		"<FR>$1/$2$4</FR>$3",
+	);
+}
+
+/** What is raised must differ in its characters, or 10³ would read as 103 in a copy, a snippet or aloud. */
+function raised(inner: string): string {
+	if (/^[\d+\-−() ,]+$/.test(inner))
+		return inner.replace(/[^ ,]/g, (sign) => RAISED.raised.charAt(RAISED.plain.indexOf(sign)));
+	if (/^(st|nd|rd|th|TM|[^\p{L}\d]*)$/u.test(inner)) return inner;
+	return /^(\(|[-−]?[\w.]+$)/.test(inner) ? `^${inner}` : `^(${inner})`;
+}
 
 export function isInline(node: AnyNode): boolean {
 	if (!isTag(node)) return true;
@@ -46,6 +65,7 @@ export function isInline(node: AnyNode): boolean {
 export function readInline(nodes: AnyNode[], { unknown }: Findings): RichText {
 	let text = "";
 	const marks: Mark[] = [];
+	let exponent: Element | undefined;
 	const add = (piece: string) => {
 		const spaced = piece.replace(/\u00ad/g, "").replace(/[^\S\u00a0]+/g, " ");
 		text += /\s/.test(text.at(-1) ?? " ") ? spaced.replace(/^ /, "") : spaced;
@@ -54,11 +74,18 @@ export function readInline(nodes: AnyNode[], { unknown }: Findings): RichText {
 		if (text !== "" && !text.endsWith("\n")) text = `${text.replace(/ $/, "")}\n`;
 	};
 
-	const addStyled = (element: Element, style: TextStyle) => {
+	const addStyled = (element: Element, style: Style) => {
 		const inner = textContent(element).trim();
-		// Raised figures get characters of their own, so that 10³ never reads as 103 in a copy or a snippet.
-		if (style === "sup" && /^[\d+\-−() ,]+$/.test(inner)) {
-			add(inner.replace(/[^ ,]/g, (sign) => RAISED.raised.charAt(RAISED.plain.indexOf(sign))));
+		if (style === "sup") {
+			// An exponent that changes typeface comes as several elements, and "0361" is an exponent's own.
+			const goesOn = element.prev === exponent && element.attribs.T !== "0361";
+			const written = goesOn ? inner : raised(inner);
+			if (goesOn || written.startsWith("^")) exponent = element;
+			add(textContent(element).replace(inner, () => written));
+			return;
+		}
+		if (style === "sub" && /^\d+$/.test(inner) && /\d$/.test(text)) {
+			add(textContent(element).replace(/\d/g, (digit) => LOWERED.charAt(Number(digit))));
 			return;
 		}
 		const from = text.length;

@@ -3,7 +3,7 @@ import { textContent } from "domutils";
 import { parseDocument } from "htmlparser2";
 import { foldPunctuation } from "@/domain/library/richText";
 import type { Block, BoxKind, Section } from "@/domain/library/types";
-import { groupInline, readInline, readLabel } from "./inline";
+import { groupInline, readInline, readLabel, withFractions } from "./inline";
 import {
 	describeElement,
 	type Findings,
@@ -86,7 +86,7 @@ function readBlocks(nodes: AnyNode[], place: Place, findings: Findings): Block[]
 
 /** One page: "chap4_section_1.html" gives its chapter, its section and their paragraphs; "appendix_3.html" one appendix. */
 export function parseAim(html: string, fileName: string): Parsed {
-	const { children } = parseDocument(html);
+	const { children } = parseDocument(withFractions(html));
 	const content = required(findByClass(children, "conbody"), "div.conbody");
 	const findings: Findings = { labels: [], unknown: new Set() };
 	const shared = { kind: "aim" as const, source: "aim" as const, headings: [] };

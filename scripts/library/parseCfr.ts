@@ -3,7 +3,7 @@ import { findOne } from "domutils";
 import { parseDocument } from "htmlparser2";
 import type { Section } from "@/domain/library/types";
 import { readCfrBlocks } from "./cfrBlocks";
-import { readLabel } from "./inline";
+import { readLabel, withFractions } from "./inline";
 import { type Findings, type Parsed, required } from "./markup";
 
 const SMALL_WORDS = /^(a|an|and|by|for|from|in|of|on|or|the|to|with)$/;
@@ -35,9 +35,7 @@ const isDivision = (element: Element) => /^DIV[6-9]$/.test(element.name);
 /** One part, as the eCFR's API returns it. The part itself comes first. */
 export function parseCfr(xml: string, title: "14" | "49"): Parsed {
 	if (!/<\/DIV5>\s*$/.test(xml)) throw new Error("it does not end with </DIV5>");
-	// Tables spell a fraction as a superscript over a subscript.
-	const markup = xml.replace(/<sup>(\d+)<\/sup>[⁄/]<sub>(\d+)<\/sub>/g, "<FR>$1/$2</FR>");
-	const { children } = parseDocument(markup, { xmlMode: true });
+	const { children } = parseDocument(withFractions(xml), { xmlMode: true });
 	const content = required(
 		findOne(({ name }) => name === "DIV5", children),
 		"DIV5",

@@ -2,7 +2,7 @@ import { type Element, isTag } from "domhandler";
 import { parseDocument } from "htmlparser2";
 import { foldPunctuation, sliceRich } from "@/domain/library/richText";
 import type { Paragraph, RichText, Section } from "@/domain/library/types";
-import { readInline, readLabel } from "./inline";
+import { readInline, readLabel, withFractions } from "./inline";
 import {
 	describeElement,
 	type Findings,
@@ -71,7 +71,7 @@ function readFollower(element: Element, findings: Findings): Paragraph[] {
 /** One letter's page. The letter comes first; a term that is defined twice is one section. */
 export function parseGlossary(html: string): Parsed {
 	const content = required(
-		findByClass(parseDocument(html).children, "pcg-content"),
+		findByClass(parseDocument(withFractions(html)).children, "pcg-content"),
 		"article.pcg-content",
 	);
 	const findings: Findings = { labels: [], unknown: new Set() };

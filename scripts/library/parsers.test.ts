@@ -120,6 +120,12 @@ describe("faults in a source", () => {
 		expect(release.errors).toEqual([expect.stringContaining("title-14-part-7.xml")]);
 	});
 
+	test("a figure that may have run together is reported, and left as it is", () => {
+		const problems = new Problems();
+		expect(sectionText(read(part("<P>Add 11/2 to it.</P>"), problems)[2])).toBe("Add 11/2 to it.");
+		expect(problems.warnings).toEqual([expect.stringContaining('"11/2" in 14 CFR 7.1')]);
+	});
+
 	test("a file cut short leaves its source out", () => {
 		const problems = new Problems();
 		expect(read(part("<P>Text</P>").slice(0, -20), problems)).toEqual([]);

@@ -5,6 +5,7 @@ import { sourcePath } from "@/scripts/shared/paths";
 import type { Problems } from "@/scripts/shared/problems";
 import { lostWords } from "./lostWords";
 import type { Parsed } from "./markup";
+import { mendFigures } from "./mendFigures";
 import { parseAim } from "./parseAim";
 import { parseCfr } from "./parseCfr";
 import { parseGlossary } from "./parseGlossary";
@@ -61,6 +62,13 @@ function readFile(file: string, parse: (text: string) => Parsed, problems: Probl
 			{ file },
 			`text was lost (${lost.length}): ${lost.slice(0, 12).join(" ")}`,
 		);
+	for (const section of parsed.sections) {
+		for (const figure of mendFigures(section))
+			problems.warn(
+				{ file },
+				`"${figure}" in ${section.id} may be two figures run together: compare it with the printed edition, and list it in scripts/library/misprints.ts`,
+			);
+	}
 	return parsed.sections;
 }
 

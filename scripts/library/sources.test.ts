@@ -28,6 +28,21 @@ describeWithSource("cfr", "the library's sources", () => {
 
 	test("no word is lost and no element is unknown", () => expect(problems.errors).toEqual([]));
 
+	test("no figure is left in doubt", () => expect(problems.warnings).toEqual([]));
+
+	test.each([
+		["AIM 5-3-8", "MSL: 1\u00a01/2 minutes"],
+		["AIM 4-1-11", "123.400¹ 123.450²"],
+		["AIM 5-1-6", "3407/10615³"],
+		["AIM 5-4-20", "1/2 mile"],
+		["AIM 7-1-28", "OVC010CB 18/16"],
+		["14 CFR 1.1", "(ρ0/ρ)^(1/2)"],
+		["14 CFR 34.25", "10^(3+2.9r0^-0.274)"],
+		["14 CFR 93.53", "Runway 16/34"],
+		["14 CFR 121.183", "0.013 Vso² feet"],
+		["49 CFR 830.15", "6120.1/2"],
+	])("%s reads %s", (id, figure) => expect(sectionText(get(id))).toContain(figure));
+
 	test("the CFR's counts", () => {
 		expect(matching(/^14 CFR \d+\./)).toHaveLength(4272);
 		expect(matching(/^14 CFR \d+ /)).toHaveLength(152);
