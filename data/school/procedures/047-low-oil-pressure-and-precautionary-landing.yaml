@@ -19,17 +19,21 @@ steps:
   - id: field
     text: Keep a landing site within gliding reach. If the engine stops, pitch for {Vg} and fly the forced landing.
   - id: decide
-    text: If failure looks near and no airport is in reach, land in the best field now, with power. Check it for wires, slope and wind on the way down.
+    text: If failure looks near and no airport is in reach, land in the best field now, with power. Check it for wires, slope and wind on the way down, and keep it within gliding reach.
+    why: A landing under power lets you choose the field and the touchdown point. Do not spend the engine's last minutes on a low inspection pass.
   - id: final
     text:
       - when: { gear: retractable }
-        text: "Decide on the gear: down with three green lights for a firm surface, left retracted for water or very soft ground. Fly final at {Vshort} with flaps {flapsFull}."
-      - text: Fly final at {Vshort} with flaps {flapsFull}.
+        text: "Decide on the gear: down below {VloDown} with three green lights for a firm surface, left retracted for water or very soft ground. Below {Vfe}, extend flaps in stages to {flapsFull}, and fly final at {Vshort}."
+      - text: Below {Vfe}, extend flaps in stages to {flapsFull}, and fly final at {Vshort}.
+    why:
+      - when: { flapControl: electric }
+        text: The flaps are electric, so set them before the master goes off.
   - id: secure
     text:
       - when: { panel: glass }
-        text: With the landing assured, tighten belts, turn the standby battery and the master off and unlatch a door if the airplane's checklist says to. Touch down tail-low, then mixture to cutoff and magnetos off.
-      - text: With the landing assured, tighten belts, turn the master off and unlatch a door if the airplane's checklist says to. Touch down tail-low, then mixture to cutoff and magnetos off.
+        text: With the landing assured, tighten belts, turn the standby battery and the master off, and unlatch a door unless the handbook says otherwise. Touch down tail-low, then mixture to cutoff and magnetos off.
+      - text: With the landing assured, tighten belts, turn the master off, and unlatch a door unless the handbook says otherwise. Touch down tail-low, then mixture to cutoff and magnetos off.
 tolerances:
   private:
     - Identify the malfunction, take the right action and complete the checklist while keeping control of the airplane.

@@ -16,7 +16,14 @@ steps:
   - id: belts
     text: Keep belts fastened, reassure the passengers and stow loose papers. Do not reach for the door near the ground.
   - id: land
-    text: Tell the tower or traffic, fly a normal pattern with the whole before-landing check, and fly final at {Vapp}.
+    text:
+      - when: { gear: retractable }
+        text: Tell the tower or traffic, and fly a normal pattern with the whole before-landing check, including three green lights. Fly final at {Vapp}.
+      - text: Tell the tower or traffic, and fly a normal pattern with the whole before-landing check. Fly final at {Vapp}.
+    why:
+      - when: { gear: retractable }
+        text: A distraction in the pattern is how the gear gets forgotten.
+      - text: The airflow holds the door ajar, so it is hard to shut in flight and easy on the ground.
   - id: close
     text:
       - when: { doors: one }
@@ -36,11 +43,11 @@ rules: [14 CFR 91.107(a)]
 questions:
   - id: fly
     step: fly
-    prompt: A door pops open just after lift-off. What comes first?
+    prompt: A door pops open as you climb through 200 ft after takeoff. What comes first?
     answer: Keep flying the airplane
     wrong:
       - Pull it shut at once
-      - Close the throttle and land ahead
+      - Turn back to the runway at once
   - id: climb
     step: climb
     prompt: A door opens after takeoff. At what speed do you climb to pattern altitude?

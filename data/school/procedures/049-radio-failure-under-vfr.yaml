@@ -22,7 +22,7 @@ steps:
   - id: choose
     text: Stay in VFR conditions and out of Class B and C airspace. Prefer a non-towered airport, and join its pattern at {Vdownwind} with extra care.
   - id: tower
-    text: If you must use a towered airport, watch the traffic flow from outside or above Class D, then join the pattern and watch the tower. Steady green clears you to land; flashing red means that the airport is unsafe.
+    text: If you must use a towered airport, watch the traffic flow from outside or above Class D, then join the pattern and watch the tower. Land only on a steady green. Flashing green means return for landing, steady red means give way and keep circling, and flashing red means that the airport is unsafe.
   - id: acknowledge
     text: Acknowledge a light by rocking the wings by day, or blinking the landing light at night. After landing, telephone the tower and dispatch.
 tolerances:
@@ -35,7 +35,7 @@ errors:
 acs: [PA.III.A]
 handbooks:
   - { book: PHAK, section: Lost Communication Procedures, page: 14-23 }
-rules: [14 CFR 91.125, 14 CFR 93.339, AIM 4-2-13, AIM 6-4-2]
+rules: [14 CFR 91.125, 14 CFR 93.339, AIM 4-2-13, AIM 6-4-2, 14 CFR 91.129(d)]
 questions:
   - id: squawk
     step: squawk

@@ -7,17 +7,22 @@ setup:
   - In practice, clear the area below and pick a level-off altitude of at least 1,500 ft AGL.
   - Where the airplane's handbook gives its own procedure, use that.
 steps:
+  - id: cause
+    text: For an engine fire, do its memory items first and leave the fuel shut off. Descend at the speed that the fire procedure gives, take only the bank and the level-off from this one, and glide to a forced landing.
+    why: The engine steps here are for a healthy engine. Restoring fuel would feed the fire.
+  - id: clear
+    text: Look below and to the side you will turn toward. Leave the flaps up and, with a healthy engine, enrich the mixture.
   - id: throttle
     text:
       - when: { carbHeat: routine }
         text: Apply carburetor heat, then close the throttle.
       - when: { pump: takeoff-landing }
-        text: Turn the electric fuel pump on and close the throttle.
+        text: Close the throttle. Unless there is a fire or a smell of fuel, turn the electric fuel pump on.
       - text: Close the throttle.
   - id: drag
     text:
       - when: { gear: retractable }
-        text: Move the propeller control full forward and, below {VloDown}, lower the gear.
+        text: Slow below {VloDown}, lower the gear and move the propeller control full forward.
     why: Both add drag, so you come down faster at the same speed.
   - id: bank
     text: Roll into a bank of 30° to 45° and lower the nose.
@@ -28,16 +33,16 @@ steps:
         text: In smooth air, descend at {Vle-10}, which leaves a margin below the gear limit of {Vle}.
       - text: In smooth air, descend at {Vno-10}, which leaves a margin below the top of the green arc, {Vno}.
   - id: rough
-    text: "In turbulence, stay below maneuvering speed: {Va} at maximum weight, and less when lighter."
+    text: "In turbulence, also stay below maneuvering speed: {Va} at maximum weight, and less when lighter. Use whichever limit is lower."
   - id: call
     text: Declare the emergency as soon as you can, and complete the checklist for its cause.
   - id: level
-    text: Start the level-off about 10 percent of the descent rate early. Roll the wings level first, then raise the nose smoothly.
+    text: "Lead the level-off by 10 percent of the descent rate: 150 ft at 1,500 ft/min. Roll the wings level first, then raise the nose smoothly."
     why: Rolling and pulling together at high speed overloads the rising wing.
   - id: recover
     text:
       - when: { gear: retractable }
-        text: Land with three greens. In practice, slow below {VloUp} before you raise the gear, then add power gradually and complete the cruise checklist.
+        text: To land, confirm three green lights. In practice, level off, slow below {VloUp} and raise the gear, adding power gradually, then complete the cruise checklist.
       - when: { carbHeat: routine }
         text: Land, or in practice add power gradually, turn carburetor heat off and complete the cruise checklist.
       - text: Land, or in practice add power gradually and complete the cruise checklist.
@@ -76,20 +81,27 @@ questions:
   - id: rough
     step: rough
     certificate: commercial
-    prompt: In turbulence at maximum weight, what speed must an emergency descent stay below?
+    prompt: At maximum weight, what is the maneuvering speed that limits an emergency descent in turbulence?
     answer: "{Va}"
     typed: true
   - id: throttle
     step: throttle
-    prompt: What are the first actions of an emergency descent?
+    prompt: With a healthy engine, how do you take the power off for an emergency descent?
     answer:
       - when: { carbHeat: routine }
         text: Carburetor heat on, throttle closed
       - when: { pump: takeoff-landing }
-        text: Electric fuel pump on, throttle closed
+        text: Throttle closed, electric fuel pump on
       - text: Throttle closed
   - id: level
     step: level
     certificate: commercial
     prompt: Why roll the wings level before pulling out of an emergency descent?
     answer: Rolling while pulling overloads a wing
+  - id: cause
+    step: cause
+    prompt: You have shut the fuel off for an engine fire and begin an emergency descent. What do you do with the fuel?
+    answer: Leave it shut off
+    wrong:
+      - Restore it once the flames are out
+      - Restore it for the level-off

@@ -23,7 +23,7 @@ steps:
       - when: { induction: carburetor }
         text: Turn carburetor heat off.
   - id: taxi
-    text: Call ground or announce clear, and taxi to parking at a walking pace.
+    text: Call ground when the tower tells you to, or announce clear of the runway. Turn pitot heat off, taxi at a walking pace near other airplanes, and park where your propeller blast reaches nobody.
   - id: electrics
     text: Stopped with the nosewheel straight, listen on 121.5 for your ELT, then turn avionics and lights off, except the beacon.
   - id: cutoff

@@ -8,13 +8,16 @@ setup:
   - Brief the flight with your instructor on the day.
 steps:
   - id: papers
-    text: Carry your student pilot certificate, medical qualification and photo identification, and check your logbook endorsements.
+    text: Carry your student pilot certificate, medical qualification and photo identification. Check your logbook for the pre-solo knowledge test and pre-solo flight training endorsements.
   - id: endorsement
     text: Confirm a solo endorsement for this make and model, given within the last 90 days.
+  - id: awareness
+    text: Hold the certificate of the FAA's DC special awareness course.
+    why: Every school base is within 60 NM of the DCA VOR, where a VFR pilot in command needs it. Solo, that is you.
   - id: limits
-    text: Compare the wind, ceiling and visibility with the limits in that endorsement. They are binding, and lower than the demonstrated crosswind of {crosswind}.
+    text: Compare the wind, ceiling and visibility with the limits in that endorsement. They bind you as a regulation does. Your crosswind limit is the one written there, not the airplane's demonstrated {crosswind}.
   - id: rules
-    text: Carry no passenger. Do not fly with visibility under 3 statute miles by day, or without sight of the surface.
+    text: Carry no passenger, and do not fly for hire or for a business. Do not fly with flight or surface visibility under 3 statute miles by day or 5 at night, or without sight of the surface.
   - id: area
     text: Stay within 25 NM of the airport and land nowhere else, unless you are endorsed for it. Night and Class B each need their own endorsement.
   - id: light
@@ -31,7 +34,7 @@ errors:
 acs: [PA.I.A]
 handbooks:
   - { book: AFH, section: Role of the FAA, page: 1-2 }
-rules: [14 CFR 61.87, 14 CFR 61.89, 14 CFR 61.93(a)]
+rules: [14 CFR 61.87, 14 CFR 61.89, 14 CFR 61.93(a), 14 CFR 61.95, 14 CFR 91.161]
 questions:
   - id: endorsement
     step: endorsement
@@ -60,3 +63,10 @@ questions:
     prompt: How far from the airport may a student fly solo without a cross-country endorsement?
     answer: 25 NM
     typed: true
+  - id: awareness
+    step: awareness
+    prompt: What training does a student need to fly solo within 60 NM of the DCA VOR?
+    answer: The DC special awareness course
+    wrong:
+      - None, if the flight stays outside the SFRA
+      - None, until the private certificate is issued

@@ -13,6 +13,7 @@ steps:
       - when: { selector: on-off }
         text: Confirm fuel shutoff valve ON and mixture rich.
       - text: Confirm fuel selector on BOTH and mixture rich.
+    why: At a high density altitude, lean for best power as the handbook directs.
   - id: heat
     text:
       - when: { induction: carburetor }
@@ -24,13 +25,15 @@ steps:
       - when: { shortTakeoff: flaps-up }
         text: "Leave the flaps up: this airplane's short-field setting is {flapsShort}."
       - text: Set flaps {flapsShort} and look at them.
+  - id: runway
+    text: Verify the runway, check that it and the final approach are clear, and make your radio call. Note the wind, and hold aileron into any crosswind.
   - id: power
-    text: Line up at the very start of the runway. Hold the brakes, apply full throttle and check the gauges, then release.
+    text: Line up at the very start of the runway. Hold the brakes, apply full throttle, and confirm takeoff RPM and the engine gauges before you release. Check that the airspeed comes alive.
     why: On gravel, roll as you add power, to spare the propeller.
   - id: liftoff
     text:
       - when: { pitchControl: stabilator }
-        text: Keep the control wheel neutral, and lift off at {Vliftoff}.
+        text: Roll with the control wheel neutral, then raise the nose to lift off at {Vliftoff}.
       - text: Roll slightly tail-low, and lift off just below {Vobstacle}.
     why: Raising the nose early adds drag and lengthens the roll.
   - id: obstacle
@@ -38,7 +41,7 @@ steps:
       - when: { gear: retractable }
         text: Accelerate to {Vobstacle}, the speed for passing 50 ft.
       - text: Hold {Vobstacle} until the obstacle is behind you.
-    why: This is the speed behind the handbook's distances. It need not equal Vx with flaps up, {Vx}.
+    why: The handbook's takeoff distances assume this speed and flap setting. Vx with the airplane clean, {Vx}, is a separate figure, for a longer climb over distant obstacles.
   - id: gear
     text:
       - when: { gear: retractable }
@@ -53,7 +56,9 @@ steps:
   - id: after
     text:
       - when: { prop: constant-speed }
-        text: At 1,000 ft AGL, set {climbPower} and complete the climb checklist.
+        text: At 1,000 ft AGL, set {climbPower}, turn the electric fuel pump off, check fuel pressure and complete the climb checklist.
+      - when: { pump: takeoff-landing }
+        text: At a safe height, turn the electric fuel pump off, check fuel pressure and complete the climb checklist.
       - text: At a safe height, complete the climb checklist.
 tolerances:
   private:
@@ -94,7 +99,7 @@ questions:
   - id: obstacle-2
     step: obstacle
     certificate: commercial
-    prompt: What is Vx with flaps up?
+    prompt: What is Vx with the airplane clean?
     answer: "{Vx}"
     typed: true
   - id: liftoff

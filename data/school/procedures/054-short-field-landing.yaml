@@ -27,13 +27,16 @@ steps:
     text:
       - when: { gear: retractable }
         text: On final, set the propeller control full forward and confirm three green lights again.
+  - id: runway
+    text: Confirm that it is the right runway, that it is clear, and that you are cleared to land or have announced. Hold a crosswind correction from here to the end of the roll.
   - id: final
-    text: Set flaps {flapsFull} and trim for {Vshort}, adding half of any gust. Be stable by 300 ft AGL, or go around.
+    text: Set flaps {flapsFull} and trim for {Vshort}, plus half of any gust factor. Be stable by 300 ft AGL, or go around.
+    why: "The gust factor is the peak gust less the steady wind: 10 gusting 20 adds 5 knots."
   - id: path
     text: Hold the speed with pitch and the aiming point with power. Do not dive once past the obstacle.
     why: Ten percent too fast makes the landing about twenty percent longer.
   - id: touch
-    text: Close the throttle as you flare, and touch down on the main wheels at the point, with little float.
+    text: Close the throttle as you flare, and touch down on the main wheels at the point, with little float. Go around rather than force it on, or if you would land short or long.
   - id: stop
     text: Lower the nose, retract the flaps, hold the control wheel back and brake hard without skidding.
     why:
@@ -43,13 +46,13 @@ steps:
 tolerances:
   private:
     - Hold {Vshort} within +10/−5 knots, with the gust factor applied.
-    - Touch down within 200 ft beyond the point, on the centerline, with no drift.
+    - Touch down on the point or within 200 ft beyond it, on the centerline, with no drift.
   commercial:
     - Hold {Vshort} within ±5 knots, with the gust factor applied.
-    - Touch down within 100 ft beyond the point, on the centerline, with no drift.
+    - Touch down on the point or within 100 ft beyond it, on the centerline, with no drift.
   cfi:
     - Hold {Vshort} within ±5 knots, with the gust factor applied.
-    - Touch down within 100 ft beyond the point, on the centerline, with no drift.
+    - Touch down on the point or within 100 ft beyond it, on the centerline, with no drift.
 errors:
   - Carrying extra speed and floating.
   - Dragging in low with high power.

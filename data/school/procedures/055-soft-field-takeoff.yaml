@@ -14,6 +14,7 @@ steps:
       - when: { selector: on-off }
         text: Confirm fuel shutoff valve ON and mixture rich.
       - text: Confirm fuel selector on BOTH and mixture rich.
+    why: At a high density altitude, lean for best power as the handbook directs.
   - id: heat
     text:
       - when: { induction: carburetor }
@@ -23,13 +24,15 @@ steps:
   - id: flaps
     text: Set flaps {flapsSoft}.
     why: This is school technique. With an obstacle ahead, use the handbook's short-field setting.
+  - id: runway
+    text: Verify the runway, check that it and the final approach are clear, and make your radio call. Note the wind, and hold aileron into any crosswind.
   - id: roll
-    text: Clear the runway, then taxi onto it without stopping, with the control wheel full back.
+    text: Taxi onto the runway and line up without stopping, with the control wheel full back.
     why: A wheel that stops on soft ground may sink.
   - id: power
-    text: Apply full throttle. As the nose rises, ease off enough to hold the nosewheel just clear, with plenty of right rudder.
+    text: Advance smoothly to full throttle, and confirm takeoff RPM and the engine gauges. As the nose rises, ease off the back pressure enough to hold the nosewheel just clear, with plenty of right rudder.
   - id: level
-    text: When the airplane lifts off, lower the nose and fly level a few feet above the surface.
+    text: Let the airplane lift off at the lowest speed it will, then lower the nose and accelerate level, a few feet above the surface, until you have climb speed.
     why: It leaves the ground too slow to climb. Ground effect cuts induced drag while it gains speed.
   - id: climb
     text:
@@ -41,7 +44,9 @@ steps:
   - id: after
     text:
       - when: { prop: constant-speed }
-        text: At 1,000 ft AGL, set {climbPower} and complete the climb checklist.
+        text: At 1,000 ft AGL, set {climbPower}, turn the electric fuel pump off, check fuel pressure and complete the climb checklist.
+      - when: { pump: takeoff-landing }
+        text: At a safe height, turn the electric fuel pump off, check fuel pressure and complete the climb checklist.
       - text: At a safe height, complete the climb checklist.
 tolerances:
   private:

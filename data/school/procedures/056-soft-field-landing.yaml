@@ -26,13 +26,16 @@ steps:
     text:
       - when: { gear: retractable }
         text: On final, set the propeller control full forward and confirm three green lights again.
+  - id: runway
+    text: Confirm that it is the right runway, that it is clear, and that you are cleared to land or have announced. Hold a crosswind correction from here to the end of the roll.
   - id: final
-    text: Set flaps {flapsFull} and trim for {Vapp}, at the slow end of any range, adding half of any gust.
+    text: Set flaps {flapsFull} and trim for {Vapp}, plus half of any gust factor. Be stable by 300 ft AGL, or go around.
+    why: "Carry no spare speed: it only adds float, and a soft field is often a short one."
   - id: flare
     text: Keep a little power in the flare. Hold the airplane a foot or two up until it settles on the main wheels.
     why: Power slows the sink and keeps air flowing over the tail.
   - id: nose
-    text: Hold the nosewheel off as long as you can, and let it down gently with the control wheel full back.
+    text: Hold the nosewheel off as long as you can, with a little power if the surface drags, and let it down gently with the control wheel full back. Leave the flaps until you are on firm ground.
   - id: taxi
     text: Stay off the brakes, and keep rolling with power until you reach firm ground.
     why: Braking throws weight onto the nosewheel, which can dig in.

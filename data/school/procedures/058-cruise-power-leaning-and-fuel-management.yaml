@@ -32,6 +32,12 @@ steps:
     text:
       - when: { induction: carburetor }
         text: Watch for a slow loss of RPM. If you see it, apply full carburetor heat and leave it on until the roughness clears.
+      - when: { alternateAir: lever }
+        text: Watch for a slow loss of manifold pressure in cold, wet air. If you see it, open the alternate air.
+    why:
+      - when: { induction: carburetor }
+        text: The engine runs worse for a moment as the ice melts through it. Do not take the heat off then.
+      - text: The governor holds the RPM, so the tachometer hides a blocked intake.
   - id: log
     text: At each checkpoint, figure the fuel used at {fuelBurn} and compare it with the gauges. Believe whichever shows less.
   - id: land
@@ -76,9 +82,9 @@ questions:
   - id: log
     step: log
     prompt: The gauges show more fuel than your log. Which do you believe?
-    answer: The one that shows less
+    answer: The log, since it shows less
     wrong:
-      - The gauges, always
+      - The gauges, since they measure the tanks
       - The average of the two figures
   - id: log-2
     step: log

@@ -14,14 +14,15 @@ steps:
         text: In steady level flight, set the heading indicator to the compass, and do so again every 15 minutes.
       - text: In steady level flight, check the heading display against the compass.
   - id: cruise
-    text: Set {cruisePower}, lean and hold the heading. Expect about {cruiseSpeed}.
+    text: Set {cruisePower}, lean and hold the heading. Your log assumes {cruiseSpeed}, corrected for the forecast wind.
   - id: identify
     text: "Read from clock to chart to ground: know when a checkpoint is due, then confirm it by three features."
     why: One town or lake looks much like another.
   - id: speed
     text: At each checkpoint note the time, work out ground speed and revise your arrival time and fuel.
   - id: correct
-    text: One mile off after 60 flown is 1° of error. Turn by the error to parallel the course, or by twice the error to regain it in the same distance again.
+    text: "If you are off course, work out the track error: miles off, times 60, divided by miles flown. Turn toward the course by twice that, fly the same distance again to regain it, then take out half of the turn."
+    why: One mile off after 60 is 1°. Turning by the error alone only parallels the course.
   - id: missed
     text: If a checkpoint does not appear, hold your heading to the next. If that is missing too, use the lost procedure.
 tolerances:

@@ -14,13 +14,21 @@ steps:
       - when: { panel: glass }
         text: "Use the CDI key to choose the source: a green needle is VOR, a magenta one GPS."
       - text: Check whether the course indicator is showing the VOR or the GPS.
+  - id: position
+    text: "To find where you are, center the needle with a FROM flag: the course shown is your radial. Cross it with a second VOR or a GPS distance."
   - id: course
     text: To fly to the station, center the needle with a TO flag and turn to that course.
     why: With heading and selected course opposed, the needle senses in reverse.
+  - id: intercept
+    text: To join a given course, set it, turn parallel to it, then turn 30° to 45° toward the needle. Roll out on the course as the needle centers.
   - id: track
     text: If the needle drifts, turn 20° toward it. When it centers, take out half of that, and refine.
+  - id: passage
+    text: Near the station, hold your heading while the needle swings. You have passed it when TO changes to FROM; a GPS changes to the next waypoint.
   - id: gps
     text: For GPS, enter the route on the ground and check each leg's course and distance against your log. Look along any direct line for airspace.
+  - id: lost-signal
+    text: If a flag or a GPS warning appears, hold your heading, stop following that needle, and go on by the chart or another source.
   - id: following
     text: Call approach with your call sign, type, position, altitude and destination, ask for flight following, and set the code given.
   - id: duty
@@ -60,13 +68,20 @@ questions:
     prompt: You have flight following and Class B lies ahead. May you enter?
     answer: Only with a clearance
     wrong:
-      - Yes, with a squawk
-      - Yes, if you hear your call sign
+      - Yes, once you have a transponder code
+      - Yes, once the controller uses your call sign
   - id: track
     step: track
-    prompt: Tracking a radial, the needle drifts left. What is your first correction?
+    prompt: Tracking a VOR course, the needle drifts left. What is your first correction?
     answer: 20° left
     wrong:
       - 20° right
+      - 45° left
       - 5° right
-      - 45° right
+  - id: position
+    step: position
+    prompt: The VOR needle centers on 240° with a FROM flag. Where are you?
+    answer: Southwest of the station
+    wrong:
+      - Northeast of the station
+      - It depends on your heading

@@ -12,7 +12,7 @@ steps:
     text: Climb at {Vy}, if cloud and airspace allow.
     why: Height extends your view, your radio and radar coverage.
   - id: conserve
-    text: Slow to about {downwindPower} and lean. Circle a landmark rather than wander toward the DC SFRA.
+    text: Reduce power to about {downwindPower} and lean. Circle a prominent landmark and look for it on the chart, rather than wander toward the DC SFRA.
   - id: fix
     text: Use the GPS's nearest-airport page, or cross the radials of two VORs. Confirm the result on the ground.
   - id: call
@@ -36,10 +36,10 @@ questions:
   - id: climb
     step: climb
     prompt: Why climb when you are lost?
-    answer: You see and are heard farther
+    answer: It extends your view and radio range
     wrong:
-      - The compass is steadier
-      - You leave controlled airspace
+      - It makes the compass read more steadily
+      - It takes you out of controlled airspace
   - id: climb-2
     step: climb
     prompt: You are lost and decide to climb. At what speed?

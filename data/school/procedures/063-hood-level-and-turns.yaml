@@ -11,10 +11,10 @@ steps:
   - id: scan
     text: "Look from the attitude indicator to one other instrument and back: altimeter, heading, airspeed, turn rate."
   - id: correct
-    text: For an error under 100 ft, change pitch by about half a bar. Believe the instruments over your senses.
+    text: For an altitude error under 100 ft, change pitch by about half the thickness of the miniature airplane's wing. For more, use a whole thickness and adjust power. Believe the instruments over your senses.
   - id: enter
-    text: To turn, roll in on the attitude indicator to a standard rate, 3° a second, and add a little back pressure.
-    why: The bank needed is about 15 percent of true airspeed.
+    text: To turn, roll in on the attitude indicator, add a little back pressure and confirm a standard rate, 3° a second, on the turn indicator. Keep the ball centered.
+    why: "The bank needed is about 15 percent of true airspeed: 15° at 100 knots."
   - id: small
     text: For a small heading change, bank no more degrees than you have to turn.
   - id: rollout
@@ -24,12 +24,14 @@ tolerances:
     - "Straight and level: altitude ±200 ft, heading ±20°, airspeed ±10 knots."
     - "Turns: standard rate, altitude ±200 ft, roll-out ±10°, airspeed ±10 knots."
   cfi:
-    - Demonstrate and explain the maneuver by instruments, and correct a learner's errors.
+    - "Straight and level: altitude ±100 ft, heading ±10°, airspeed ±10 knots."
+    - "Turns: standard rate, altitude ±100 ft, roll-out ±10°, airspeed ±10 knots."
+    - Explain the maneuver as you fly it, and analyze and correct common errors.
 errors:
   - Staring at one instrument.
   - Gripping the control wheel.
   - Chasing the vertical speed.
-acs: [PA.VIII.A, PA.VIII.D]
+acs: [PA.VIII.A, PA.VIII.D, AI.XI.A, AI.XI.D]
 handbooks:
   - { book: IFH, section: Straight-and-Level Flight, page: 7-2 }
   - { book: IFH, section: Turns to Predetermined Headings, page: 7-20 }

@@ -15,12 +15,14 @@ steps:
     text: Let the speed settle at {Vy}, adjust pitch in small steps and trim.
     why: At fixed power, the airspeed tells you whether the pitch is right.
   - id: top
-    text: Start leveling 10 percent of the vertical speed early. Let the speed build, then set {cruisePower} and trim.
+    text: "Lead the level-off by 10 percent of the vertical speed: 70 ft at 700 ft/min. Lower the nose to level, let the speed build, then set {cruisePower} and trim."
   - id: descend
     text:
       - when: { carbHeat: routine }
         text: To descend, apply carburetor heat and set {abeamPower}. Hold altitude until the speed is {Vdownwind}, then lower the nose to keep it.
       - text: To descend, set {abeamPower}. Hold altitude until the speed is {Vdownwind}, then lower the nose to keep it.
+  - id: turning
+    text: To turn while climbing or descending, use no more than standard rate and keep the same airspeed. Watch both targets, since the heading and the altitude seldom arrive together.
   - id: bottom
     text:
       - when: { carbHeat: routine }
@@ -30,12 +32,13 @@ tolerances:
   private:
     - Level off within ±200 ft, with heading ±20° and airspeed ±10 knots.
   cfi:
-    - Demonstrate and explain the maneuver by instruments, and correct a learner's errors.
+    - Level off within ±100 ft, with heading ±10° and airspeed ±10 knots.
+    - Explain the maneuver as you fly it, and analyze and correct common errors.
 errors:
   - Chasing the airspeed.
   - Drifting left in the climb.
   - Flying through the altitude.
-acs: [PA.VIII.B, PA.VIII.C]
+acs: [PA.VIII.B, PA.VIII.C, AI.XI.B, AI.XI.C]
 handbooks:
   - { book: IFH, section: Straight Climbs and Descents, page: 7-14 }
 rules: [14 CFR 91.109(c)]

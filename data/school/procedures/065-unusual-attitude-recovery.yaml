@@ -24,7 +24,7 @@ steps:
   - id: level
     text: The nose is near level when the airspeed and altimeter stop and reverse. Hold it there and center the ball.
   - id: resume
-    text: Set {cruisePower}, and return to your altitude and heading.
+    text: Once the airspeed is normal, set {cruisePower}, check the attitude indicator against the other instruments, and return to your altitude and heading.
 tolerances:
   private:
     - Recognize the attitude from the instruments, and apply coordinated control in the right order to return to level flight.
@@ -36,7 +36,7 @@ errors:
   - Recovering by feel.
   - Pulling before the wings are level.
   - Leaving power on in a dive.
-acs: [PA.VIII.E, IR.IV.B]
+acs: [PA.VIII.E, IR.IV.B, AI.XI.E]
 handbooks:
   - { book: IFH, section: Recovery from Unusual Attitudes, page: 7-27 }
 rules: [AIM 8-1-5]

@@ -14,8 +14,11 @@ steps:
     text: Note your heading and its reciprocal. If terrain is near, first apply full power and climb straight ahead at {Vy}.
   - id: turn
     memory: true
-    text: Turn at no more than standard rate, about 15° of bank, to the reciprocal. It takes one minute.
+    text: Turn to the reciprocal with about 15° of bank, and never more than standard rate. At standard rate it takes one minute.
     why: The last place known to be clear is behind you.
+  - id: spiral
+    text: If the airspeed rises and the altimeter unwinds, reduce power, level the wings, and only then ease the nose up.
+    why: Pulling while banked tightens a spiral dive.
   - id: autopilot
     text:
       - when: { autopilot: fitted }
@@ -31,12 +34,13 @@ steps:
     text: "Do one thing at a time: turn, or climb, or descend. Keep your head still, and land as soon as you are clear."
 tolerances:
   private:
-    - Altitude ±200 ft, heading ±20° and airspeed ±10 knots.
+    - Keep control while you find the frequency, call and set up navigation, and comply with ATC.
+    - "As in hood work: altitude ±200 ft, heading ±20°, airspeed ±10 knots, and roll-out from a turn ±10°."
 errors:
   - Looking outside for the ground.
   - Banking steeply to get out sooner.
   - Delaying the call for fear of trouble.
-acs: [PA.VIII.F]
+acs: [PA.VIII.F, PA.VIII.A, PA.VIII.D]
 handbooks:
   - { book: AFH, section: Attitude Control, page: 18-18 }
 rules: [AIM 6-2-1, AIM 6-3-1, AIM 8-1-5]

@@ -7,18 +7,21 @@ setup:
   - Choose an approved route, and bring the finished plan to your instructor on the day.
 steps:
   - id: endorsements
-    text: "Check for three endorsements: solo within 90 days, solo cross-country training in this make and model, and today's review of this flight's planning."
+    text: "Check your endorsements: solo in this make and model within 90 days, solo cross-country for airplanes and for this make and model, and an instructor's review of this flight's planning in today's conditions."
+    why: Only a repeated route within 50 NM, with its own endorsement, is excused the review of each flight.
   - id: carry
     text: Carry your logbook, student pilot certificate, medical qualification and photo identification.
   - id: weather
     text: Check the weather for the whole trip against the school's limits and your own, and plan to be home before sunset.
   - id: fuel
-    text: Look in the tanks. Full, they hold {usableFuel} usable, and you burn {fuelBurn}.
+    text: Look in the tanks. Full, they hold {usableFuel} usable, and you plan on {fuelBurn}. Confirm that the trip leaves the school's reserve.
   - id: sfra
     text:
       - when: { base: [KHEF, KJYO] }
         text: Carry your DC special awareness course certificate, and file two SFRA flight plans, one out and one back. Never squawk 1200 inside the SFRA.
       - text: Carry your DC special awareness course certificate, and keep the route outside the SFRA unless you are briefed and filed for it.
+  - id: class-b
+    text: Stay out of Class B unless you are endorsed for that airspace and cleared into it.
   - id: report
     text: Leave your route and times with dispatch, open the flight plan and report after each landing.
   - id: unplanned
@@ -33,7 +36,7 @@ errors:
 acs: [PA.I.A, PA.I.D]
 handbooks:
   - { book: PHAK, section: Flight Planning, page: 16-17 }
-rules: [14 CFR 61.93(c), 14 CFR 61.51(i), 14 CFR 91.161]
+rules: [14 CFR 61.93(c), 14 CFR 61.51(i), 14 CFR 91.161, 14 CFR 61.95]
 questions:
   - id: unplanned
     step: unplanned
@@ -53,7 +56,7 @@ questions:
     answer: The logbook, with its endorsements
   - id: endorsements
     step: endorsements
-    prompt: How often must an instructor endorse your solo cross-country planning?
+    prompt: For solo trips to airports more than 50 NM away, how often must an instructor endorse your planning?
     answer: For each flight
     wrong:
       - Every 90 days

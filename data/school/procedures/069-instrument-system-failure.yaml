@@ -7,26 +7,30 @@ setup:
   - Know which instruments share a source in this airplane.
 steps:
   - id: fly
-    text: "Hold a known attitude and power: level with {cruisePower} is safe whatever the airspeed reads."
+    text: Set a known attitude and power, such as wings level and nose level with {cruisePower}. They give their usual speed, whatever the airspeed indicator says.
   - id: compare
     text: Compare instruments that have different sources, and find the one that disagrees with the rest.
   - id: pitot
     text: If only the airspeed is wrong, turn pitot heat on.
-    why: With both pitot and drain blocked, the airspeed rises in a climb and falls in a descent.
+    why: With the inlet blocked and the drain open, the airspeed falls to zero. With both blocked, it rises in a climb and falls in a descent.
   - id: static
-    text: If the altimeter is frozen and the vertical speed stays at zero, open the alternate static source, if fitted.
-    why: Cabin pressure is a little low, so altitude and airspeed then read a little high.
+    text: If the altimeter is frozen and the vertical speed stays at zero, open the alternate static source, if fitted. Without one, trust none of the three pressure instruments.
+    why: With the port blocked, the airspeed reads high as you descend, so you are slower than it shows. On the alternate source, cabin pressure makes altitude and airspeed read a little high.
   - id: gyro
     text:
       - when: { panel: vacuum }
         text: If suction is low, cover the attitude and heading indicators, and fly by the turn coordinator and compass.
       - text: If attitude or heading shows a red X, turn the autopilot off and fly by the standby instruments and compass.
+  - id: air-data
+    when: { panel: glass }
+    text: If airspeed and altitude show red Xs, use the standby airspeed indicator and altimeter.
+    why: They bypass the air data computer but share its pitot tube and static port, so a blockage affects both sets.
   - id: display
     text:
       - when: { panel: glass }
         text: If the primary display goes dark, press the red DISPLAY BACKUP button and use the other screen.
   - id: land
-    text: Stay in or reach visual conditions, and tell ATC; under IFR that report is required. With no airspeed, fly the pattern by attitude and power, with {abeamPower} abeam, to a long runway.
+    text: Stay in or reach visual conditions, and tell ATC; under IFR that report is required. With no airspeed indication, choose a long runway and fly your usual attitudes, setting {abeamPower} abeam the touchdown point.
 tolerances:
   private:
     - Identify the malfunction, take the right action and complete the checklist while keeping control of the airplane.
@@ -41,7 +45,7 @@ handbooks:
   - { book: PHAK, section: Blocked Pitot System, page: 8-10 }
   - { book: IFH, section: Pneumatic System Failure, page: 11-7 }
   - { book: IFH, section: Pitot/Static System Failure, page: 11-8 }
-rules: [14 CFR 91.187]
+rules: [14 CFR 91.187, 14 CFR 91.183]
 questions:
   - id: static
     step: static
@@ -61,7 +65,7 @@ questions:
   - id: fly
     step: fly
     certificate: instrument
-    prompt: You doubt the airspeed in level flight. What power keeps you safe?
+    prompt: You doubt the airspeed indicator in level cruise. What power do you set?
     answer: "{cruisePower}"
   - id: land
     step: land

@@ -8,13 +8,16 @@ setup:
 steps:
   - id: locate
     text: Before flight, find the extinguisher and read its gauge, and find the ELT's switch and battery date.
+  - id: brief
+    text: Show passengers the belts, door latches, extinguisher, ELT switch and survival kit, and how each works.
+    why: After a forced landing, they may be the only ones able to use them.
   - id: call
     text: Before a forced landing, while gliding at {Vg}, squawk 7700, give your position and turn the ELT on from the panel if you can.
   - id: exit
     text:
       - when: { doors: one }
-        text: After stopping, turn the master off and leave by the door on the right, or the baggage door if that is jammed. Move upwind.
-      - text: After stopping, turn the master off and leave by either door. Move upwind.
+        text: After stopping, check that fuel, magnetos and master are off. Leave by the one cabin door, on the right, or kick out a window if it is jammed. Move upwind.
+      - text: After stopping, check that fuel, magnetos and master are off. Leave by either door, and move upwind.
   - id: fire
     text: For a small fire, pull the extinguisher's pin, aim at the base and sweep. Air the cabin once the fire is out.
   - id: elt
@@ -23,7 +26,9 @@ steps:
     text: Stay by the airplane, keep warm and dry, and lay out signals.
     why: Searchers find an airplane far more easily than a person.
   - id: test
-    text: Test a 121.5 MHz ELT only in the first 5 minutes of an hour, for three sweeps. Test a 406 MHz one only by its self-test.
+    text: "Test an ELT only on the ground: a 121.5 MHz one in the first 5 minutes of an hour, for no more than three sweeps, and a 406 MHz one only as its maker directs."
+  - id: upkeep
+    text: The ELT needs an inspection every 12 calendar months, and a new battery after more than 1 hour of total use or at half its life.
 tolerances:
   private:
     - Identify the equipment and gear suited to the flight, and brief passengers on their use.
@@ -55,11 +60,11 @@ questions:
       - At any time, for up to a minute
   - id: exit
     step: exit
-    prompt: Which ways out does this airplane have?
+    prompt: What cabin doors does this airplane have?
     answer:
       - when: { doors: one }
-        text: One door on the right, and the baggage door
-      - text: A door on each side
+        text: One, on the right
+      - text: One on each side
   - id: call
     step: call
     certificate: commercial

@@ -11,15 +11,15 @@ steps:
   - id: knowledge
     text: Check that you passed the knowledge test within the 24 calendar months before the month of the practical test, and review each code that you missed.
   - id: endorsements
-    text: "Get the endorsements: training within the 2 calendar months before the month of the test, readiness for it, and review of the missed items."
+    text: "Get the endorsements: training within the 2 calendar months before the month in which you apply, readiness for the test, and review of the items missed on the knowledge test."
   - id: apply
-    text: Complete the application, and bring photo identification, your pilot certificate, medical qualification and test report.
+    text: Complete and sign the application. Bring photo identification, your pilot certificate, medical qualification, logbook and knowledge test report, and a view-limiting device if the test has instrument tasks.
   - id: airplane
-    text: Tab the maintenance records for the annual and other inspections, and for airworthiness directives.
+    text: Check the airplane's documents and any inoperative equipment. Tab the maintenance records for the annual and other inspections, and for airworthiness directives.
   - id: numbers
     text: Plan the assigned flight, with a weight at or under {maxWeight}. Know the limits by heart, among them Vne of {Vne} and Vno of {Vno}.
   - id: outcome
-    text: If the test is discontinued or failed, you keep credit for what you passed for 60 days.
+    text: If the test is discontinued or failed, you keep credit for what you passed provided that you pass the rest within 60 days. Bring the examiner's letter or notice and, after a failure, a new endorsement.
 tolerances:
   private:
     - Show that you and the airplane meet every requirement for the test.
@@ -51,7 +51,7 @@ questions:
   - id: endorsements
     step: endorsements
     certificate: commercial
-    prompt: Your training for the practical test must fall within how many calendar months before the month of the test?
+    prompt: Your training for the practical test must fall within how many calendar months before the month in which you apply?
     answer: 2 months
     typed: true
   - id: numbers-3

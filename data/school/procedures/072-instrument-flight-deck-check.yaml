@@ -8,12 +8,17 @@ setup:
   - Feel that pitot heat works during the walk-around.
 steps:
   - id: static
-    text: "Set the altimeter: it must read within 75 ft of field elevation. Airspeed and vertical speed read zero."
+    text:
+      - when: { panel: glass }
+        text: "Set the primary and standby altimeters: each should read within 75 ft of field elevation. Check that no airspeed or vertical speed shows."
+      - text: "Set the altimeter: it should read within 75 ft of field elevation. Check that the airspeed reads zero, and note where the vertical speed rests."
   - id: attitude
     text:
       - when: { panel: vacuum }
         text: Check suction in the green and the attitude indicator erect within 5 minutes. Set the heading indicator to the compass.
       - text: Check that both displays show no red X, and that the standby instruments agree with them.
+  - id: compass
+    text: Check that the compass is full of fluid and shows a known heading, and that the alternator is charging.
   - id: taxi
     text: In taxi turns, the turn indicator shows the turn, the ball goes to the outside, headings follow and the attitude shows no more than 5° of bank.
   - id: vor
@@ -22,6 +27,8 @@ steps:
     text: Accept ±4° on a VOT or ground checkpoint, ±6° in the air, or 4° between two receivers.
   - id: log
     text: Record the date, place and bearing error, and sign.
+  - id: gps
+    text: Check the GPS's self-test, its database dates and that it shows your true position.
   - id: set
     text: Check the clock, then set radios, course, altitude and transponder for the departure.
 tolerances:
@@ -35,7 +42,7 @@ acs: [IR.II.C]
 handbooks:
   - { book: IFH, section: Systems Preflight Procedures, page: 5-36 }
   - { book: IFH, section: VOR Receiver Accuracy Check, page: 9-16 }
-rules: [14 CFR 91.171, 14 CFR 91.411, AIM 1-1-4]
+rules: [14 CFR 91.171, 14 CFR 91.411, AIM 1-1-4, 14 CFR 91.413]
 questions:
   - id: static
     step: static

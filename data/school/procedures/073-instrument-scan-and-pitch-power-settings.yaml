@@ -14,6 +14,8 @@ steps:
         text: Scan out from the attitude indicator and back, and include the turn coordinator and suction gauge.
       - text: Scan out from the attitude display to the tapes and back, and include the standby instruments.
     why: An independent instrument in the scan is what shows up a failure.
+  - id: primary
+    text: In straight-and-level flight, judge pitch by the altimeter, bank by the heading and power by the airspeed. Make each correction on the attitude indicator.
   - id: climb
     text: Climb with {climbPower} at {VcruiseClimb}.
   - id: cruise
@@ -22,8 +24,10 @@ steps:
     text: For holding and approaches, fly level at {Vinstrument} with about {instrumentLevelPower}.
   - id: descend
     text: For 500 ft/min down at that speed, set about {instrumentDescentPower}.
+  - id: turn
+    text: Turn at standard rate, or with no more degrees of bank than you have to turn. Lead the roll-out by half the bank.
   - id: correct
-    text: Correct an altitude error at a vertical speed of twice the error. Write down the settings that this airplane really needs.
+    text: "Correct an altitude error at a vertical speed of twice the error: 200 ft/min for 100 ft. Write down the settings that this airplane really needs."
 tolerances:
   instrument:
     - Altitude ±100 ft, heading ±10°, airspeed ±10 knots and bank ±5°.

@@ -9,7 +9,7 @@ steps:
   - id: start
     text: Fly level at {Vinstrument} with about {instrumentLevelPower}.
   - id: climb
-    text: To climb, add power and raise the nose together, for 500 ft/min.
+    text: To climb, enrich the mixture, then add power and raise the nose together for 500 ft/min, with right rudder.
   - id: hold
     text: Once settled, hold the rate with pitch and the speed with power. If full throttle cannot give both, keep the speed.
     why: The vertical speed lags, so make a small change and wait.
@@ -53,6 +53,6 @@ questions:
       - Rudder trim
   - id: report
     step: report
-    prompt: Below what climb rate must you tell ATC?
+    prompt: Under IFR, you must tell ATC if you cannot climb or descend at what rate?
     answer: 500 ft/min
     typed: true

@@ -10,12 +10,12 @@ steps:
   - id: rate
     text: Roll to a standard rate, about 14° of bank at this speed, and check that 30 seconds gives 90°.
   - id: timed
-    text: For a timed turn, divide the heading change by 3 for the seconds. Start the clock as you roll in, and roll out when the time is up.
+    text: For a timed turn, divide the heading change by 3 to get the seconds. Start the clock as you start to roll in, and start to roll out, at the same rate, when the time is up.
   - id: north
-    text: Turning to north by compass, roll out early, by about the latitude plus half the bank.
+    text: "Turning to north by compass, roll out early, by about the latitude plus half the bank: some 45° in northern Virginia."
     why: In the northern hemisphere the compass lags the turn near north.
   - id: south
-    text: Turning to south, go past it by about the latitude minus half the bank.
+    text: "Turning to south, go past it by about the latitude minus half the bank: some 30° in northern Virginia."
     why: Near south the compass runs ahead of the turn.
   - id: east
     text: On east or west, lead by half the bank only. There, speeding up swings the compass toward north, and slowing toward south.

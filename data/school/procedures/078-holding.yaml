@@ -15,6 +15,9 @@ steps:
     why: The limits are 200 knots indicated through 6,000 ft MSL, 230 through 14,000 ft and 265 above. Flying slowly saves fuel.
   - id: choose
     text: "Choose the entry from your heading at the fix. Draw a line through the fix at 70° to the inbound course on the holding side: it and the course mark a 180° direct sector, a 110° parallel sector and a 70° teardrop sector."
+    why: With right turns, fly a teardrop if the outbound heading lies up to 70° right of your heading, a parallel if up to 110° left, and otherwise a direct entry. With left turns, swap the sides.
+  - id: gps
+    text: With GPS, check that sequencing is suspended at the fix, by the hold in the flight plan or by OBS mode, and that the inbound course is set.
   - id: direct
     text: For a direct entry, cross the fix and turn in the hold's direction to the outbound heading.
   - id: teardrop

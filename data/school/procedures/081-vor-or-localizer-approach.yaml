@@ -13,7 +13,7 @@ steps:
   - id: established
     text: Keep your last assigned altitude until cleared for the approach and established on a published segment.
   - id: faf
-    text: At the FAF, start the timer, set about {instrumentDescentPower} and descend at {Vinstrument}. Report if asked. Take off more power if the profile needs over 500 ft/min, but do not exceed 1,000 ft/min.
+    text: At the FAF, start the timer, set about {instrumentDescentPower} and descend at {Vinstrument}. Report if asked. Reduce power further if the profile needs over 500 ft/min, but do not exceed 1,000 ft/min.
   - id: track
     text: Correct by 5° or less, and by about 2° close in on a localizer. On a back course with a conventional CDI, correct away from the needle.
     why: A localizer is about four times as sensitive as a VOR.
@@ -25,7 +25,7 @@ steps:
   - id: decide
     text: Leave the MDA only with the required flight visibility, a runway reference in sight and a normal descent to the runway. Do not leave it before a charted visual descent point.
   - id: missed
-    text: Fly the missed approach if you reach the missed approach point without all three, or at once if the needle goes full scale or a flag appears.
+    text: Fly the missed approach if you reach the missed approach point without all three. If the needle goes full scale or a flag appears, climb at once, but make no turn before that point.
 tolerances:
   instrument:
     - "Before the FAF: altitude ±100 ft and heading ±10°."

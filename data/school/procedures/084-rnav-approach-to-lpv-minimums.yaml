@@ -18,7 +18,7 @@ steps:
   - id: annunciation
     text: Before the final approach fix (FAF), read the annunciation aloud. Use LPV minimums only if it says LPV.
   - id: downgrade
-    text: If it drops to LNAV before the FAF, fly the step-downs to the LNAV MDA. If guidance or integrity is lost after the FAF, miss the approach unless the receiver still shows LNAV and you are above its altitudes.
+    text: If it drops to LNAV before the FAF, fly the step-downs to the LNAV MDA. After the FAF, miss the approach on any integrity warning or loss of course guidance. If only the glidepath goes, continue only if the receiver shows LNAV and you are above the LNAV altitudes.
   - id: intercept
     text: Keep each charted altitude by the altimeter until you meet the glidepath at the FAF altitude.
     why: Outside the FAF, the glidepath does not assure that you meet the step-down altitudes.

@@ -20,7 +20,7 @@ steps:
     why: Acceleration feels like pitching up, and tempts you to push toward the ground.
   - id: flaps
     memory: true
-    text: If at full flap, retract to {flapsGoAround} at once. With a positive climb on the altimeter and VSI and a safe speed, raise the rest in stages.
+    text: If at full flap, retract to {flapsGoAround} at once and climb at {VgoAround}. With a positive climb on the altimeter and VSI, accelerate and raise the rest in stages.
   - id: climb
     memory: true
     text: Climb at {Vy} and trim.

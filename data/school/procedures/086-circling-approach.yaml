@@ -8,8 +8,8 @@ setup:
   - Weather well above the minimums at night or near terrain. If it is not, choose a straight-in approach or another airport.
 steps:
   - id: category
-    text: "Use the circling minimums for the speed you will fly: Category A below 91 knots, Category B from 91 to 120."
-    why: The protected radius is only 1.3 NM from the runway ends for Category A, and obstacle clearance within it may be just 300 ft.
+    text: "Use the circling minimums for the speed you will fly: Category A below 91 knots, Category B from 91 to 120. If you may be even slightly faster than 90, use B."
+    why: At low elevations the protected radius is only 1.3 NM from the runway ends for Category A, and obstacle clearance within it may be just 300 ft.
   - id: level
     text: Level off at or above the circling MDA with about {instrumentLevelPower}, holding {Vinstrument}. If the ceiling allows, circle at pattern altitude.
   - id: direction

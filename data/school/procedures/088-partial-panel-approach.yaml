@@ -59,7 +59,7 @@ errors:
   - Chasing the compass in a turn.
   - Turning, descending and changing flap together.
   - Keeping the failure from ATC.
-acs: [IR.VII.D]
+acs: [IR.VII.D, IR.VI.A]
 handbooks:
   - { book: IFH, section: Pneumatic System Failure, page: 11-7 }
   - { book: IFH, section: Electronic Flight Display Malfunction, page: 11-4 }

@@ -8,13 +8,13 @@ setup:
   - An IFR-equipped airplane, with altimeter, static and transponder tests within 24 calendar months and a VOR check within 30 days.
 steps:
   - id: current
-    text: To be pilot in command under IFR, check that in the 6 calendar months before this one you logged six approaches, holding, and intercepting and tracking, or passed a proficiency check or the practical test.
+    text: To be pilot in command under IFR, check that since the start of the sixth calendar month before this one you have logged six approaches, holding, and intercepting and tracking, or passed a proficiency check or the practical test.
   - id: weather
     text: Find the freezing level, cloud tops, convection and the nearest visual weather. Do not plan into cloud at or below freezing, or into embedded thunderstorms.
   - id: route
     text: "Look for a preferred route and a departure procedure. Choose an altitude at or above the MEA: odd thousands on magnetic courses of 0° to 179°, even thousands otherwise."
   - id: need-alternate
-    text: File an alternate unless the destination has an instrument approach and, from 1 hour before to 1 hour after your ETA, the forecast ceiling is at least 2,000 ft and the visibility at least 3 statute miles.
+    text: File an alternate unless the destination has an instrument approach and, from 1 hour before to 1 hour after your ETA, the forecast ceiling is at least 2,000 ft above the airport and the visibility at least 3 statute miles.
   - id: alternate-weather
     text: At your ETA there, the alternate needs its published alternate minimums, or else 600 ft and 2 miles with a precision approach and 800 ft and 2 miles with a nonprecision one. With no approach, you must be able to descend from the MEA and land in basic VFR.
     why: These are for planning. If you divert, the approach's own minimums apply.

@@ -20,7 +20,7 @@ steps:
   - id: route
     text: Otherwise fly the route last assigned. If on a vector, go direct to the fix, route or airway named in it. With no assigned route, fly the one you were told to expect, and failing that the one you filed.
   - id: altitude
-    text: On each segment, fly the highest of the last assigned altitude, the minimum IFR altitude and the altitude you were told to expect, once its time or fix is reached.
+    text: On each segment, fly the highest of the last assigned altitude, the minimum IFR altitude and any altitude you were told to expect. An expected altitude counts from its time or fix, and not at all if that had passed before the radio failed.
     why: "Choose again for each segment: after a high MEA ends, come back down to the higher of the other two."
   - id: limit-approach
     text: If the clearance limit is a fix where an approach begins, start the descent or approach as close as possible to your expect-further-clearance (EFC) time or, without one, your ETA as filed or amended.
@@ -53,12 +53,12 @@ questions:
       - 1200
   - id: altitude
     step: altitude
-    prompt: Your radio fails in cloud. You were assigned 5,000 ft with no altitude to expect, you filed 8,000 ft, and this segment's MEA is 6,000 ft. What do you fly?
-    answer: The MEA for this segment
+    prompt: Your radio fails in cloud. You were assigned 5,000 ft with no altitude to expect, you filed 8,000 ft, and this segment's MEA is 6,000 ft. What do you fly on this segment?
+    answer: The MEA
     wrong:
       - The altitude last assigned
       - The altitude that you filed
-      - The MEA, then keep it to the destination
+      - The MEA plus 500 ft
   - id: route-order
     step: route
     prompt: In what order of priority do you choose a route after losing communications in cloud?

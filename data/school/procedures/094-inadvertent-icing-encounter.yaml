@@ -45,7 +45,7 @@ steps:
     text: Leave the flaps up for landing.
     why: Flap increases the downwash on an iced tail, which can stall and pitch the nose down.
   - id: land
-    text: Fly final with power at no less than the top of the flaps-up range, {VappFlapsUp}, and faster with more ice as the handbook directs. Land in a level attitude, and avoid needing a go-around.
+    text: "Fly final with power. The flaps-up speed without ice is {VappFlapsUp}: hold its fast end, and more with more ice as the handbook directs. Land in a level attitude, and avoid needing a go-around."
   - id: report
     text: "Give a pilot report: place, altitude, type and intensity of ice, and temperature."
 tolerances:

@@ -89,7 +89,7 @@ questions:
     wrong:
       - "{Vs1+20}"
       - "{Vs1+30}"
-      - "{Vs1-10}"
+      - "{Vs1+40}"
   - id: power
     step: power
     prompt: How do you set the power as a chandelle's climb begins?

@@ -11,7 +11,7 @@ steps:
     text: Approach downwind, flaps up, so that the point passes close beside you. Note the heading.
   - id: pump
     when: { pump: takeoff-landing }
-    text: Select the fuller tank and turn the electric fuel pump on.
+    text: Turn the electric fuel pump on, then select the fuller tank.
   - id: throttle
     text:
       - when: { carbHeat: routine }

@@ -15,6 +15,10 @@ steps:
       - when: { carbHeat: routine }
         text: Apply carburetor heat, reduce power and slow in level flight to {Vs1+30}.
       - text: Reduce power and slow in level flight to {Vs1+30}.
+  - id: prop
+    when: { prop: constant-speed }
+    text: With the gear up, move the propeller control full forward once the power is reduced.
+    why: Full power is then ready for the recovery.
   - id: limit
     text: "Confirm that you are below Va for today's weight: {Va} at maximum weight, but {VaLighter}."
     why: Below Va the wing stalls before the load limit is reached. A lighter airplane reaches that limit at a lower speed.

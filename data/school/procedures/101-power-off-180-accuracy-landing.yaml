@@ -43,6 +43,7 @@ steps:
     text: On short final, confirm three green again.
   - id: touchdown
     text: Touch down on the main wheels, nose high, on the centerline and without drift. Go around if it would take a steep low turn, a stretched glide or a forced touchdown.
+    why: "On the practical test, a go-around because you would miss the point fails the task. Go around anyway: forcing the landing fails it too."
 tolerances:
   commercial:
     - Touch down on the point or within 200 ft beyond it, at a proper pitch attitude.

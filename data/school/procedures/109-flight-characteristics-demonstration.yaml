@@ -16,6 +16,7 @@ setup:
 steps:
   - id: va
     text: "Fly level and clean at Va for today's weight: {Va} at maximum weight, but {VaLighter}. Describe the pitch, power and trim."
+    why: If full power cannot hold that speed level, say so and use the fastest speed that it can.
   - id: heat
     when: { carbHeat: routine }
     text: Use carburetor heat whenever the RPM is below the green arc, and turn it off as you add power.

@@ -23,10 +23,14 @@ steps:
       - when: { carbHeat: routine }
         text: Apply carburetor heat, close the throttle, and trim for a glide at {Vg}.
       - text: Close the throttle, and trim for a glide at {Vg}.
+  - id: prop
+    when: { prop: constant-speed }
+    text: Move the propeller control full forward.
+    why: Full power is then ready for the recovery.
   - id: turn
     text: Pick a road as the runway centerline, and roll into a medium bank as if overshooting it.
   - id: cross
-    text: Feed in too much rudder into the turn, hold the bank with opposite aileron, and pull to keep the nose up. Point out the ball, far to the outside.
+    text: Press too much rudder into the turn, hold the bank with opposite aileron, and pull to keep the nose up. Point out the ball, far to the outside.
     why: In a skid the inside wing stalls first, so the airplane rolls further into the turn, often with little warning.
   - id: unload
     memory: true

@@ -14,6 +14,10 @@ steps:
       - when: { carbHeat: routine }
         text: Climb back. With flaps up, apply carburetor heat, close the throttle and glide at {Vg}.
       - text: Climb back. With flaps up, close the throttle and glide at {Vg}.
+  - id: prop
+    when: { prop: constant-speed }
+    text: Move the propeller control full forward.
+    why: Full power is then ready for the recovery.
   - id: first-stall
     text: Note the altitude, then raise the nose smoothly to a stall, wings level and ball centered.
   - id: rush

@@ -18,7 +18,7 @@ steps:
     text: Before you start, have a field within gliding range that you could really land in. Look for traffic, wires, houses and livestock.
   - id: pump
     when: { pump: takeoff-landing }
-    text: Select the fuller tank and turn the electric fuel pump on.
+    text: Turn the electric fuel pump on, then select the fuller tank.
   - id: fail
     text:
       - when: { carbHeat: routine }

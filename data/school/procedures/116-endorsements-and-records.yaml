@@ -9,15 +9,18 @@ setup:
   - The learner's certificate, medical qualification, photo identification and logbook.
 steps:
   - id: eligibility
-    text: Before training toward a first certificate or an instrument rating, verify and record U.S. citizenship, or confirm TSA's approval for a learner who is not a citizen.
+    text: Before giving flight training, examine and record proof that the learner is a U.S. citizen or national, or confirm TSA's determination of eligibility for one who is not.
   - id: log
     text: Sign the logbook for every flight and ground lesson, with a description of the training, its length, and your certificate number and its expiration or recent-experience end date.
   - id: solo
     text: Before a first solo, give and review the pre-solo knowledge test and complete the pre-solo flight training. Endorse both, then endorse solo flight in the make and model, with your limits.
+  - id: awareness
+    text: Before any solo, see the learner's certificate for the DC special awareness course.
+    why: Every school base is within 60 NM of the DCA VOR.
   - id: ninety
-    text: Renew the solo endorsement, after training, every 90 days. Night solo, Class B and landings at other airports each need their own endorsement.
+    text: Renew the solo endorsement, after training, every 90 days. Night solo, Class B and landings at other airports each need their own endorsement, and those for night and Class B also last 90 days.
   - id: cross-country
-    text: For solo cross-country, endorse the training, and then review and endorse the planning for each flight on the day.
+    text: For solo cross-country, endorse the training for the category and for the make and model. Then review and endorse the planning for each flight on the day.
     why: The planning endorsement states that the learner is ready for that route in the known conditions.
   - id: practical
     text: For a practical test, certify training within the 2 calendar months before the month of application, readiness for the test, and knowledge of the areas missed on the knowledge test. Add the certificate's own endorsements, and sign the application.
@@ -48,6 +51,8 @@ rules:
     14 CFR 61.93(c),
     14 CFR 61.39(a),
     14 CFR 61.49,
+    14 CFR 61.95,
+    14 CFR 91.161,
     14 CFR 61.51(h),
     49 CFR 1552,
   ]
