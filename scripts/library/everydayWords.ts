@@ -18,3 +18,13 @@ export const ratingWords = new Set(["category", "class", "type"]);
 
 /** The glossary's other abbreviations of two letters mean something else in the AIM: GS is not "ground stop" there. */
 export const trustedPairs = new Set(["DA", "DH", "DP", "HF", "IM", "MM", "OM", "PT", "UA"]);
+
+/**
+ * The AIM also uses these for something else (CAT II, LDA approach, the airport SFO), or as a plain word in
+ * capitals. Each is marked only in a section that spells out the glossary's meaning.
+ */
+export const severalMeanings = new Set(
+	`AAR ADW AIT ALERT ARC ATS CAT CLOUD CLT CTA DCT DSP EAS EST FILED HAA HF LDA MIA MM SAA SDF SFO STA STARS TAS UA VECTOR`.split(
+		" ",
+	),
+);

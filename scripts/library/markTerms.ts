@@ -4,6 +4,7 @@ import type { Mark, RichText, Section } from "@/domain/library/types";
 import { type FoundDefinition, governs, NARROWEST_FIRST } from "./definitions";
 import { everydayWords, ratingWords, trustedPairs } from "./everydayWords";
 import { followSee, indexGlossary, isPointer } from "./glossaryIndex";
+import { otherMeanings } from "./otherMeanings";
 
 /** `spelling` is set for an abbreviation, which matches only in its own capitals. */
 type Entry = { definition: FoundDefinition; spelling?: string };
@@ -72,7 +73,7 @@ function longestAt(
 	words: Word[],
 	first: number,
 	{ entries, beginnings }: Dictionary,
-	applies: (definition: FoundDefinition) => boolean,
+	applies: (entry: Entry) => boolean,
 ): Match | undefined {
 	let match: Match | undefined;
 	let phrase = "";
@@ -81,9 +82,7 @@ function longestAt(
 		phrase += (last > first ? " " : "") + word.text.toLowerCase();
 		const written = text.slice(words[first]?.from, word.to);
 		for (const key of singulars(phrase).reverse()) {
-			const entry = entries
-				.get(key)
-				?.find((one) => applies(one.definition) && isSpelled(one, written));
+			const entry = entries.get(key)?.find((one) => isSpelled(one, written) && applies(one));
 			if (entry) match = { definition: entry.definition, key, last };
 		}
 		if (!beginnings.has(phrase)) break;
@@ -108,7 +107,7 @@ function isWorthMarking(
 function markText(
 	rich: RichText,
 	dictionary: Dictionary,
-	applies: (definition: FoundDefinition) => boolean,
+	applies: (entry: Entry) => boolean,
 	marked: Set<number>,
 ): void {
 	const text = foldPunctuation(rich.text);
@@ -140,6 +139,7 @@ export function markTerms(sections: Section[], definitions: FoundDefinition[]): 
 	const dictionary = buildDictionary(definitions, sections);
 	for (const section of sections) {
 		const own = definitions.filter((definition) => definition.section === section);
+		const mayMislead = otherMeanings(section);
 		for (const [index, block] of section.blocks.entries()) {
 			if (block.kind === "heading" || block.box === "editorial" || block.box === "reference")
 				continue;
@@ -147,7 +147,9 @@ export function markTerms(sections: Section[], definitions: FoundDefinition[]): 
 				({ firstBlock, lastBlock }) => firstBlock <= index && index <= lastBlock,
 			);
 			const marked = new Set(inside.map(({ id }) => id));
-			const applies = (definition: FoundDefinition) => governs(definition, section, block.anchor);
+			const applies = ({ definition, spelling }: Entry) =>
+				governs(definition, section, block.anchor) &&
+				!(spelling && mayMislead(spelling, definition));
 			for (const rich of textsOf(block)) markText(rich, dictionary, applies, marked);
 		}
 	}

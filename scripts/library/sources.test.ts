@@ -115,6 +115,22 @@ describeWithSource("cfr", "the library's sources", () => {
 		expect(definedIn("AIM 3-2-3", "CFR")).toBeUndefined();
 	});
 
+	test.each([
+		["AIM 5-3-8", "HF", undefined],
+		["AIM 1-1-8", "DH", undefined],
+		["AIM 5-4-20", "DH", "PCG DECISION HEIGHT"],
+		["AIM 1-1-9", "CAT", undefined],
+		["AIM 7-1-23", "CAT", "PCG CLEAR AIR TURBULENCE"],
+		["AIM 5-4-16", "LDA", undefined],
+		["AIM 4-3-6", "LDA", "PCG LANDING DISTANCE AVAILABLE"],
+		["AIM 5-4-20", "TAS", undefined],
+		["AIM 7-3-3", "CTA", undefined],
+		["AIM 7-1-18", "UA", undefined],
+	])("in %s, %s is marked only where it means the glossary's entry", (id, short, entry) => {
+		expect(sectionText(get(id))).toContain(short);
+		expect(definedIn(id, short)).toBe(entry);
+	});
+
 	test("parts 61 and 91 borrow definitions only from themselves and part 1", () => {
 		for (const part of [61, 91]) {
 			const marks = matching(new RegExp(`^14 CFR ${part}\\.`)).flatMap((section) =>
