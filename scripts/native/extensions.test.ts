@@ -67,6 +67,27 @@ test(
 	PREBUILD_MS,
 );
 
+test(
+	"a release asks only for what the app uses, and allows no cleartext to the internet",
+	() => {
+		const read = prebuild("", { speeds: false });
+		const asked = read(MANIFEST)
+			.match(/<uses-permission [^>]+>/g)
+			.filter((tag) => !tag.includes('tools:node="remove"'))
+			.map((tag) => tag.match(/permission\.(\w+)/)[1]);
+		expect(asked.sort()).toEqual(["INTERNET", "MODIFY_AUDIO_SETTINGS", "RECORD_AUDIO", "VIBRATE"]);
+		expect(read(MANIFEST)).not.toContain("usesCleartextTraffic");
+		const plist = read("ios/FlightTrainingReference/Info.plist");
+		expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
+			"NSLocalNetworkUsageDescription",
+			"NSMicrophoneUsageDescription",
+		]);
+		expect(plist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
+		expect(plist).not.toContain("UIBackgroundModes");
+	},
+	PREBUILD_MS,
+);
+
 test("a watch is never built without its speeds", () => {
 	expect(() => prebuild("1", { speeds: false })).toThrow("targets/watch has no speeds");
 });
