@@ -8,9 +8,10 @@ export async function openBundled(name: string, assetId: number): Promise<SqlRea
 	const file = `${name}-${Asset.fromModule(assetId).hash}.db`;
 	const key = `installed-${name}`;
 	const installed = await AsyncStorage.getItem(key);
-	// The note is written after the copy, so that a copy cut short is made again.
-	await importDatabaseFromAssetAsync(file, { assetId, forceOverwrite: installed !== file });
+	// Android unpacks or hashes the whole asset for each import, even one that it then skips.
 	if (installed !== file) {
+		await importDatabaseFromAssetAsync(file, { assetId, forceOverwrite: true });
+		// The note is written after the copy, so that a copy cut short is made again.
 		await AsyncStorage.setItem(key, file);
 		if (installed) await deleteDatabaseAsync(installed).catch(console.warn);
 	}

@@ -1,7 +1,9 @@
 import { createAudioPlayer, RecordingPresets, setAudioModeAsync } from "expo-audio";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { keepFile, listFiles, openFile, removeFile } from "./fileStore";
 import { createRecorder } from "./microphone";
 
+const AWAKE_TAG = "recording";
 const FOLDER = "recordings";
 // iOS chooses its decoder by the extension. A browser goes by the content, which is WebM there.
 const EXTENSION = ".m4a";
@@ -14,6 +16,7 @@ export type Take = {
 };
 
 let stopPlaying: (() => void) | undefined;
+let liveTakes = 0;
 
 export async function startRecording(): Promise<Take> {
 	stopPlaying?.();
@@ -21,9 +24,15 @@ export async function startRecording(): Promise<Take> {
 	const recorder = createRecorder(RecordingPresets.HIGH_QUALITY);
 	await recorder.prepareToRecordAsync();
 	recorder.record();
+	liveTakes++;
+	// A tablet pauses the recorder when its screen locks. A browser may refuse the lock.
+	const awake = activateKeepAwakeAsync(AWAKE_TAG);
+	awake.catch(() => {});
 	return {
 		seconds: () => recorder.getStatus().durationMillis / 1000,
 		stop: async () => {
+			liveTakes--;
+			awake.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(() => {});
 			await recorder.stop();
 			const { uri } = recorder;
 			recorder.release();
@@ -54,7 +63,8 @@ export async function playRecording(
 	id: string,
 	{ onPosition, onEnd }: Listener,
 ): Promise<() => void> {
-	await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+	// iOS ends a live recording, and tells nobody, when the mode stops allowing it.
+	await setAudioModeAsync({ allowsRecording: liveTakes > 0, playsInSilentMode: true });
 	const file = await openFile(nameOf(id));
 	if (!file) throw new Error("Its file is gone.");
 	stopPlaying?.();

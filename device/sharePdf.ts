@@ -15,6 +15,8 @@ export async function sharePdf(printout: Printout): Promise<void> {
 	const { uri } = await printToFileAsync({
 		html: printoutHtml(printout, { runningHead: !stamped }),
 		margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+		// Android would scale the page's text by the system's font size.
+		textZoom: 100,
 	});
 	const printed = new File(uri);
 	const bytes = await printed.bytes();

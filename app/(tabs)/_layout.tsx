@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import { Platform } from "react-native";
 import AppHeader from "@/components/shell/AppHeader";
 import Icon, { type IconName } from "@/components/ui/Icon";
 import { fonts } from "@/constants/type";
@@ -19,6 +20,7 @@ export default function TabsLayout() {
 		<Tabs
 			screenOptions={{
 				header: ({ options }) => <AppHeader title={options.title} kind="tab" />,
+				tabBarHideOnKeyboard: Platform.OS === "android",
 				tabBarInactiveTintColor: palette.muted,
 				tabBarLabelStyle: {
 					fontFamily: fonts.semibold,

@@ -20,6 +20,7 @@ export default function FlightDiagram({ diagram }: { diagram: Diagram }) {
 	return (
 		<Card>
 			<View
+				accessible
 				role="img"
 				aria-label={marks.map(({ lines }) => lines.join(", ")).join(". ")}
 				style={[styles.frame, { aspectRatio: DIAGRAM_WIDTH / height }]}

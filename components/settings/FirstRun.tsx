@@ -82,7 +82,12 @@ export default function FirstRun() {
 					onPress={() => setIndex(index - 1)}
 					style={styles.button}
 				/>
-				<View role="img" aria-label={text.step(index + 1, steps.length)} style={styles.dots}>
+				<View
+					accessible
+					role="img"
+					aria-label={text.step(index + 1, steps.length)}
+					style={styles.dots}
+				>
 					{steps.map((name) => (
 						<View
 							key={name}

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { useColorScheme, View } from "react-native";
+import { KeyboardAvoidingView, Platform, useColorScheme } from "react-native";
 import { palettes } from "@/constants/palette";
 import { PaletteContext } from "@/hooks/usePalette";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
@@ -22,7 +22,14 @@ export default function Appearance({ children }: { children: ReactNode }) {
 		<PaletteContext value={palette}>
 			<ThemeProvider value={theme}>
 				<StatusBar style={dark ? "light" : "dark"} />
-				<View style={{ flex: 1, backgroundColor: page }}>{children}</View>
+				{/* Android draws edge to edge and so shrinks no window for its keyboard. On iOS each list makes room. */}
+				<KeyboardAvoidingView
+					behavior="padding"
+					enabled={Platform.OS === "android"}
+					style={{ flex: 1, backgroundColor: page }}
+				>
+					{children}
+				</KeyboardAvoidingView>
 			</ThemeProvider>
 		</PaletteContext>
 	);

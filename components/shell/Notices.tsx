@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
@@ -21,7 +21,11 @@ export default function Notices() {
 	};
 
 	return (
-		<View aria-live="polite" style={[styles.dock, { bottom: bottom + ABOVE_TAB_BAR }]}>
+		<KeyboardAvoidingView
+			behavior="padding"
+			aria-live="polite"
+			style={[styles.dock, { bottom: bottom + ABOVE_TAB_BAR }]}
+		>
 			{notice && (
 				<Banner message={notice.message} tone={notice.tone}>
 					{notice.action && <Button look="quiet" label={notice.action.label} onPress={act} />}
@@ -32,7 +36,7 @@ export default function Notices() {
 					/>
 				</Banner>
 			)}
-		</View>
+		</KeyboardAvoidingView>
 	);
 }
 

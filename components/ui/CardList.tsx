@@ -19,6 +19,7 @@ export default function CardList<Item>(
 		<View style={styles.bounds}>
 			<FlashList
 				keyboardShouldPersistTaps="handled"
+				automaticallyAdjustKeyboardInsets
 				maintainVisibleContentPosition={KEEP_NO_POSITION}
 				ItemSeparatorComponent={Gap}
 				contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.huge + bottom }}

@@ -1,4 +1,5 @@
-import { Modal, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Alert, Modal, Platform, StyleSheet, View } from "react-native";
 import { corner, space } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 import { commonText } from "@/i18n/common";
@@ -8,20 +9,30 @@ import Button from "./Button";
 import Card from "./Card";
 import Cluster from "./Cluster";
 
+/** iOS drops a modal that opens over a sheet or a closing file picker. Its alert has a window of its own. */
+const SYSTEM_ALERT = Platform.OS === "ios";
+
 /** Draws the question that `askToConfirm` is asking. */
 export default function ConfirmDialog() {
 	const palette = usePalette();
 	const asking = useConfirmStore((state) => state.asking);
-	if (!asking) return null;
+	const cancelLabel = asking?.cancelLabel ?? commonText.cancel;
 
-	const {
-		title,
-		message,
-		confirmLabel,
-		cancelLabel = commonText.cancel,
-		destructive,
-		answer,
-	} = asking;
+	useEffect(() => {
+		if (!asking || !SYSTEM_ALERT) return;
+		const { title, message, confirmLabel, destructive, answer } = asking;
+		Alert.alert(title, message, [
+			{ text: cancelLabel, style: "cancel", onPress: () => answer(false) },
+			{
+				text: confirmLabel,
+				style: destructive ? "destructive" : "default",
+				onPress: () => answer(true),
+			},
+		]);
+	}, [asking, cancelLabel]);
+
+	if (!asking || SYSTEM_ALERT) return null;
+	const { title, message, confirmLabel, destructive, answer } = asking;
 	return (
 		<Modal
 			transparent

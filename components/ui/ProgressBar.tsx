@@ -15,6 +15,7 @@ export default function ProgressBar({
 	const percent = total > 0 ? Math.min(100, (100 * done) / total) : 0;
 	return (
 		<View
+			accessible
 			role="progressbar"
 			aria-label={label}
 			aria-valuemin={0}
