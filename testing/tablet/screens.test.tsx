@@ -25,7 +25,7 @@ const visits = {
 	"reg/[id]": ["/reg/14 CFR 91.155", /Basic VFR weather minimums|content:fetch/],
 	report: ["/report", /Study days/i],
 	review: ["/review", /\?$/],
-	"route/[id]": ["/route/hef-hwy", /Not for navigation/],
+	"route/[id]": ["/route/hef-hwy", "KHEF → KHWY → KHEF"],
 	"rule-notices": ["/rule-notices", /offline|connection|server/i],
 	"scenario/[id]": ["/scenario/silence-after-takeoff", /engine/i],
 	settings: ["/settings", commonText.disclaimer],

@@ -84,6 +84,14 @@ test("Android's keyboard takes its room from the screen, and notices stay above 
 	expect(notices).toHaveStyle({ paddingBottom: 328 });
 });
 
+test("a route is drawn once its frame has been measured", async () => {
+	await openApp("/route/hef-hwy");
+	const frame = screen.getByRole("img", { name: /^Drawing of/ });
+	fireEvent(frame, "layout", { nativeEvent: { layout: { width: 600 } } });
+	const labels = frame.findAllByType("RNSVGTSpan").map(({ props }) => props.content);
+	expect(labels).toEqual(expect.arrayContaining(["KHEF", "KHWY", "Not for navigation"]));
+});
+
 test("a procedure's PDF reaches the share sheet", async () => {
 	const blank = await PDFDocument.create();
 	blank.addPage();
