@@ -18,14 +18,17 @@ export function recordsKey({ name }: { name: string }): string[] {
 
 /**
  * Runs `work` as one transaction and refreshes what shows those kinds. A failure is shown with
- * Retry and resolves to false, so that a form can stay open with what was typed.
+ * Retry and resolves to false, so that a form can stay open with what was typed. `onStored` runs
+ * straight after the commit, that of a Retry too.
  */
 export function changeRecords(
 	kinds: { name: string }[],
 	work: (sql: SqlConnection) => Promise<unknown>,
+	onStored?: () => void,
 ): Promise<boolean> {
 	return attempt(async () => {
 		await (await userDatabase()).write(work);
+		onStored?.();
 		await Promise.all(
 			kinds.map((kind) => queryClient.invalidateQueries({ queryKey: recordsKey(kind) })),
 		);
