@@ -10,9 +10,11 @@ import { useRecords } from "./useRecords";
 /** Never kept after its screen closes, so that an expired report cannot be read from the cache. */
 const FRESH = { staleTime: 0, gcTime: 0 };
 
-export function useShareReport(report: PracticeReport) {
+type Share = { code: string; report: PracticeReport };
+
+export function useShareReport() {
 	const { records: sent, save } = useRecords(sentReportRecord);
-	const sharing = useAccountCall(async (code: string) => {
+	const sharing = useAccountCall(async ({ code, report }: Share) => {
 		const receipt = await withToken((token) => sendReport(token, code, report));
 		await save(receipt.id, {
 			instructorCode: receipt.code,

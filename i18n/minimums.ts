@@ -3,6 +3,7 @@ export const minimumsText = {
 	unset: "Set them with your instructor, on a day when no flight depends on them.",
 	updated: (day: string) => `Last changed ${day}`,
 	edit: "Edit",
+	unsaved: "Not saved yet. Today's conditions are checked against your saved minimums.",
 	fields: {
 		ceilingFt: "Lowest ceiling",
 		visibilitySm: "Lowest visibility",

@@ -29,6 +29,10 @@ export const riskText = {
 	},
 	bands:
 		"The school's bands: up to 10 is low, 11 to 20 caution, over 20 high. The items and points follow the FAA Safety Team's tool, restated from a second-hand copy; its own bands differ.",
+	kept: (time: string, hours: number) =>
+		`Started at ${time}. Unsaved answers are kept for ${hours} hours.`,
+	clear: "Start again",
+	confirmClear: { title: "Start again?", message: "The answers that you have given are cleared." },
 	save: "Save to history",
 	saved: "Assessment saved.",
 	history: "History",

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { replaceSetting } from "./persisted";
 
 /** Settings that say who someone is or hold what they wrote. They follow the records' owner. */
-const PERSONAL = ["signer", "recitation-drafts", "searches"];
+const PERSONAL = ["signer", "recitation-drafts", "form-drafts", "searches"];
 
 const parkedName = (name: string, account: string) => `${name}@${account}`;
 

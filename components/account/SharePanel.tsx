@@ -19,19 +19,22 @@ import SignInForm from "./SignInForm";
 
 const LONGEST_TYPED_CODE = 40;
 
-type Props = { report: PracticeReport; onClose: () => void };
+/** `report` is undefined while one for other dates is being read. */
+type Props = { report: PracticeReport | undefined; onClose: () => void };
 
 export default function SharePanel({ report, onClose }: Props) {
 	const account = useAccount();
-	const { sharing, sent } = useShareReport(report);
+	const { sharing, sent } = useShareReport();
 	const [typed, setTyped] = useState<string>();
 	const [tried, setTried] = useState(false);
 	const code = typed ?? sent[0]?.data.instructorCode ?? "";
 	const lapsed = statusOf(sharing.error) === 401;
+	const { from, to } = sharing.variables?.report ?? {};
+	const receipt = report?.from === from && report?.to === to ? sharing.data : undefined;
 
 	const send = () => {
 		setTried(true);
-		if (code.trim() && !sharing.isPending) sharing.mutate(code);
+		if (report && code.trim() && !sharing.isPending) sharing.mutate({ code, report });
 	};
 
 	if (!account && !lapsed) {
@@ -45,7 +48,7 @@ export default function SharePanel({ report, onClose }: Props) {
 		<Section title={text.title} hint={text.hint(REPORT_LIFE_DAYS)}>
 			<FormCard
 				action={sharing.isPending ? text.sending : text.send}
-				busy={sharing.isPending}
+				busy={sharing.isPending || !report}
 				onSubmit={send}
 				cancel={commonText.close}
 				onCancel={onClose}
@@ -64,11 +67,8 @@ export default function SharePanel({ report, onClose }: Props) {
 				<CallFailure error={sharing.error} wording={text.failures} onRetry={send}>
 					{lapsed && <Button label={accountText.signIn} onPress={sharing.reset} />}
 				</CallFailure>
-				{sharing.data && (
-					<Banner
-						tone="good"
-						message={text.sent(sharing.data.code, formatDay(sharing.data.expiresAt))}
-					/>
+				{receipt && (
+					<Banner tone="good" message={text.sent(receipt.code, formatDay(receipt.expiresAt))} />
 				)}
 			</FormCard>
 			<SentReports sent={sent} />

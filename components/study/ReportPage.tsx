@@ -34,28 +34,23 @@ export default function ReportPage() {
 	return (
 		<Page>
 			<ReportRangeChoice range={range} onChange={setRange} />
-			{report ? (
-				<>
-					<Cluster>
-						<Button
-							look="primary"
-							icon="paper-plane-outline"
-							label={sharingText.share}
-							disabled={sharing}
-							onPress={() => setSharing(true)}
-						/>
-						<Button
-							icon="mail-outline"
-							label={commonText.exportPdf}
-							onPress={() => attempt(() => exportReport(report, school))}
-						/>
-					</Cluster>
-					{sharing && <SharePanel report={report} onClose={() => setSharing(false)} />}
-					<ReportView report={report} />
-				</>
-			) : (
-				<Waiting on={[query]} />
-			)}
+			<Cluster>
+				<Button
+					look="primary"
+					icon="paper-plane-outline"
+					label={sharingText.share}
+					disabled={sharing}
+					onPress={() => setSharing(true)}
+				/>
+				<Button
+					icon="mail-outline"
+					label={commonText.exportPdf}
+					disabled={!report}
+					onPress={() => report && attempt(() => exportReport(report, school))}
+				/>
+			</Cluster>
+			{sharing && <SharePanel report={report} onClose={() => setSharing(false)} />}
+			{report ? <ReportView report={report} /> : <Waiting on={[query]} />}
 		</Page>
 	);
 }

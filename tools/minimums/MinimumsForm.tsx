@@ -1,5 +1,6 @@
 import { useState } from "react";
 import NumberFields from "@/components/calculators/NumberFields";
+import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import ChoiceChips from "@/components/ui/ChoiceChips";
 import Cluster from "@/components/ui/Cluster";
@@ -8,20 +9,23 @@ import { minimumFields, type PersonalMinimums } from "@/domain/minimums/minimums
 import { calculatorText } from "@/i18n/calculators";
 import { commonText } from "@/i18n/common";
 import { minimumsText as text } from "@/i18n/minimums";
+import type { MinimumsDraft } from "@/store/useFormDrafts";
 
 const names = listFields(minimumFields).map(([name]) => name);
 
 type Props = {
 	saved?: PersonalMinimums;
+	draft: MinimumsDraft;
+	onChange: (draft: MinimumsDraft) => void;
 	onSave: (minimums: PersonalMinimums) => void;
 	onCancel: () => void;
 };
 
-export default function MinimumsForm({ saved, onSave, onCancel }: Props) {
-	const [typed, setTyped] = useState(() =>
-		Object.fromEntries(names.map((name) => [name, String(saved?.[name] ?? "")])),
+export default function MinimumsForm({ saved, draft, onChange, onSave, onCancel }: Props) {
+	const typed = Object.fromEntries(
+		names.map((name) => [name, draft.typed?.[name] ?? String(saved?.[name] ?? "")]),
 	);
-	const [nightAllowed, setNightAllowed] = useState(saved?.nightAllowed ?? false);
+	const nightAllowed = draft.nightAllowed ?? saved?.nightAllowed ?? false;
 	const [tried, setTried] = useState(false);
 	const { values, errors } = readFields(minimumFields, typed);
 	const empty = names.filter((name) => tried && !typed[name]?.trim());
@@ -35,15 +39,16 @@ export default function MinimumsForm({ saved, onSave, onCancel }: Props) {
 				hints={{ maxWindKt: text.gustsCount, maxCrosswindKt: text.gustsCount }}
 				typed={typed}
 				errors={{ ...missing, ...errors }}
-				onChange={(name, entry) => setTyped({ ...typed, [name]: entry })}
+				onChange={(name, entry) => onChange({ ...draft, typed: { ...draft.typed, [name]: entry } })}
 			/>
 			<ChoiceChips
 				label={text.nightFlying}
 				options={[false, true]}
 				value={nightAllowed}
 				nameOf={text.nightRule}
-				onChange={setNightAllowed}
+				onChange={(allowed) => onChange({ ...draft, nightAllowed: allowed })}
 			/>
+			{saved && Object.keys(draft).length > 0 && <Banner tone="caution" message={text.unsaved} />}
 			<Cluster>
 				<Button
 					look="primary"

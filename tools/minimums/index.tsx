@@ -1,5 +1,4 @@
 import { format } from "date-fns/format";
-import { useState } from "react";
 import Button from "@/components/ui/Button";
 import Loading from "@/components/ui/Loading";
 import Page from "@/components/ui/Page";
@@ -16,16 +15,20 @@ import {
 } from "@/domain/minimums/minimums";
 import { useRecords } from "@/hooks/useRecords";
 import { minimumsText as text } from "@/i18n/minimums";
+import { type MinimumsDraft, useFormDrafts } from "@/store/useFormDrafts";
 import MinimumsForm from "./MinimumsForm";
 import TodayCheck from "./TodayCheck";
 
+const setDraft = (minimums?: MinimumsDraft) => useFormDrafts.setState({ minimums });
+
 export default function PersonalMinimumsTool() {
 	const { records, loaded, save } = useRecords(personalMinimums);
-	const [editing, setEditing] = useState(false);
+	const draft = useFormDrafts(({ minimums }) => minimums);
+	const editing = draft !== undefined;
 	const stored = records.find(({ id }) => id === MINIMUMS_ID);
 
 	const saveMinimums = async (minimums: PersonalMinimums) => {
-		if (await save(MINIMUMS_ID, minimums)) setEditing(false);
+		if (await save(MINIMUMS_ID, minimums)) setDraft(undefined);
 	};
 
 	if (!loaded) return <Loading />;
@@ -34,7 +37,7 @@ export default function PersonalMinimumsTool() {
 			<Section
 				title={text.mine}
 				hint={stored ? text.updated(format(stored.updatedAt, "MMM d, yyyy")) : text.unset}
-				action={stored && !editing && <Button label={text.edit} onPress={() => setEditing(true)} />}
+				action={stored && !editing && <Button label={text.edit} onPress={() => setDraft({})} />}
 			>
 				{stored && !editing && (
 					<RowGroup>
@@ -52,8 +55,10 @@ export default function PersonalMinimumsTool() {
 			{(editing || !stored) && (
 				<MinimumsForm
 					saved={stored?.data}
+					draft={draft ?? {}}
+					onChange={setDraft}
 					onSave={saveMinimums}
-					onCancel={() => setEditing(false)}
+					onCancel={() => setDraft(undefined)}
 				/>
 			)}
 			{stored && <TodayCheck minimums={stored.data} />}
