@@ -3,6 +3,7 @@ import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { numberedChapter, stockDocuments } from "../testing/documents";
 import { makeAccount } from "./accounts";
 import { startDocumentServer } from "./documentServer";
+import { agreeTo, inSettings, signIn } from "./signIn";
 import {
 	test as base,
 	button,
@@ -200,7 +201,9 @@ test("a PDF from the device opens, and a file that is none says so", async ({ pa
 	}
 });
 
-test("the school's own documents need sign-in, and stay readable after it", async ({ page }) => {
+test("the school's own documents need sign-in, outlast a reload, and leave with their reader", async ({
+	page,
+}) => {
 	const { email, password } = await makeAccount("student");
 	const welcome = row(page, "school-student-welcome");
 	await openApp(page, "/tool/documents");
@@ -217,4 +220,22 @@ test("the school's own documents need sign-in, and stay readable after it", asyn
 	await page.reload();
 	await link(welcome, /Welcome to new students/).click();
 	await expect(sheet(page)).toContainText("Before your first lesson");
+
+	await button(page, "Back").click();
+	await inSettings(page, () => signIn(page, { email, password }));
+	await expect(welcome).toContainText("Downloaded");
+	await download(page);
+	await expect(row(page)).toContainText("Downloaded");
+
+	const another = await makeAccount("student");
+	await page.reload();
+	await inSettings(page, () => signIn(page, another));
+	await button(welcome, /^Download /).click();
+	await expect(welcome).toContainText("Downloaded");
+	await inSettings(page, async () => {
+		await agreeTo(page, "Sign out");
+		await expect(shown(page, /^1 document/)).toBeVisible();
+	});
+	await expect(welcome).toHaveCount(0);
+	await expect(row(page)).toContainText("Downloaded");
 });

@@ -5,7 +5,7 @@ import {
 	removeAccount,
 	replacePassword,
 } from "@/api/account";
-import { eraseOwner, presentOwner, takeOver } from "@/db/sync/owners";
+import { eraseOwner, ownerId, presentOwner, takeOver } from "@/db/sync/owners";
 import { userDatabase } from "@/db/userDatabase";
 import { accountText } from "@/i18n/account";
 import { erasePersonalSettings, takeOverSettings } from "@/store/personalSettings";
@@ -17,15 +17,17 @@ import { currentSession, keepSession } from "@/store/useSessionStore";
 import { useSyncStore } from "@/store/useSyncStore";
 import { attempt } from "./attempt";
 import { eraseRecordings } from "./eraseRecordings";
+import { removeSchoolDownloads } from "./keptDownloads";
 import { ALL_RECORDS } from "./useRecords";
 
 export async function signIn(credentials: Credentials): Promise<void> {
 	const { token, expiresAt: _, ...user } = await openSession(credentials);
-	const parked = await takeOver(await userDatabase(), user.id);
-	await takeOverSettings(user.id, parked);
+	const parked = await takeOver(await userDatabase(), ownerId(user));
 	// Resetting, unlike invalidating, never shows the last person's records while the new ones load.
 	if (parked) queryClient.resetQueries(ALL_RECORDS);
 	else queryClient.invalidateQueries(ALL_RECORDS);
+	await takeOverSettings(ownerId(user), parked);
+	if (parked) await removeSchoolDownloads();
 	useSyncStore.setState({ running: false }, true);
 	await keepSession({ token, user });
 	usePreferenceStore.setState({ role: user.role });
@@ -49,6 +51,7 @@ export async function signOut(): Promise<void> {
 	await syncNow().catch(console.warn);
 	const session = await currentSession();
 	await endSession();
+	await removeSchoolDownloads();
 	if (!session) return;
 	closeSession(session.token).catch(() =>
 		showNotice({ message: accountText.signedOutHereOnly, tone: "caution" }),
@@ -70,7 +73,9 @@ export async function deleteAccount(password: string): Promise<void> {
 	const session = await currentSession();
 	await withToken((token) => removeAccount(token, password));
 	await endSession();
-	if (session && (await attempt(() => eraseFromDevice(session.user.id), accountText.notErased))) {
+	await removeSchoolDownloads();
+	if (!session) return;
+	if (await attempt(() => eraseFromDevice(ownerId(session.user)), accountText.notErased)) {
 		showNotice({ message: accountText.deleted });
 	}
 }

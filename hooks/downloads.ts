@@ -1,7 +1,7 @@
 import { fetchDocument } from "@/api/documents";
-import { deleteRecord, saveRecord } from "@/db/records";
+import { saveRecord } from "@/db/records";
 import { isIntact } from "@/device/checkFile";
-import { freeBytes, keepFile, removeFile } from "@/device/fileStore";
+import { freeBytes, keepFile } from "@/device/fileStore";
 import { downloadRecord } from "@/domain/documents/download";
 import { keptName } from "@/domain/documents/references";
 import type { ShelvedDocument } from "@/domain/documents/shelves";
@@ -10,23 +10,15 @@ import { commonText } from "@/i18n/common";
 import { documentText as text } from "@/i18n/documents";
 import { queryClient } from "@/store/queryClient";
 import { askToConfirm } from "@/store/useConfirmStore";
-import { setTransfer, useDocumentStore } from "@/store/useDocumentStore";
+import { runningAs, setTransfer } from "@/store/useDocumentStore";
 import { currentSession } from "@/store/useSessionStore";
 import { attempt } from "./attempt";
+import { refreshKeptFiles, removeDownload } from "./keptDownloads";
 import { documentListQuery } from "./useDocuments";
-import { KEPT_FILES_KEY } from "./useKeptFiles";
 import { changeRecords } from "./useRecords";
-
-const refreshFiles = () => queryClient.invalidateQueries({ queryKey: KEPT_FILES_KEY });
 
 function fail(message: string): never {
 	throw new Error(message);
-}
-
-/** The download's own controller while it runs; a cancelled or repeated one no longer matches. */
-function runningAs(id: string): AbortController | undefined {
-	const transfer = useDocumentStore.getState().transfers[id];
-	return transfer?.status === "downloading" ? transfer.stop : undefined;
 }
 
 async function agreesToSize(sizeBytes: number): Promise<boolean> {
@@ -62,7 +54,7 @@ async function receive(id: string, stop: AbortController): Promise<void> {
 	}
 	const record = { title, shelf, sha256: file.sha256 };
 	await changeRecords([downloadRecord], (sql) => saveRecord(sql, downloadRecord, id, record));
-	await refreshFiles();
+	await refreshKeptFiles();
 }
 
 /** Only a file of the listed length and checksum is kept, so an earlier copy survives any failure. */
@@ -75,11 +67,6 @@ export async function startDownload(id: string): Promise<void> {
 		setTransfer(id, failure ? { status: "failed", message: failure.message } : undefined);
 }
 
-export function cancelDownload(id: string): void {
-	runningAs(id)?.abort();
-	setTransfer(id, undefined);
-}
-
 export async function deleteDownload({ id, title }: ShelvedDocument): Promise<void> {
 	const agreed = await askToConfirm({
 		title: text.remove.title(title),
@@ -87,11 +74,5 @@ export async function deleteDownload({ id, title }: ShelvedDocument): Promise<vo
 		confirmLabel: commonText.delete,
 		destructive: true,
 	});
-	if (!agreed) return;
-	cancelDownload(id);
-	await attempt(async () => {
-		await removeFile(keptName(id));
-		await refreshFiles();
-		await changeRecords([downloadRecord], (sql) => deleteRecord(sql, downloadRecord, id));
-	});
+	if (agreed) await attempt(() => removeDownload(id));
 }

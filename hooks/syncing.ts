@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import { sendChanges } from "@/api/account";
 import { watchWrites } from "@/db/queuedDatabase";
 import { exchange, readUnsent } from "@/db/sync/exchange";
-import { presentOwner, takeOver } from "@/db/sync/owners";
+import { ownerId, presentOwner, takeOver } from "@/db/sync/owners";
 import { userDatabase } from "@/db/userDatabase";
 import type { Change } from "@/domain/api/merge";
 import { queryClient } from "@/store/queryClient";
@@ -26,7 +26,7 @@ async function syncOnce(session: Session): Promise<void> {
 	useSyncStore.setState({ running: true });
 	try {
 		const database = await userDatabase();
-		const account = session.user.id;
+		const account = ownerId(session.user);
 		// iOS keeps the keychain when the app is removed, so a session can be older than the database.
 		const owner = await database.read(presentOwner);
 		if (!isCurrent(session)) return;

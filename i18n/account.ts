@@ -24,7 +24,7 @@ export const accountText = {
 	signOut: "Sign out",
 	signOutTitle: "Sign out?",
 	signOutMessage:
-		"Your records stay on this device. They, and whatever is added to them, remain yours until another account signs in here.",
+		"Your records stay on this device. They, and whatever is added to them, remain yours until another account signs in here. Downloads of the school's own documents are removed.",
 	signedOutHereOnly:
 		"Signed out on this device. The server could not be told, so it will let the session expire.",
 	changePassword: "Change password",

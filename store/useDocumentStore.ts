@@ -13,3 +13,14 @@ export const useDocumentStore = create<{
 export function setTransfer(id: string, transfer: Transfer | undefined): void {
 	useDocumentStore.setState(({ transfers }) => ({ transfers: { ...transfers, [id]: transfer } }));
 }
+
+/** The download's own controller while it runs; a cancelled or repeated one no longer matches. */
+export function runningAs(id: string): AbortController | undefined {
+	const transfer = useDocumentStore.getState().transfers[id];
+	return transfer?.status === "downloading" ? transfer.stop : undefined;
+}
+
+export function cancelDownload(id: string): void {
+	runningAs(id)?.abort();
+	setTransfer(id, undefined);
+}

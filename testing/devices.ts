@@ -4,7 +4,7 @@ import { deleteRecord, listRecords, saveRecord } from "@/db/records";
 import { readProgress } from "@/db/study/progress";
 import { resetProgress } from "@/db/study/reviews";
 import { exchange } from "@/db/sync/exchange";
-import { takeOver } from "@/db/sync/owners";
+import { ownerId, takeOver } from "@/db/sync/owners";
 import { personalRecords } from "@/db/sync/rows";
 import { defineRecord } from "@/domain/records";
 import { openUserDatabase } from "./databases";
@@ -32,9 +32,9 @@ export async function newDevice() {
 		save: (id, text, kind = note) => database.write((sql) => saveRecord(sql, kind, id, { text })),
 		remove: (id) => database.write((sql) => deleteRecord(sql, note, id)),
 		async sync(account, around = (send) => send()) {
-			await takeOver(database, account.id);
+			await takeOver(database, ownerId(account));
 			const send = (request) => around(() => sendChanges(account.token, request), request);
-			return exchange(database, { account: account.id, send });
+			return exchange(database, { account: ownerId(account), send });
 		},
 		async notes(kind = note) {
 			const records = await database.read((sql) => listRecords(sql, kind));

@@ -1,8 +1,9 @@
 import type { Session } from "@/domain/api/auth";
 import { defineLocalRecord } from "@/domain/records";
+import { removeAccount } from "@/server/accounts/accounts";
 import { startBackend } from "@/testing/backend";
 import { connectTo, newDevice, note } from "@/testing/devices";
-import { eraseOwner, takeOver } from "./owners";
+import { eraseOwner, ownerId, takeOver } from "./owners";
 
 const at = (hour) => Date.UTC(2026, 2, 2, hour);
 
@@ -57,7 +58,7 @@ test("a reply that arrives after the account has changed is not stored", async (
 	await phone.sync(first);
 	await tablet.sync(first, async (send) => {
 		const reply = await send();
-		await takeOver(tablet.database, second.id);
+		await takeOver(tablet.database, ownerId(second));
 		await tablet.save("own", "the second's");
 		return reply;
 	});
@@ -84,7 +85,7 @@ test("deleting an account erases only its records, and what is made next goes to
 	await tablet.sync(second);
 	await tablet.save("gone", "the second's");
 	await tablet.grade("vr", 3, at(10));
-	await eraseOwner(tablet.database, second.id);
+	await eraseOwner(tablet.database, ownerId(second));
 	expect(await tablet.state()).toEqual(await (await newDevice()).state());
 
 	const unowned = await tablet.grade("vx", 3, at(11));
@@ -92,3 +93,25 @@ test("deleting an account erases only its records, and what is made next goes to
 	expect(await tablet.reviews()).toEqual([unowned]);
 	expect(await onServer(first)).toEqual([unowned, "unsent"]);
 });
+
+test.each(["in use", "put away"])(
+	"records that are %s go to an account that the school removes and makes again",
+	async (where) => {
+		await tablet.save("sent", "the first's");
+		await tablet.sync(first);
+		const reviewed = await tablet.grade("vr", 3, at(10));
+		if (where === "put away") await tablet.sync(second);
+
+		await removeAccount(backend.db, first);
+		const again = await backend.addUser("student", first.email);
+		const phone = await newDevice();
+		backend.clock.now += 60_000;
+		await phone.save("new", "made on the new account");
+		await phone.sync(again);
+
+		await tablet.sync(again);
+		expect(await onServer(again)).toEqual(["new", reviewed, "sent"]);
+		await phone.sync(again);
+		expect(await tablet.state()).toEqual(await phone.state());
+	},
+);

@@ -8,6 +8,14 @@ const COLUMNS = "kind, id, data, updated_at, deleted, synced_at";
 
 type Owner = { id: string; cursor: number };
 
+/**
+ * A device knows a person by email address, which outlasts an account that the school removes and
+ * makes again. The server does not know the old cursor then, and so asks for every record.
+ */
+export function ownerId({ email }: { email: string }): string {
+	return email;
+}
+
 /** Whose records are in use. Signing out does not change it. Undefined before any sign-in. */
 export async function presentOwner(sql: SqlReader): Promise<Owner | undefined> {
 	const [owner] = await sql.getAllAsync<Owner>("SELECT id, cursor FROM owners WHERE present", []);

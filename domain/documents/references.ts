@@ -18,6 +18,9 @@ export function documentOf({ book, page }: HandbookReference): string {
 	return handbookId(book, Number.parseInt(page, 10));
 }
 
+/** Starts the id of each of the school's own documents, which need sign-in. */
+export const SCHOOL_PREFIX = "school-";
+
 export const KEPT_FOLDER = "documents";
 
 /** The name under which the device keeps a download. */

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import type { ListedDocument } from "@/domain/api/documents";
+import { SCHOOL_PREFIX } from "@/domain/documents/references";
 import { acsText } from "@/i18n/acs";
 import { commonText } from "@/i18n/common";
 import { documentText } from "@/i18n/documents";
@@ -57,6 +58,13 @@ export function schoolDocuments(dir: string, problems: Problems): Wanted[] {
 			return [];
 		}
 		const shelf = documentText.school;
-		return { id: `school-${id}`, title, shelf, needsSignIn: true, path: join(folder, name), place };
+		return {
+			id: SCHOOL_PREFIX + id,
+			title,
+			shelf,
+			needsSignIn: true,
+			path: join(folder, name),
+			place,
+		};
 	});
 }

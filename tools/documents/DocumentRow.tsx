@@ -7,10 +7,10 @@ import Row from "@/components/ui/Row";
 import { space } from "@/constants/layout";
 import type { ShelvedDocument } from "@/domain/documents/shelves";
 import { formatBytes } from "@/domain/documents/storage";
-import { cancelDownload, deleteDownload, startDownload } from "@/hooks/downloads";
+import { deleteDownload, startDownload } from "@/hooks/downloads";
 import { commonText } from "@/i18n/common";
 import { documentText as text } from "@/i18n/documents";
-import { type Transfer, useDocumentStore } from "@/store/useDocumentStore";
+import { cancelDownload, type Transfer, useDocumentStore } from "@/store/useDocumentStore";
 
 type Props = { document: ShelvedDocument; online: boolean; onOpen?: () => void };
 
