@@ -36,7 +36,10 @@ test("an installed app without an address says so", () => {
 test.each([
 	["unreachable", () => Promise.reject(new TypeError("Network request failed"))],
 	["unreachable", async () => new Response("", { status: 502 })],
-	["refused", async () => new Response("{}", { status: 404 })],
+	["unreachable", async () => new Response("<h1>File not found</h1>", { status: 404 })],
+	["unreachable", async () => new Response("<h1>Not allowed</h1>", { status: 405 })],
+	["unreachable", async () => new Response("<h1>Unsupported method</h1>", { status: 501 })],
+	["refused", async () => Response.json({}, { status: 404 })],
 	["unexpected", async () => new Response("<html>Log in to the Wi-Fi</html>")],
 	["unexpected", async () => new Response("{}")],
 ])("a failure is typed as %s", async (kind, answer) => {

@@ -5,6 +5,8 @@ import { apiText } from "@/i18n/api";
 const TIMEOUT_MS = 20_000;
 /** What a proxy answers when the server behind it is down. */
 const GATEWAY_FAULTS = [502, 503, 504];
+/** What a plain file server answers, with a page of its own, where the API would be. */
+const NO_API = [404, 405, 501];
 const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/;
 
 /** `refused` has the server's `status`. `unexpected` is an answer that is not this API's. */
@@ -67,7 +69,10 @@ export async function callServer<Reply = void>(
 	} finally {
 		clearTimeout(timer);
 	}
-	if (GATEWAY_FAULTS.includes(response.status)) throw new ApiFailure("unreachable");
+	const isJson = response.headers.get("Content-Type")?.startsWith("application/json");
+	if (GATEWAY_FAULTS.includes(response.status) || (NO_API.includes(response.status) && !isJson)) {
+		throw new ApiFailure("unreachable");
+	}
 	if (!response.ok) throw new ApiFailure("refused", response.status);
 	if (!reply && response.status !== 204) throw new ApiFailure("unexpected");
 	try {
