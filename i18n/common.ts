@@ -44,6 +44,9 @@ export const commonText = {
 	failed: "Something went wrong",
 	notSaved: (cause: string) => `Your change was not saved. ${cause}`,
 	notDone: (cause: string) => `That did not work. ${cause}`,
+	restart: "Restart the app",
+	update: "Update now",
+	updateReady: "A new edition is ready. Updating restarts the app and keeps your records.",
 	otherTab: "The app is open in another tab. Close that one, and your records will open here.",
 	storage: {
 		damaged:

@@ -4,6 +4,7 @@ import { useAnimatedParts } from "@/components/ui/useAnimatedParts";
 import { schoolDocumentQuery } from "@/hooks/useSchool";
 import StorageWatch from "./StorageWatch";
 import TimerAlerts from "./TimerAlerts";
+import UpdateWatch from "./UpdateWatch";
 
 /** What runs behind every screen, and what the next screens need. Mounted after start-up. */
 export default function Background() {
@@ -14,6 +15,7 @@ export default function Background() {
 			<StorageWatch />
 			<SyncWatch />
 			<TimerAlerts />
+			<UpdateWatch />
 		</>
 	);
 }

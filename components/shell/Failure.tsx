@@ -1,3 +1,4 @@
+import { reloadAppAsync } from "expo";
 import type { ErrorBoundaryProps } from "expo-router";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
@@ -15,6 +16,8 @@ export default function Failure({ error, retry }: ErrorBoundaryProps) {
 		<Page>
 			<EmptyState icon="alert-circle-outline" title={commonText.failed} hint={error.message}>
 				<Button look="primary" label={commonText.retry} onPress={tryAgain} />
+				{/* Retry cannot bring back a file of a web build that has been replaced. */}
+				<Button look="quiet" label={commonText.restart} onPress={() => reloadAppAsync()} />
 			</EmptyState>
 		</Page>
 	);

@@ -14,7 +14,8 @@ export function makeOffline(site: string): Promise<{ count: number; size: number
 		navigateFallback: "/index.html",
 		navigateFallbackDenylist: [/\.json$/, API_PATH],
 		clientsClaim: true,
-		skipWaiting: true,
+		// Taking over drops the last build's files, which an open tab still needs: see `watchForUpdate`.
+		skipWaiting: false,
 		inlineWorkboxRuntime: true,
 		sourcemap: false,
 	});
