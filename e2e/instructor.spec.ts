@@ -86,6 +86,10 @@ test("a route fills in the solo endorsement, which links to its rule", async ({ 
 	await expect(
 		shown(page, /^For each cross-country flight|who reviews the cross-country planning/).first(),
 	).toBeVisible();
+
+	await page.goto("/route/hef-okv");
+	await button(page, "Repeated solo endorsement").click();
+	await expect(wording(page)).toContainText(/at both KHEF and KOKV\..*61\.93\(b\)\(2\)/);
 });
 
 for (const [id, count, words] of [

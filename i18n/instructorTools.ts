@@ -14,6 +14,11 @@ export const instructorToolText = {
 		title: "Final stage check data sheet",
 		hint: "Hours against the Part 61 or 141 minimums",
 	},
-	soloEndorsement: "Solo cross-country endorsement",
+	soloEndorsement: {
+		within25: "Solo within 25 NM endorsement",
+		within50: "Repeated solo endorsement",
+		crossCountry: "Solo cross-country endorsement",
+	},
+	bothAirports: (from: string, to: string) => `${from} and ${to}`,
 	notSolo: "No solo endorsement: this route is not open to solo flight.",
 };

@@ -4,10 +4,16 @@ import { sectionRoute } from "@/components/library/sectionRoute";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
+import { bookOfCode } from "@/domain/acs/codes";
 import { targetOf } from "@/domain/library/paths";
 import type { Procedure } from "@/domain/procedures/types";
 import { acsText } from "@/i18n/acs";
 import { procedureText as text } from "@/i18n/procedures";
+
+function bookName(code: string): string | undefined {
+	const book = bookOfCode(code);
+	return book && acsText.books[book];
+}
 
 export default function References({
 	procedure: { handbooks, rules, acs },
@@ -36,6 +42,7 @@ export default function References({
 						role="link"
 						icon="ribbon-outline"
 						label={acsText.task(code)}
+						hint={bookName(code)}
 						onPress={() => router.push(`/acs/${code}`)}
 					/>
 				))}

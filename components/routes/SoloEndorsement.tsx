@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { endorsementRoute } from "@/components/paperwork/endorsementRoute";
 import AppText from "@/components/ui/AppText";
 import Chip from "@/components/ui/Chip";
-import { isOpenToSolo, SOLO_FLIGHT_RULE, soloFields } from "@/domain/endorsements/soloRoute";
+import { isOpenToSolo, soloFields, soloKindOf, soloRules } from "@/domain/endorsements/soloRoute";
 import type { Flight, Route } from "@/domain/routes/types";
 import { isOpenTo } from "@/domain/school";
 import { useAirplane } from "@/hooks/useAirplane";
@@ -19,7 +19,8 @@ export default function SoloEndorsement({ route, flight }: { route: Route; fligh
 				{text.notSolo}
 			</AppText>
 		);
+	const kind = soloKindOf(route);
 	const open = () =>
-		router.push(endorsementRoute(SOLO_FLIGHT_RULE, soloFields(route, flight, airplane)));
-	return <Chip icon="create-outline" label={text.soloEndorsement} onPress={open} />;
+		router.push(endorsementRoute(soloRules[kind], soloFields(route, flight, airplane)));
+	return <Chip icon="create-outline" label={text.soloEndorsement[kind]} onPress={open} />;
 }

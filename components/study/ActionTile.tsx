@@ -22,6 +22,7 @@ export default function ActionTile({ icon, title, hint, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-	tile: { flexGrow: 1, flexBasis: 160 },
+	// Two to a row on a phone, three on a tablet.
+	tile: { flexGrow: 1, flexBasis: "30%", minWidth: 160 },
 	card: { flexGrow: 1, gap: space.xs },
 });

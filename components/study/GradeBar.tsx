@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: space.lg,
 		paddingVertical: space.md,
 	},
-	grade: { flex: 1, padding: space.sm, borderWidth: 1, borderRadius: corner.button },
+	grade: { flex: 1, paddingVertical: space.sm, borderWidth: 1, borderRadius: corner.button },
 });

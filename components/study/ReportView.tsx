@@ -28,6 +28,9 @@ export default function ReportView({ report }: { report: PracticeReport }) {
 				<EmptyState icon="calendar-outline" title={text.empty} hint={text.emptyHint} />
 			) : (
 				<>
+					{sections.map((section) => (
+						<ReportLines key={section.title} {...section} />
+					))}
 					<Section title={text.calendar} hint={text.calendarHint}>
 						<Cluster style={{ alignItems: "stretch" }}>
 							{calendarOf(report)
@@ -37,9 +40,6 @@ export default function ReportView({ report }: { report: PracticeReport }) {
 								))}
 						</Cluster>
 					</Section>
-					{sections.slice(0, painted ? undefined : 1).map((section) => (
-						<ReportLines key={section.title} {...section} />
-					))}
 				</>
 			)}
 		</>

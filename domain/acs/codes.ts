@@ -1,3 +1,13 @@
+import type { AcsBook } from "./types";
+
+const BOOKS: Record<string, AcsBook> = {
+	PA: "private",
+	IR: "instrument",
+	CA: "commercial",
+	AI: "cfi",
+	FI: "cfi",
+};
+
 const CODE =
 	/^(PA|IR|CA|AI|FI)[.\s-]+([IVX]+)(?:[.\s-]+([A-Z])(?:[.\s-]*[KRS]|[.\s-]*([KRS])\s?(\d+[A-Z]?))?)?\.?$/;
 
@@ -10,4 +20,8 @@ export function readAcsCode(text: string): string | undefined {
 /** The task that holds an element. Any other code stays as it is. */
 export function taskCodeOf(code: string): string {
 	return code.split(".").slice(0, 3).join(".");
+}
+
+export function bookOfCode(code: string): AcsBook | undefined {
+	return BOOKS[code.slice(0, 2)];
 }

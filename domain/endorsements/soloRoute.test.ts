@@ -1,6 +1,6 @@
 import type { Airplane } from "@/domain/fleet/types";
 import type { Route } from "@/domain/routes/types";
-import { isOpenToSolo, soloFields } from "./soloRoute";
+import { isOpenToSolo, soloFields, soloKindOf } from "./soloRoute";
 
 const points = [
 	["KAAA", "stop"],
@@ -19,6 +19,16 @@ test("an overflown airport is on the route, and is no landing", () => {
 		landings: "KCCC, KDDD",
 		model: "Cessna 152",
 	});
+});
+
+test.each([
+	["solo-within-25", "within25", { "airport name": "KCCC" }],
+	["solo-within-50", "within50", { "airport names": "KAAA and KCCC" }],
+])("an out-and-back approved for %s takes its standing endorsement", (approval, kind, fields) => {
+	const local = { ...route, approvedFor: [approval], points: [...points.slice(0, 3), points[0]] };
+	expect(soloKindOf(local)).toBe(kind);
+	expect(soloFields(local, local, airplane)).toEqual(fields);
+	expect(soloKindOf({ ...local, points })).toBe("crossCountry");
 });
 
 test("nothing is filled in that the school has not approved", () => {

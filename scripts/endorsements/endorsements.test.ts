@@ -7,7 +7,7 @@ import { openSearchIndex } from "@/db/searchIndex";
 import { draftKind, successorOf } from "@/domain/endorsements/drafts";
 import { blanksOf, fillIn } from "@/domain/endorsements/fill";
 import { citing } from "@/domain/endorsements/rules";
-import { SOLO_FLIGHT_RULE } from "@/domain/endorsements/soloRoute";
+import { soloRules } from "@/domain/endorsements/soloRoute";
 import type { Endorsement, Signer } from "@/domain/endorsements/types";
 import { citationOf } from "@/domain/library/paths";
 import { newSheet } from "@/domain/paperwork/sheet";
@@ -178,8 +178,8 @@ describeWithSource("circulars", "the endorsements", (dir) => {
 
 	test("are reached from the checklists and the routes by their rules", () => {
 		const numbers = (rules: string[]) => rules.map((rule) => citing(all, rule)?.id).join(" ");
-		expect(numbers([SOLO_FLIGHT_RULE, "14 CFR 61.56(a)", "14 CFR 61.57(d)"])).toBe(
-			"A.10 A.69 A.71",
+		expect(numbers([...Object.values(soloRules), "14 CFR 61.56(a)", "14 CFR 61.57(d)"])).toBe(
+			"A.8 A.11 A.10 A.69 A.71",
 		);
 		expect(
 			certificates.map((certificate) =>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import AbsentSource from "@/components/library/AbsentSource";
+import CitingProcedures from "@/components/library/CitingProcedures";
 import EditionBanner from "@/components/library/EditionBanner";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
@@ -53,6 +54,7 @@ export default function TaskPage({ code }: { code: string }) {
 				{text.appendices(task.document)}
 			</AppText>
 			<EditionBanner source="acs" />
+			<CitingProcedures id={task.code} />
 		</Page>
 	);
 }
