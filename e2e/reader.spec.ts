@@ -67,6 +67,33 @@ test("a link opens at its paragraph, and Back returns to the same spot @phone", 
 	await expect(path(page)).toHaveText(/^61\.109\([c-k]\)/);
 });
 
+test("the paragraphs after a linked one follow it with no gap or overlap @phone", async ({
+	page,
+}) => {
+	const rows = page
+		.getByTestId("reader-text")
+		.locator('[style*="position: absolute"][style*="top"]');
+	for (const [id, at] of [
+		["14 CFR 61.57", "(b)"],
+		["14 CFR 91.155", "(c)"],
+	]) {
+		await read(page, id, at);
+		await expect(path(page)).toContainText(at);
+		const gaps = () =>
+			rows.evaluateAll((all) =>
+				all
+					.map((row) => row.getBoundingClientRect())
+					.filter(({ top, bottom }) => bottom > 0 && top < innerHeight)
+					.sort((a, b) => a.top - b.top)
+					.flatMap(({ top }, index, boxes) =>
+						index ? Math.abs(top - boxes[index - 1].bottom) : [],
+					),
+			);
+		await expect.poll(async () => (await gaps()).length).toBeGreaterThan(1);
+		await expect.poll(async () => Math.max(...(await gaps()))).toBeLessThan(2);
+	}
+});
+
 test("find steps through a section, and previous and next turn the page", async ({ page }) => {
 	await read(page, "14 CFR 91.205");
 	await button(page, "Find in this section").click();

@@ -16,6 +16,7 @@ const FIRST_BATCH = { initialDrawBatchSize: 6 };
 export default function ReturningList<Item>({ list, ...props }: Props<Item>) {
 	const covered = !useIsFocused() && Platform.OS === "web";
 	const [returned, setReturned] = useState(false);
+	const [closedUp, setClosedUp] = useState(false);
 	const spot = useRef<{ index: number; viewOffset: number }>(undefined);
 	const settled = useRef<FlashListRef<Item>>(null);
 	if (covered && !returned) setReturned(true);
@@ -27,8 +28,20 @@ export default function ReturningList<Item>({ list, ...props }: Props<Item>) {
 		const top = (rows.getLayout(index)?.y ?? 0) + rows.getFirstItemOffset();
 		spot.current = { index, viewOffset: rows.getAbsoluteLastScrollOffset() - top };
 	};
+	// FlashList 2.0 moves the rows up to its initial one without those after it, which leaves a gap or
+	// an overlap there. It lays out again from any row that it takes for unmeasured.
+	const closeUp = () => {
+		const index = props.initialScrollIndex;
+		const row = index ? list.current?.getLayout(index) : undefined;
+		if (!row) return;
+		row.isHeightMeasured = false;
+		setClosedUp(true);
+	};
 	const restore = async () => {
-		if (!returned) return noteSpot();
+		if (!returned) {
+			closeUp();
+			return noteSpot();
+		}
 		if (spot.current) await list.current?.scrollToIndex({ ...spot.current, animated: false });
 		settled.current = list.current;
 	};
@@ -38,6 +51,7 @@ export default function ReturningList<Item>({ list, ...props }: Props<Item>) {
 		<CardList
 			{...props}
 			ref={list}
+			extraData={closedUp}
 			overrideProps={FIRST_BATCH}
 			initialScrollIndex={returned ? undefined : props.initialScrollIndex}
 			onLoad={restore}
