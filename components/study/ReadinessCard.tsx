@@ -66,6 +66,11 @@ export default function ReadinessCard({ check, percent, procedures }: Readiness)
 
 const styles = StyleSheet.create({
 	spread: { justifyContent: "space-between" },
-	procedure: { flexDirection: "row", alignItems: "center", gap: space.md },
+	procedure: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.md,
+		paddingVertical: space.sm,
+	},
 	title: { flex: 1 },
 });

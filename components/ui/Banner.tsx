@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import AppText from "./AppText";
@@ -27,10 +27,12 @@ export default function Banner({
 	return (
 		<Card tone={tone} role={tone === "danger" ? "alert" : undefined} style={styles.banner}>
 			<Icon name={icons[tone]} size={18} color={tone} />
-			<AppText variant="small" style={styles.message}>
-				{message}
-			</AppText>
-			{children}
+			<View style={styles.body}>
+				<AppText variant="small" style={styles.message}>
+					{message}
+				</AppText>
+				{children ? <View style={styles.buttons}>{children}</View> : null}
+			</View>
 		</Card>
 	);
 }
@@ -42,5 +44,15 @@ const styles = StyleSheet.create({
 		paddingVertical: space.sm,
 		paddingHorizontal: space.md,
 	},
-	message: { flex: 1 },
+	// The buttons go under the message when they would squeeze it.
+	body: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		columnGap: space.sm,
+	},
+	message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+	buttons: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: space.sm },
 });

@@ -31,19 +31,21 @@ export default function Row({ label, hint, value, icon, checked, role, onPress, 
 				/>
 			)}
 			{icon && <Icon name={icon} size={20} color="accent" />}
-			<View style={styles.text}>
-				<AppText>{label}</AppText>
-				{hint ? (
-					<AppText variant="small" color="muted">
-						{hint}
+			<View style={styles.pair}>
+				<View style={styles.text}>
+					<AppText>{label}</AppText>
+					{hint ? (
+						<AppText variant="small" color="muted">
+							{hint}
+						</AppText>
+					) : null}
+				</View>
+				{value ? (
+					<AppText variant="strong" style={styles.value}>
+						{value}
 					</AppText>
 				) : null}
 			</View>
-			{value ? (
-				<AppText variant="strong" style={styles.value}>
-					{value}
-				</AppText>
-			) : null}
 			{onPress && !tickable && !actions && <Icon name="chevron-forward" size={18} />}
 		</>
 	);
@@ -77,6 +79,15 @@ const styles = StyleSheet.create({
 		paddingHorizontal: space.lg,
 		paddingVertical: space.md,
 	},
-	text: { flex: 1 },
-	value: { maxWidth: "55%", textAlign: "right" },
+	// A long value goes under its label, so that neither breaks in mid-word.
+	pair: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		columnGap: space.md,
+	},
+	text: { flexGrow: 1, flexShrink: 1, flexBasis: "48%" },
+	value: { flexShrink: 1, textAlign: "right" },
 });
