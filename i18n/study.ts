@@ -121,6 +121,7 @@ export const studyText = {
 			length: "A report covers two years at most.",
 		},
 		between: (from: string, to: string) => `${from} to ${to}`,
+		student: (email = "_".repeat(32)) => `Student: ${email}`,
 		studyDays: "Study days",
 		reviews: "Reviews",
 		minutes: "Minutes",

@@ -12,17 +12,19 @@ import { usePracticeReport } from "@/hooks/usePracticeReport";
 import { useSchool } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { sharingText } from "@/i18n/sharing";
+import { currentSession } from "@/store/useSessionStore";
 import ReportRangeChoice, { USUAL_SPAN } from "./ReportRangeChoice";
 import ReportView from "./ReportView";
 import Waiting from "./Waiting";
 
 /** The printing code loads on demand, since it would slow the screen's first opening. */
 async function exportReport(report: PracticeReport, school: School): Promise<void> {
-	const [{ sharePdf }, { reportPrintout }] = await Promise.all([
+	const [{ sharePdf }, { reportPrintout }, session] = await Promise.all([
 		import("@/device/sharePdf"),
 		import("@/domain/study/reportPrintout"),
+		currentSession(),
 	]);
-	await sharePdf(reportPrintout(report, school, new Date()));
+	await sharePdf(reportPrintout(report, session?.user.email, school, new Date()));
 }
 
 export default function ReportPage() {

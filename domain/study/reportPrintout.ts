@@ -9,22 +9,30 @@ import { formatDate } from "./wording";
 
 const text = studyText.report;
 
-export function reportPrintout(report: PracticeReport, school: School, now: Date): Printout {
+/** Without a `student`, it leaves a line for a name. */
+export function reportPrintout(
+	report: PracticeReport,
+	student: string | undefined,
+	school: School,
+	now: Date,
+): Printout {
 	const { dates, stats, sections } = reportLines(report);
 	const studied = new Map(report.days.map(({ date, reviews }) => [date, reviews]));
+	const mark = (reviews?: number) => html` <b>✓ ${reviews ? text.times(reviews) : ""}</b>`;
 	const cell = (date?: string) =>
-		html`<td>${date && Number(date.slice(8))}${date && studied.has(date) && html` <b>✓ ${studied.get(date) || ""}</b>`}</td>`;
+		html`<td>${date && Number(date.slice(8))}${date && studied.has(date) && mark(studied.get(date))}</td>`;
 	return {
 		title: text.title,
 		runningLines: runningLines(school, text.title, now),
 		body: html`<h1>${text.title}</h1>
+			<p>${text.student(student)}</p>
 			<p>${dates}</p>
 			<p>${stats.map(({ label, value }) => `${label}: ${value}`).join(" · ")}</p>
 			${sections.map(
 				({ title, lines }) =>
 					html`<h2>${title}</h2><table class="grid">${lines.map(
 						({ label, hint, value }) =>
-							html`<tr><td>${label}</td><td class="muted">${hint}</td><td><b>${value}</b></td></tr>`,
+							html`<tr><td width="36%">${label}</td><td class="muted">${hint}</td><td width="20%"><b>${value}</b></td></tr>`,
 					)}</table>`,
 			)}
 			<h2>${text.calendar}</h2>
