@@ -8,6 +8,9 @@ import type { GuideEntry } from "./readGuide";
 
 const COLUMNS = ["file", "handbook", "edition", "figure", "caption", "width", "height"];
 
+/** An Android build knows a picture only by this, and keeps one of any two that share it. */
+const androidName = (file: string) => file.toLowerCase().replace(/\.\w+$|\W/g, "");
+
 /** The handbook figures that the guide shows. They are optional: with no catalogue there are none. */
 export function readPictures(guide: GuideEntry[], problems: Problems): Record<string, Picture> {
 	const catalogue = sourcePath("figures", "figures.csv");
@@ -23,6 +26,15 @@ export function readPictures(guide: GuideEntry[], problems: Problems): Record<st
 					`"${name}" is not a JPEG or PNG listed in ${catalogue}`,
 				);
 				continue;
+			}
+			const twin = Object.keys(pictures).find(
+				(other) => other !== name && androidName(other) === androidName(name),
+			);
+			if (twin) {
+				problems.error(
+					placeOf("pictures", index),
+					`"${name}" and "${twin}" are one name on Android: rename one by a letter or a digit`,
+				);
 			}
 			const { cell, place } = row;
 			const [width, height] = [Number(cell("width")), Number(cell("height"))];
