@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, cleanupAsync, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 import { storedSettingsLoaded } from "@/store/persisted";
 import { queryClient } from "@/store/queryClient";
@@ -23,6 +23,7 @@ export async function settle() {
 
 /** Starts the app from its real routes. With `tail: null` it is the first run. */
 export async function openApp(path = "/", { size = "tablet", ...preferences } = {}) {
+	await cleanupAsync();
 	const window = { ...sizes[size], scale: 2, fontScale: 1 };
 	Dimensions.set({ window, screen: window });
 	usePreferenceStore.getState();
