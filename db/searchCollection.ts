@@ -1,5 +1,5 @@
 import { labelMatcher, shortlist, withLabel } from "@/domain/search/rank";
-import type { SearchOptions, SearchResult } from "@/domain/search/types";
+import type { Label, SearchOptions, SearchResult } from "@/domain/search/types";
 import { describeHits, type Found } from "./searchHits";
 import { LIST, type SearchIndex } from "./searchIndex";
 import { anyOf, documentsMatching, phraseOf } from "./searchPassages";
@@ -43,7 +43,7 @@ async function rank(index: SearchIndex, query: ReadQuery, count: number, scope?:
 		priors,
 		Math.max(RERANKED, count),
 	);
-	const rows = await index.database.getAllAsync<Found & { labels: string }>(
+	const rows = await index.database.getAllAsync<Omit<Found, "labels"> & { labels: string }>(
 		`SELECT document, id, title, labels FROM ${index.name}_documents WHERE document IN ${LIST}`,
 		[JSON.stringify(scored.map(({ document }) => document))],
 	);
@@ -53,9 +53,10 @@ async function rank(index: SearchIndex, query: ReadQuery, count: number, scope?:
 		.flatMap(({ document, score }, place) => {
 			const row = byNumber.get(document);
 			if (!row) return [];
-			const label = matchLabels(JSON.parse(row.labels));
+			const labels: Label[] = JSON.parse(row.labels);
+			const label = matchLabels(labels);
 			const final = place < RERANKED ? withLabel(score, priors[document] ?? 0, label) : score;
-			return { document, id: row.id, title: row.title, label, final };
+			return { document, id: row.id, title: row.title, labels, label, final };
 		})
 		.sort((a, b) => b.final - a.final);
 }

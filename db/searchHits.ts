@@ -1,7 +1,7 @@
 import { PASSAGES_PER_DOCUMENT } from "@/domain/search/postings";
 import type { LabelMatch } from "@/domain/search/rank";
 import { snippetOf } from "@/domain/search/snippet";
-import type { Concept, SearchHit } from "@/domain/search/types";
+import type { Concept, Label, SearchHit } from "@/domain/search/types";
 import { LIST, type SearchIndex } from "./searchIndex";
 import { bestPassages, readPassages } from "./searchPassages";
 
@@ -9,6 +9,7 @@ export type Found = {
 	document: number;
 	id: string;
 	title: string;
+	labels?: Label[];
 	label?: LabelMatch;
 	/** The passage to open, when the query names one. */
 	passage?: number;
@@ -33,9 +34,9 @@ export async function describeHits(
 	found: Found[],
 	concepts: Concept[],
 ): Promise<SearchHit[]> {
-	const documents = found.map(({ document }) => document);
+	const labels = new Map(found.map((one) => [one.document, one.labels ?? []]));
 	const [best, words] = await Promise.all([
-		bestPassages(index, documents, concepts),
+		bestPassages(index, labels, concepts),
 		wordsToMark(index, concepts),
 	]);
 	const plans = found.map((one) => {
@@ -43,7 +44,8 @@ export async function describeHits(
 		const match = best.get(document);
 		// Half a question matches the wrong case as easily as the right one, and would read as the answer.
 		const outdone = concepts.length >= QUESTION_WORDS && (label?.share ?? 0) > (match?.share ?? 0);
-		const telling = match && !outdone && match.share >= TELLING_SHARE && !(cited && !label);
+		const telling =
+			match && !match.doubtful && !outdone && match.share >= TELLING_SHARE && !(cited && !label);
 		const opened = passage ?? (telling ? match.id : undefined);
 		const noted = opened === undefined && (label?.share ?? 0) > (match?.share ?? 0);
 		const alias = noted ? label?.alias : undefined;

@@ -2,6 +2,7 @@ import { join } from "node:path";
 import fc from "fast-check";
 import { readSources } from "@/scripts/library/readSources";
 import { readNotes } from "@/scripts/notes/readNotes";
+import { judgeOpenings } from "@/scripts/search/judgedOpenings";
 import { isAnswered, judgedQueries } from "@/scripts/search/judgedQueries";
 import { writeLibraryIndex } from "@/scripts/search/libraryIndex";
 import { openNodeDatabase, writeDatabase } from "@/scripts/shared/nodeDatabase";
@@ -128,6 +129,39 @@ describe("on a small invented library", () => {
 	});
 });
 
+describe("a note that names a paragraph", () => {
+	const id = "14 CFR 91.70";
+	const note = {
+		id,
+		title: "Lunch",
+		summary: "A summary.",
+		terms: ["dessert", "buckles", "outing"],
+		questions: [],
+		anchors: new Map([
+			["buckles", "(a)"],
+			["dessert", "(b)"],
+		]),
+	};
+	const opened = async (query, withheld) => {
+		const picnics = section(id, "Picnics", "Bring belts.", "Bring plums.");
+		await build([picnics], { notes: [note], keyTerms: [], withheld });
+		const [hit] = (await search(query)).hits;
+		expect(hit.id).toBe(id);
+		return hit.at;
+	};
+
+	test.each([
+		["dessert", "(b)"],
+		["91.70 dessert", "(b)"],
+		["outing", undefined],
+		["buckles dessert", undefined],
+	])("%s opens at %s", async (query, at) => expect(await opened(query)).toBe(at));
+
+	test("still finds a section that was amended, but opens its top", async () => {
+		expect(await opened("dessert", new Set([id]))).toBeUndefined();
+	});
+});
+
 describeWithSource("cfr", "on the FAR/AIM", () => {
 	let sections: ReturnType<typeof readSources>;
 	beforeAll(() => {
@@ -156,8 +190,21 @@ describeWithSource("cfr", "on the FAR/AIM", () => {
 		["what is flight time", "14 CFR 1.1", "Flight time"],
 		["class a", "AIM 3-2-2", undefined],
 		["altitude over a city", "14 CFR 91.119", "(b)"],
+		["max holding speed below 6000", "AIM 5-3-8", "(j)(2)"],
+		["when can I log pic time", "14 CFR 61.51", "(e)"],
+		["can I do touch and goes for night currency", "14 CFR 61.57", "(b)"],
+		["substantial damage", "49 CFR 830.2", "Substantial damage"],
 	])("%s opens %s at %s", async (query, id, at) => {
 		expect((await search(query)).hits).toContainEqual(expect.objectContaining({ id, at }));
+	});
+
+	test.each([
+		["tuning", 40, 3],
+		["held out", 27, 5],
+	])("the %s queries open the right paragraph", async (set, least, mostWrong) => {
+		const { right, wrong } = await judgeOpenings(set, search);
+		expect(right).toBeGreaterThanOrEqual(least);
+		expect(wrong).toBeLessThanOrEqual(mostWrong);
 	});
 
 	test("a question is not answered with the paragraph on the opposite case", async () => {

@@ -11,8 +11,8 @@ export const LIBRARY_INDEX = "search";
 const LONGER_NUMBERS = 12;
 
 async function citedSection(index: SearchIndex, { readings, rest }: Citation): Promise<Found[]> {
-	const rows = await index.database.getAllAsync<Found>(
-		`SELECT document, id, title FROM ${index.name}_documents WHERE id IN ${LIST}`,
+	const rows = await index.database.getAllAsync<Omit<Found, "labels"> & { labels: string }>(
+		`SELECT document, id, title, labels FROM ${index.name}_documents WHERE id IN ${LIST}`,
 		[JSON.stringify(readings.map(({ id }) => id))],
 	);
 	for (const { id, at } of readings) {
@@ -21,7 +21,7 @@ async function citedSection(index: SearchIndex, { readings, rest }: Citation): P
 		const passage = at ? await passageAt(index, row.document, at) : undefined;
 		// With words beside the number, the section opens where they are.
 		const label = searchWords(rest).length > 0 ? { likeness: 0, share: 0 } : undefined;
-		return [{ ...row, passage, label, cited: true }];
+		return [{ ...row, labels: JSON.parse(row.labels), passage, label, cited: true }];
 	}
 	return [];
 }

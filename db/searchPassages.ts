@@ -1,6 +1,7 @@
 import { type BestPassage, choosePassages } from "@/domain/search/passages";
 import { PASSAGES_PER_DOCUMENT } from "@/domain/search/postings";
-import type { Concept } from "@/domain/search/types";
+import type { Lead } from "@/domain/search/signposts";
+import type { Concept, Label } from "@/domain/search/types";
 import { LIST, type SearchIndex } from "./searchIndex";
 
 /** Passages are stored by falling prior, so stopping early drops only the least likely. */
@@ -26,12 +27,13 @@ export async function documentsMatching(
 	return new Set(JSON.parse(row?.found ?? "[]"));
 }
 
-/** For each document, the passage that best fits the query. */
+/** For each document of `labels`, the passage that best fits the query. */
 export async function bestPassages(
 	{ database, name }: SearchIndex,
-	documents: number[],
+	labels: Map<number, Label[]>,
 	allConcepts: Concept[],
 ): Promise<Map<number, BestPassage>> {
+	const documents = [...labels.keys()];
 	const concepts = [...allConcepts].sort((a, b) => b.rarity - a.rarity).slice(0, MAX_CONCEPTS);
 	if (concepts.length === 0 || documents.length === 0) return new Map();
 	const among = `(${documents.map((document) => `"_${document}"`).join(" OR ")})`;
@@ -42,8 +44,8 @@ export async function bestPassages(
 			FROM json_each(?) AS test ORDER BY test.key`,
 			[JSON.stringify(tests)],
 		),
-		database.getAllAsync<{ id: number; stems: string }>(
-			`SELECT lead.id, stems FROM json_each(?) AS document JOIN ${name}_leads AS lead
+		database.getAllAsync<Lead>(
+			`SELECT lead.id, last, stems FROM json_each(?) AS document JOIN ${name}_leads AS lead
 			ON lead.id BETWEEN document.value * ${PASSAGES_PER_DOCUMENT} AND (document.value + 1) * ${PASSAGES_PER_DOCUMENT} - 1
 			WHERE EXISTS (SELECT 1 FROM ${LIST} WHERE instr(stems, value))`,
 			[
@@ -56,6 +58,7 @@ export async function bestPassages(
 		concepts,
 		rows.map(({ found }) => JSON.parse(found)),
 		leads,
+		labels,
 	);
 }
 

@@ -8,6 +8,8 @@ export type StudyNote = {
 	terms: string[];
 	/** Questions that the section answers, as pilots ask them. */
 	questions: string[];
+	/** The paragraph, such as "(b)(1)", that answers a term or a question, where the note names one. */
+	anchors?: Map<string, string>;
 };
 
 export type KeyTerm = {

@@ -21,6 +21,8 @@ export type SearchDocument = {
 	context: string[];
 	/** Other names for it, and questions that it answers, in our own words. */
 	aliases: string[];
+	/** The paragraph that an alias leads to, where it names one. */
+	aliasAnchors?: Map<string, string>;
 	/** More of our own words about it. */
 	gloss: string;
 	passages: Passage[];
@@ -56,5 +58,5 @@ export type Concept = { stem: string; rarity: number; variants: Variant[] };
 
 export type Variant = { term: string; trust: number; postings: string };
 
-/** A title or alias as the index holds it: its summed rarity, its stems between spaces, and an alias's text. */
-export type Label = [mass: number, stems: string, alias?: string];
+/** A title or alias as the index holds it: its summed rarity, its stems between spaces, an alias's text, and the first and last passage of the paragraph that it names. */
+export type Label = [mass: number, stems: string, alias?: string, from?: number, to?: number];

@@ -32,6 +32,6 @@ export function buildLibrary(file: string, problems: Problems): void {
 		writeAcs(database, acs);
 		writeContractions(database, contractions);
 		writeEndorsements(database, endorsements);
-		writeLibraryIndex(database, sections, notes);
+		writeLibraryIndex(database, sections, { ...notes, withheld });
 	});
 }

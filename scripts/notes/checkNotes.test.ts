@@ -41,6 +41,16 @@ test.each([
 	expect(missingFigures(ours, source)).toEqual(missing);
 });
 
+test("a paragraph that the section lacks is an error at the note", () => {
+	const [files, problems] = [filesOf("Fly low."), new Problems()];
+	files.notes[0].anchors = new Map([
+		["nap", "(2)"],
+		["string", "(3)"],
+	]);
+	checkNotes(files, [{ id: "14 CFR" }, original], approvals, problems);
+	expect(problems.errors).toEqual([`notes.yaml:2: error: ${id} has no paragraph (3)`]);
+});
+
 test("a figure that the section lacks is an error at the note", () => {
 	expect(check("Stay below 500 feet.", original).problems.errors).toEqual([
 		`notes.yaml:2: error: the figure "500" does not occur in ${id}`,

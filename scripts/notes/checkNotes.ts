@@ -1,8 +1,9 @@
 import type { Section } from "@/domain/library/types";
+import type { StudyNote } from "@/domain/notes/types";
 import type { Place, Problems } from "@/scripts/shared/problems";
 import { type Approvals, isApproved } from "./approvals";
 import { missingFigures } from "./figures";
-import type { NoteFiles } from "./readNotes";
+import type { NoteFiles, Placed } from "./readNotes";
 import { wordingOf } from "./wording";
 
 /** A summary or a key term's definition, with the id of the section that it rests on. */
@@ -30,6 +31,17 @@ export function checkStatement(
 		problems.error(place, `the figure "${figure}" does not occur in ${section.id}`);
 }
 
+function checkAnchors(
+	{ anchors, place }: Placed<StudyNote>,
+	section: Section,
+	problems: Problems,
+): void {
+	for (const at of anchors?.values() ?? []) {
+		if (!section.blocks.some(({ anchor }) => anchor === at))
+			problems.error(place, `${section.id} has no paragraph ${at}`);
+	}
+}
+
 const sourceOf = (id: string) => (id.startsWith("AIM") ? "AIM" : `${Number.parseInt(id, 10)} CFR`);
 
 /** Returns the ids of the sections whose summary and key terms must be withheld. */
@@ -53,6 +65,10 @@ export function checkNotes(
 		withheld.add(id);
 		const cause = section ? "is not approved in its present wording" : "is not in the sources";
 		problems.warn(place, `${id} ${cause}, so its note is withheld: run npm run notes -- review`);
+	}
+	for (const note of files.notes) {
+		const section = byId.get(note.id);
+		if (section && !withheld.has(note.id)) checkAnchors(note, section, problems);
 	}
 	return withheld;
 }

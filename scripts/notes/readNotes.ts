@@ -21,19 +21,34 @@ const sectionId = z
 
 /** One line of text, cut after each `separator`. */
 function phrases(separator: RegExp) {
-	return textSchema.transform((text) => text.split(separator).filter(Boolean));
+	return textSchema.transform((text) => text.split(separator).filter(Boolean)).default([]);
 }
 
-const fileSchema = z.strictObject({
-	notes: listOf(
-		z.strictObject({
-			id: sectionId,
-			title: textSchema,
-			summary: textSchema,
-			terms: phrases(/, /),
-			questions: phrases(/(?<=\?) /),
+const searchWords = { terms: phrases(/, /), questions: phrases(/(?<=\?) /) };
+
+const noteSchema = z
+	.strictObject({
+		id: sectionId,
+		title: textSchema,
+		summary: textSchema,
+		...searchWords,
+		paragraphs: listOf(z.strictObject({ at: textSchema, ...searchWords })),
+	})
+	.transform(
+		({ paragraphs, ...note }): StudyNote => ({
+			...note,
+			terms: [note, ...paragraphs].flatMap(({ terms }) => terms),
+			questions: [note, ...paragraphs].flatMap(({ questions }) => questions),
+			anchors: new Map(
+				paragraphs.flatMap(({ at, terms, questions }) =>
+					[...terms, ...questions].map((words) => [words, at] as const),
+				),
+			),
 		}),
-	),
+	);
+
+const fileSchema = z.strictObject({
+	notes: listOf(noteSchema),
 	keyTerms: listOf(
 		z.strictObject({ term: textSchema, definedIn: sectionId, definition: textSchema }),
 	),

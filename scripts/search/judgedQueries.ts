@@ -5,7 +5,7 @@ import { readCsv } from "@/scripts/shared/readCsv";
 export type JudgedQuery = { kind: string; query: string; answers: string[]; heldOut: boolean };
 
 /** A search is right when one of these first hits is an answer. */
-const TOP = 3;
+export const TOP = 3;
 
 /** The model-written queries of queries.csv. Every third is held out: tune on the others only. */
 export function judgedQueries(): JudgedQuery[] {

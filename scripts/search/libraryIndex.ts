@@ -10,7 +10,7 @@ import type { Abbreviation } from "./analyse";
 import { priorOf } from "./priors";
 import { writeIndex } from "./writeIndex";
 
-type Notes = { notes: StudyNote[]; keyTerms: KeyTerm[] };
+type Notes = { notes: StudyNote[]; keyTerms: KeyTerm[]; withheld?: Set<string> };
 
 const ABBREVIATION_LIST = "AIM Appendix 3";
 const MAX_LEAD_LENGTH = 120;
@@ -64,7 +64,10 @@ function ourWords(id: string, note: StudyNote | undefined, keyTerms: KeyTerm[]) 
 	};
 }
 
-function libraryDocuments(sections: Section[], { notes, keyTerms }: Notes): SearchDocument[] {
+function libraryDocuments(
+	sections: Section[],
+	{ notes, keyTerms, withheld }: Notes,
+): SearchDocument[] {
 	const noteOn = new Map(notes.map((note) => [note.id, note]));
 	const byId = new Map(sections.map((section) => [section.id, section]));
 	const read = sections.map((section): SearchDocument => {
@@ -85,6 +88,8 @@ function libraryDocuments(sections: Section[], { notes, keyTerms }: Notes): Sear
 			],
 			passages: container ? [] : blocks.flatMap((block) => passageOf(block, section)),
 			...ourWords(id, note, keyTerms),
+			// An amendment may have lettered the paragraphs anew.
+			aliasAnchors: withheld?.has(id) ? undefined : note?.anchors,
 		};
 	});
 	// A summary is never quoted: the build may withhold it, and a snippet could pass for the rule.

@@ -1,8 +1,9 @@
 import type { Database } from "better-sqlite3";
+import { isWithin } from "@/domain/library/paths";
 import { MAX_DOCUMENTS, PASSAGES_PER_DOCUMENT, posting, rarityOf } from "@/domain/search/postings";
 import { letterBits } from "@/domain/search/spelling";
 import { searchWords } from "@/domain/search/tokens";
-import type { Label, SearchDocument } from "@/domain/search/types";
+import type { Label, Passage, SearchDocument } from "@/domain/search/types";
 import { type Abbreviation, type Analysed, makeAnalyser } from "./analyse";
 import { weighTerms } from "./weigh";
 
@@ -13,10 +14,28 @@ const schema = (name: string) => `
 	CREATE INDEX ${name}_stems ON ${name}_words (stem);
 	CREATE TABLE ${name}_terms (term TEXT PRIMARY KEY, postings TEXT);
 	CREATE TABLE ${name}_passages (id INTEGER PRIMARY KEY, anchor TEXT, text TEXT, tabular INTEGER);
-	CREATE TABLE ${name}_leads (id INTEGER PRIMARY KEY, stems TEXT);
+	CREATE TABLE ${name}_leads (id INTEGER PRIMARY KEY, last INTEGER, stems TEXT);
 	CREATE VIRTUAL TABLE ${name}_fts USING fts5(stems, content = '', columnsize = 0, tokenize = "ascii tokenchars '._'");`;
 
 const spaced = (stems: string[]) => ` ${stems.join(" ")} `;
+
+/** The place of the last passage under the paragraph that opens at `place`. */
+function endOfParagraph(passages: Passage[], place: number): number {
+	const anchor = passages[place]?.anchor ?? "";
+	// A heading further into a paragraph, such as a box's, covers nothing.
+	if (anchor === "" || passages[place - 1]?.anchor === anchor) return place;
+	let last = place;
+	while (isWithin(passages[last + 1]?.anchor ?? "", anchor)) last++;
+	return last;
+}
+
+/** The first and last passage of a paragraph, by their ids. */
+function spanOf(document: number, passages: Passage[], anchor?: string): [number, number] | [] {
+	const place = anchor ? passages.findIndex((one) => isWithin(one.anchor, anchor)) : -1;
+	if (!anchor || place < 0) return [];
+	const first = document * PASSAGES_PER_DOCUMENT + 1;
+	return [first + place, first + passages.findLastIndex((one) => isWithin(one.anchor, anchor))];
+}
 
 /** Writes the tables that `openSearchIndex(database, name)` reads. */
 export function writeIndex(
@@ -41,7 +60,7 @@ export function writeIndex(
 		database.prepare(`INSERT INTO ${name}_${table} ${rest}`);
 	const addRun = into("runs", "VALUES (?, ?, 1) ON CONFLICT DO UPDATE SET size = size + 1");
 	const addPassage = into("passages", "VALUES (?, ?, ?, ?)");
-	const addLead = into("leads", "VALUES (?, ?)");
+	const addLead = into("leads", "VALUES (?, ?, ?)");
 	const addStems = into("fts", "(rowid, stems) VALUES (?, ?)");
 
 	const postings = new Map<string, string>();
@@ -57,7 +76,12 @@ export function writeIndex(
 			const id = first + place + 1;
 			const parts = unquoted ? [analyse(text), analyse(unquoted)] : [analyse(text)];
 			addPassage.run(id, anchor, text, unquoted ? 1 : 0);
-			if (lead) addLead.run(id, spaced(analyse(lead).stems));
+			if (lead)
+				addLead.run(
+					id,
+					first + 1 + endOfParagraph(entry.passages, place),
+					spaced(analyse(lead).stems),
+				);
 			index(id, parts);
 			return parts;
 		});
@@ -75,7 +99,7 @@ export function writeIndex(
 		if (postings.has(stem)) addWord.run(word, letterBits(word), stem, weight);
 	}
 
-	const labelOf = (text: string, ...alias: [string?]): Label => {
+	const labelOf = (text: string, ...alias: [string?, number?, number?]): Label => {
 		const { stems, also } = analyse(text);
 		// What a title adds in brackets is another name for it, not more to match.
 		const named = stems.slice(0, searchWords(text.replace(/ [([].*[)\]]$/, "")).length);
@@ -86,8 +110,13 @@ export function writeIndex(
 		return [Math.max(0.1, Math.round(mass * 10) / 10), spaced([...stems, ...also]), ...alias];
 	};
 	const addDocument = into("documents", "VALUES (?, ?, ?, ?)");
-	documents.forEach(({ id, title, aliases }, document) => {
-		const labels = [labelOf(title), ...aliases.map((alias) => labelOf(alias, alias))];
+	documents.forEach(({ id, title, aliases, aliasAnchors, passages }, document) => {
+		const labels = [
+			labelOf(title),
+			...aliases.map((alias) =>
+				labelOf(alias, alias, ...spanOf(document, passages, aliasAnchors?.get(alias))),
+			),
+		];
 		addDocument.run(document, id, title, JSON.stringify(labels));
 	});
 }

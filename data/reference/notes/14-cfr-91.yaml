@@ -32,8 +32,17 @@ notes:
   - id: 14 CFR 91.17
     title: Alcohol and drugs
     summary: Do not act as crew within 8 hours of drinking, while under the influence, with an alcohol concentration of 0.04 or more, or while using a drug that impairs safety. Except in an emergency or for a patient under care, do not carry someone who appears intoxicated.
-    terms: bottle to throttle, BAC, blood alcohol, drinking, beer, drunk passenger, hangover
-    questions: How long after drinking can I fly? What is the blood alcohol limit for pilots? Can I carry a drunk passenger?
+    terms: hangover
+    paragraphs:
+      - at: (a)(1)
+        terms: bottle to throttle, drinking, beer
+        questions: How long after drinking can I fly?
+      - at: (a)(4)
+        terms: BAC, blood alcohol
+        questions: What is the blood alcohol limit for pilots?
+      - at: (b)
+        terms: drunk passenger
+        questions: Can I carry a drunk passenger?
   - id: 14 CFR 91.19
     title: Carrying drugs
     summary: You may not fly knowing that narcotics, marijuana or depressant or stimulant drugs are aboard. The exception is carriage authorized by a federal or state statute or agency; do not assume that a state's legalizing a drug is such authority.
@@ -62,13 +71,24 @@ notes:
   - id: 14 CFR 91.107
     title: Seat belts and briefing
     summary: The pilot in command sees that everyone is briefed on their belts and told to fasten them. Everyone must wear them for taxi, takeoff and landing, with shoulder harnesses where installed. A child who has not reached the second birthday may be held by an adult.
-    terms: seatbelt, passenger briefing, SAFETY briefing, lap child, infant, baby, car seat
-    questions: When must passengers wear seatbelts? What must I brief passengers on? Can a baby sit on a lap? Can I use a child car seat?
+    terms: seatbelt
+    paragraphs:
+      - at: (a)(1)
+        terms: passenger briefing, SAFETY briefing
+        questions: What must I brief passengers on?
+      - at: (a)(3)
+        terms: lap child, infant, baby, car seat
+        questions: When must passengers wear seatbelts? Can a baby sit on a lap? Can I use a child car seat?
   - id: 14 CFR 91.109
     title: Instruction and safety pilots
     summary: Instruction needs working dual controls, with narrow exceptions. Simulated instrument flight needs a safety pilot in the other control seat with adequate vision and at least a private certificate in the category and class.
-    terms: safety pilot, under the hood, foggles, dual controls, throwover yoke
-    questions: Who can be my safety pilot? Can I fly under the hood alone? Are dual controls required for instruction?
+    paragraphs:
+      - at: (a)
+        terms: dual controls, throwover yoke
+        questions: Are dual controls required for instruction?
+      - at: (c)
+        terms: safety pilot, under the hood, foggles
+        questions: Who can be my safety pilot? Can I fly under the hood alone?
   - id: 14 CFR 91.111
     title: Flying near other aircraft
     summary: Do not fly close enough to create a collision hazard. Formation flight needs the agreement of each pilot in command, and is forbidden with passengers for hire.
@@ -77,8 +97,22 @@ notes:
   - id: 14 CFR 91.113
     title: Right of way
     summary: See and avoid, and give way to any aircraft in distress. Head-on, both turn right; converging in the same category, the one on the right has the right of way; and an overtaking aircraft gives way and passes on the right. A converging airplane yields to balloons, gliders, airships and aircraft towing or refueling. Aircraft on final or landing go first, and of two approaching to land the lower does, but may not cut in.
-    terms: who yields, give way, converging, head-on, overtaking, passing, see and avoid, glider, balloon
-    questions: Who has the right of way? Which way do I turn when head-on? On which side do I pass? Does a glider have right of way over an airplane? Who goes first on final?
+    terms: who yields, give way
+    questions: Who has the right of way?
+    paragraphs:
+      - at: (b)
+        terms: see and avoid
+      - at: (d)
+        terms: converging, glider, balloon
+        questions: Does a glider have right of way over an airplane? Who gives way when converging?
+      - at: (e)
+        terms: head-on
+        questions: Which way do I turn when head-on?
+      - at: (f)
+        terms: overtaking, passing
+        questions: On which side do I pass?
+      - at: (g)
+        questions: Who goes first on final?
   - id: 14 CFR 91.115
     title: Right of way on water
     summary: On the water, keep clear of vessels. When crossing, the one on the other's right has the right of way; head-on, each turns right.
@@ -87,13 +121,27 @@ notes:
   - id: 14 CFR 91.117
     title: Speed limits
     summary: Indicated airspeed is limited to 250 knots below 10,000 feet MSL. It is 200 knots under Class B or in a VFR corridor through it, and at or below 2,500 feet above the surface within 4 nautical miles of a Class C or D primary airport, unless you are inside Class B.
-    terms: speed limit, maximum airspeed, how fast, under the Bravo shelf
-    questions: How fast can I fly below 10,000 feet? What is the speed limit under Class B? What is the speed limit in Class C or D?
+    terms: speed limit, maximum airspeed, how fast
+    paragraphs:
+      - at: (a)
+        questions: How fast can I fly below 10,000 feet?
+      - at: (b)
+        questions: What is the speed limit in Class C or D?
+      - at: (c)
+        terms: under the Bravo shelf
+        questions: What is the speed limit under Class B?
   - id: 14 CFR 91.119
     title: Minimum safe altitudes
     summary: Except for takeoff and landing, stay high enough to land without undue hazard if the engine fails. Over congested areas or open-air crowds keep 1,000 feet above the highest obstacle within 2,000 feet horizontally; elsewhere 500 feet above the surface, or over open water and sparsely populated areas 500 feet from any person, vessel, vehicle or structure.
-    terms: how low, low flying, buzzing, over a city, over houses, crowd, beach, 500 foot rule
-    questions: How low can I fly? What is the minimum altitude over a city? How close can I fly to people or boats? How low can I fly over open country?
+    terms: how low, low flying, buzzing
+    questions: How low can I fly?
+    paragraphs:
+      - at: (b)
+        terms: over a city, over houses, crowd
+        questions: What is the minimum altitude over a city?
+      - at: (c)
+        terms: beach, 500 foot rule
+        questions: How close can I fly to people or boats? How low can I fly over open country?
   - id: 14 CFR 91.121
     title: Altimeter settings
     summary: Below 18,000 feet MSL use the current setting of a station along the route within 100 nautical miles, or else another suitable station; with no radio, use field elevation or a setting obtained before departure. At or above 18,000 feet set 29.92.
@@ -112,8 +160,13 @@ notes:
   - id: 14 CFR 91.126
     title: Airports in Class G
     summary: Approaching to land without a tower, an airplane makes all turns to the left unless the airport shows right traffic. Where a tower operates, be in contact with it before coming within 4 nautical miles of the airport at or below 2,500 feet AGL.
-    terms: left traffic, right traffic, pattern direction, non-towered, uncontrolled airport, Class Golf
-    questions: Which way do I turn in the pattern? Is left traffic mandatory? Must I call a tower in Class G?
+    terms: non-towered, uncontrolled airport, Class Golf
+    paragraphs:
+      - at: (b)
+        terms: left traffic, right traffic, pattern direction
+        questions: Which way do I turn in the pattern? Is left traffic mandatory?
+      - at: (d)
+        questions: Must I call a tower in Class G?
   - id: 14 CFR 91.127
     title: Airports in Class E
     summary: The Class G airport rules apply, and departures follow any pattern prescribed for the airport. Where a tower operates, be in contact with it before coming within 4 nautical miles of the airport at or below 2,500 feet AGL.
@@ -122,18 +175,43 @@ notes:
   - id: 14 CFR 91.129
     title: Class D operations
     summary: Establish two-way radio contact before entering and keep it while inside. At a towered airport you need a clearance to taxi on a runway or taxiway, take off or land, and on a runway with a visual glide path you stay at or above it until lower is needed to land.
-    terms: Class Delta, towered airport, controlled airport, VASI glide path, radio failure VFR, satellite airport
-    questions: What do I need to enter Class D? What if my radio fails in Class D? Must I stay above the VASI? Do I need a clearance to taxi?
+    terms: Class Delta, towered airport, controlled airport, satellite airport
+    paragraphs:
+      - at: (c)
+        questions: What do I need to enter Class D?
+      - at: (d)
+        terms: radio failure VFR
+        questions: What if my radio fails in Class D?
+      - at: (e)(3)
+        terms: VASI glide path
+        questions: Must I stay above the VASI?
+      - at: (i)
+        questions: Do I need a clearance to taxi?
   - id: 14 CFR 91.130
     title: Class C operations
     summary: Establish two-way radio contact before entering and keep it inside, with an altitude-reporting transponder and ADS-B Out. From a satellite airport with no tower, call as soon as practicable after departure.
-    terms: Class Charlie, Class C entry, Class C equipment
-    questions: What do I need to enter Class C? Do I need a clearance for Class C? How do I leave a satellite airport in Class C?
+    terms: Class Charlie
+    paragraphs:
+      - at: (c)
+        terms: Class C entry
+        questions: What do I need to enter Class C? Do I need a clearance for Class C?
+      - at: (c)(2)
+        questions: How do I leave a satellite airport in Class C?
+      - at: (d)
+        terms: Class C equipment
   - id: 14 CFR 91.131
     title: Class B operations
     summary: You need an ATC clearance before entering, a two-way radio, an altitude-reporting transponder and ADS-B Out. The pilot in command holds at least a private certificate or has the required training and endorsement, and to take off or land at certain listed airports must hold at least a private certificate.
-    terms: Class Bravo, Bravo clearance, Class B entry, Class B equipment
-    questions: What do I need to enter Class B? Do I need a clearance for the Bravo? What certificate do I need in Class B?
+    terms: Class Bravo, Class B entry
+    questions: What do I need to enter Class B?
+    paragraphs:
+      - at: (a)(1)
+        terms: Bravo clearance
+        questions: Do I need a clearance for the Bravo?
+      - at: (b)
+        questions: What certificate do I need in Class B?
+      - at: (c)
+        terms: Class B equipment
   - id: 14 CFR 91.133
     title: Restricted and prohibited areas
     summary: Do not fly in a prohibited area, or in a restricted area against its restrictions, without permission from the using or controlling agency.
@@ -148,7 +226,10 @@ notes:
     title: Disaster and hazard TFRs
     summary: The FAA may restrict flight by NOTAM to protect people from a surface hazard, make room for relief aircraft, or prevent crowding by sightseers. Who may enter depends on the kind.
     terms: TFR, wildfire, forest fire, disaster area
-    questions: Can I fly through a TFR? Can I fly near a wildfire? Why are temporary flight restrictions issued?
+    questions: Can I fly through a TFR? Can I fly near a wildfire?
+    paragraphs:
+      - at: (a)
+        questions: Why are temporary flight restrictions issued?
   - id: 14 CFR 91.139
     title: Emergency air traffic rules
     summary: In an emergency affecting the air traffic system the FAA may issue rules with immediate effect, announced by NOTAM.
@@ -182,8 +263,14 @@ notes:
   - id: 14 CFR 91.151
     title: VFR fuel
     summary: Start a VFR airplane flight with enough fuel, given wind and forecast weather, to reach the first landing and then fly at normal cruise for 30 minutes by day or 45 at night.
-    terms: fuel reserve, minimum fuel, gas, night fuel reserve
-    questions: How much fuel do I need for VFR? What is the night VFR reserve? What is the day fuel reserve?
+    terms: fuel reserve, minimum fuel, gas
+    questions: How much fuel do I need for VFR?
+    paragraphs:
+      - at: (a)(1)
+        questions: What is the day fuel reserve?
+      - at: (a)(2)
+        terms: night fuel reserve
+        questions: What is the night VFR reserve?
   - id: 14 CFR 91.153
     title: VFR flight plan
     summary: Lists what a VFR flight plan contains. Once you activate one, you must tell Flight Service or ATC when you cancel or complete it.
@@ -192,13 +279,26 @@ notes:
   - id: 14 CFR 91.155
     title: VFR weather minimums
     summary: In Class C and D, and Class E below 10,000 feet MSL, you need 3 statute miles and to stay 500 feet below, 1,000 above and 2,000 horizontally from clouds; Class B needs 3 miles and clear of clouds. In an airport's controlled surface area, flying beneath the ceiling needs one of at least 1,000 feet. Class G and higher altitudes differ, so learn the whole table.
-    terms: cloud clearance, cloud clearances, 3-152, 5-111, visibility requirements, VMC, VFR minima, distance from clouds, Bravo, Charlie, Delta, Echo, Golf
-    questions: How far must I stay from clouds? What visibility do I need for VFR? What are the Class G minimums at night? What are the minimums above 10,000 feet? What ceiling do I need to take off VFR? What are the Class E weather minimums?
+    terms: VMC, VFR minima, Bravo, Charlie, Delta, Echo, Golf
+    questions: What are the Class G minimums at night?
+    paragraphs:
+      - at: (a)
+        terms: cloud clearance, cloud clearances, 3-152, 5-111, visibility requirements, distance from clouds
+        questions: How far must I stay from clouds? What visibility do I need for VFR? What are the minimums above 10,000 feet? What are the Class E weather minimums?
+      - at: (c)
+        questions: What ceiling do I need to take off VFR?
+      - at: (b)(2)
+        terms: Class G night pattern exception
   - id: 14 CFR 91.157
     title: Special VFR
     summary: With an ATC clearance, an airplane may fly in an airport's surface area clear of clouds with 1 statute mile of flight visibility; takeoff and landing need 1 mile of ground visibility where it is reported. Between sunset and sunrise the pilot and airplane must be qualified and equipped for IFR.
-    terms: SVFR, special VFR at night
-    questions: What are the special VFR minimums? Can I get special VFR at night? Do I need an instrument rating for SVFR?
+    terms: SVFR
+    paragraphs:
+      - at: (b)
+        questions: What are the special VFR minimums?
+      - at: (b)(4)
+        terms: special VFR at night
+        questions: Can I get special VFR at night? Do I need an instrument rating for SVFR?
   - id: 14 CFR 91.159
     title: VFR cruising altitudes
     summary: In level cruise more than 3,000 feet above the surface and below 18,000 feet MSL, fly odd thousands plus 500 feet on magnetic courses 0 through 179, and even thousands plus 500 on 180 through 359.
@@ -217,13 +317,30 @@ notes:
   - id: 14 CFR 91.169
     title: IFR flight plans and alternates
     summary: An airplane needs an alternate unless the destination has an instrument approach and, from 1 hour before to 1 hour after arrival, a ceiling of at least 2,000 feet and 3 statute miles are forecast. At your arrival time the alternate must be forecast to meet the alternate minimums published for its approach or, if none are, 600 feet and 2 miles with a precision approach and 800 and 2 with a nonprecision one. With no approach, it must allow descent from the MEA and landing under basic VFR.
-    terms: 1-2-3 rule, 123 rule, alternate minimums, 600-2, 800-2
-    questions: When do I need an alternate? What weather must my alternate have? Can an airport with no approach be my alternate?
+    paragraphs:
+      - at: (b)
+        terms: 1-2-3 rule, 123 rule
+        questions: When do I need an alternate?
+      - at: (c)
+        terms: alternate minimums, 600-2, 800-2
+        questions: What weather must my alternate have?
+      - at: (c)(2)
+        questions: Can an airport with no approach be my alternate?
   - id: 14 CFR 91.171
     title: VOR check
     summary: "To use VOR under IFR it must have been checked within 30 days: within 4 degrees on a test signal, at a ground checkpoint or against a second VOR, or 6 degrees over an airborne checkpoint. Record the date, place and error, and sign."
-    terms: VOT, VOR accuracy, dual VOR check, VOR log, AVIATES
-    questions: How often is a VOR check required? What are the VOR check tolerances? What do I log for a VOR check?
+    terms: AVIATES
+    paragraphs:
+      - at: (a)
+        questions: How often is a VOR check required?
+      - at: (b)
+        terms: VOT, VOR accuracy
+        questions: What are the VOR check tolerances?
+      - at: (c)
+        terms: dual VOR check
+      - at: (d)
+        terms: VOR log
+        questions: What do I log for a VOR check?
   - id: 14 CFR 91.173
     title: IFR clearance required
     summary: To fly IFR in controlled airspace you must file an IFR flight plan and receive a clearance.
@@ -232,8 +349,25 @@ notes:
   - id: 14 CFR 91.175
     title: Landing and takeoff under IFR
     summary: Go below DA or MDA only when in position for a normal descent to the runway, with the required flight visibility and a listed visual reference in sight; otherwise fly the missed approach. Approach lights alone allow descent only to 100 feet above the touchdown zone, unless their red terminating bars or red side row bars are distinctly visible.
-    terms: descend below minimums, runway environment, decision altitude, going missed, takeoff minimums, zero-zero, RVR conversion, no procedure turn
-    questions: When can I descend below MDA or DA? What counts as the runway environment? When must I go missed? Do takeoff minimums apply to part 91? How low can I go with only the approach lights? When is a procedure turn not allowed?
+    terms: decision altitude
+    paragraphs:
+      - at: (c)
+        terms: descend below minimums
+        questions: When can I descend below MDA or DA?
+      - at: (c)(3)
+        terms: runway environment
+        questions: What counts as the runway environment? How low can I go with only the approach lights?
+      - at: (e)
+        terms: going missed
+        questions: When must I go missed?
+      - at: (f)
+        terms: takeoff minimums, zero-zero
+        questions: Do takeoff minimums apply to part 91?
+      - at: (h)
+        terms: RVR conversion
+      - at: (j)
+        terms: no procedure turn
+        questions: When is a procedure turn not allowed?
   - id: 14 CFR 91.177
     title: Minimum IFR altitudes
     summary: Stay at or above the published minimum altitude. Where there is none, keep 1,000 feet above the highest obstacle within 4 nautical miles of the course, or 2,000 feet in designated mountainous areas.
@@ -242,8 +376,13 @@ notes:
   - id: 14 CFR 91.179
     title: IFR cruising altitudes
     summary: In controlled airspace fly the altitude ATC assigns. In uncontrolled airspace below 18,000 feet MSL, fly odd thousands on magnetic courses 0 through 179 and even thousands on 180 through 359.
-    terms: IFR hemispheric rule, VFR-on-top altitude
-    questions: What altitude do I file eastbound IFR? Which altitudes apply to IFR in uncontrolled airspace? What altitude do I fly VFR-on-top?
+    paragraphs:
+      - at: (a)
+        terms: VFR-on-top altitude
+        questions: What altitude do I fly VFR-on-top?
+      - at: (b)
+        terms: IFR hemispheric rule
+        questions: What altitude do I file eastbound IFR? Which altitudes apply to IFR in uncontrolled airspace?
   - id: 14 CFR 91.181
     title: Course under IFR
     summary: In controlled airspace, fly the centerline of an airway or the direct course between the fixes of your route, though you may maneuver to clear traffic.
@@ -257,8 +396,18 @@ notes:
   - id: 14 CFR 91.185
     title: Lost communications under IFR
     summary: If you are in VFR conditions or reach them later, stay VFR and land as soon as practicable. Otherwise fly the route assigned, vectored to, expected or filed, in that order, at the highest of the assigned, minimum and expected altitudes for each segment. When to leave the clearance limit depends on whether an approach begins there, and on your expect-further-clearance time or estimated arrival.
-    terms: lost comms, AVEF, AVE-F, MEA, NORDO, radio failure in IMC, clearance limit, EFC
-    questions: What do I do if I lose my radios IFR? What route do I fly with lost comms? What altitude do I fly after radio failure? When do I leave the clearance limit?
+    terms: lost comms, NORDO, radio failure in IMC
+    questions: What do I do if I lose my radios IFR?
+    paragraphs:
+      - at: (c)(1)
+        terms: AVEF, AVE-F
+        questions: What route do I fly with lost comms?
+      - at: (c)(2)
+        terms: MEA
+        questions: What altitude do I fly after radio failure?
+      - at: (c)(3)
+        terms: clearance limit, EFC
+        questions: When do I leave the clearance limit?
   - id: 14 CFR 91.187
     title: Reporting failures under IFR
     summary: Under IFR in controlled airspace, tell ATC as soon as practical of any navigation, approach or communication equipment failure, how it affects you and what help you want.
@@ -267,18 +416,49 @@ notes:
   - id: 14 CFR 91.203
     title: Aircraft certificates aboard
     summary: The aircraft must carry a current airworthiness certificate, displayed where passengers or crew can read it, and an effective registration.
-    terms: ARROW, AROW, aircraft documents, required paperwork, registration
-    questions: What documents must be in the airplane? Where must the airworthiness certificate be displayed? Must the registration be aboard?
+    paragraphs:
+      - at: (a)
+        terms: ARROW, AROW, aircraft documents, required paperwork
+        questions: What documents must be in the airplane?
+      - at: (a)(2)
+        terms: registration
+        questions: Must the registration be aboard?
+      - at: (b)
+        questions: Where must the airworthiness certificate be displayed?
   - id: 14 CFR 91.205
     title: Required instruments and equipment
     summary: Lists what a powered aircraft with a standard airworthiness certificate must have working for day VFR, what night adds, and what IFR adds.
-    terms: ATOMATOFLAMES, A TOMATO FLAMES, TOMATO FLAMES, FLAPS, GRABCARD, GOOSE A CAT, minimum equipment, day VFR equipment, night equipment, IFR instruments
-    questions: What equipment is required for day VFR? What do I need for night VFR? Which instruments are required for IFR? Is a landing light required? Must the fuel gauges work? When is DME required? When is flotation gear required? Do I need a clock or an attitude indicator?
+    terms: minimum equipment
+    paragraphs:
+      - at: (b)
+        terms: ATOMATOFLAMES, A TOMATO FLAMES, TOMATO FLAMES, GOOSE A CAT, day VFR equipment
+        questions: What equipment is required for day VFR?
+      - at: (b)(9)
+        questions: Must the fuel gauges work?
+      - at: (b)(12)
+        questions: When is flotation gear required?
+      - at: (c)
+        terms: FLAPS, night equipment
+        questions: What do I need for night VFR?
+      - at: (c)(4)
+        questions: Is a landing light required?
+      - at: (d)
+        terms: GRABCARD, IFR instruments
+        questions: Which instruments are required for IFR? Do I need a clock or an attitude indicator?
+      - at: (e)
+        questions: When is DME required?
   - id: 14 CFR 91.207
     title: Emergency locator transmitter
     summary: Most airplanes need an ELT, inspected every 12 calendar months. Replace or recharge its battery after more than 1 cumulative hour of use or at 50 percent of its life; training within 50 nautical miles of the home airport is among the exceptions.
-    terms: ELT battery, ELT inspection, emergency beacon, AVIATES
-    questions: When must the ELT battery be replaced? How often is the ELT inspected? Can I fly without an ELT?
+    terms: emergency beacon, AVIATES
+    questions: Can I fly without an ELT?
+    paragraphs:
+      - at: (c)
+        terms: ELT battery
+        questions: When must the ELT battery be replaced?
+      - at: (d)
+        terms: ELT inspection
+        questions: How often is the ELT inspected?
   - id: 14 CFR 91.209
     title: Aircraft lights
     summary: Outside Alaska, position lights must be on from sunset to sunrise. Anticollision lights, if fitted, must be on whenever you operate, by day too, unless the pilot in command judges it safer to turn them off.
@@ -288,22 +468,53 @@ notes:
     title: Oxygen
     summary: Required crew use oxygen for any time beyond 30 minutes at cabin altitudes above 12,500 feet up to 14,000, and all the time above 14,000. Above 15,000 feet everyone aboard must be provided with it.
     terms: O2, oxygen requirements, oxygen mask, cannula, high altitude
-    questions: When do I need oxygen? When must passengers be given oxygen? How high can I fly without oxygen?
+    paragraphs:
+      - at: (a)
+        questions: When do I need oxygen? How high can I fly without oxygen?
+      - at: (a)(3)
+        questions: When must passengers be given oxygen?
   - id: 14 CFR 91.213
     title: Inoperative equipment
     summary: Without a minimum equipment list or a special flight permit, a small piston airplane may take off with an item inoperative only if no day-VFR certification rule, equipment list, operating rule for that flight or airworthiness directive requires it. The item must be removed or deactivated, and placarded, with any maintenance recorded, and a rated pilot or mechanic must find it no hazard.
-    terms: MEL, KOEL, inop, broken instrument, deferred, placard, kinds of operations equipment list
-    questions: Can I fly with something broken? What is a minimum equipment list? How do I placard inoperative equipment? Can I fly with a burned-out light?
+    terms: inop, broken instrument, deferred
+    paragraphs:
+      - at: (a)
+        terms: MEL
+        questions: What is a minimum equipment list?
+      - at: (d)
+        terms: KOEL, kinds of operations equipment list
+        questions: Can I fly with something broken? Can I fly with a burned-out light?
+      - at: (d)(3)
+        terms: placard
+        questions: How do I placard inoperative equipment?
   - id: 14 CFR 91.215
     title: Transponders
     summary: An altitude-reporting transponder is generally required in Class A, B and C, within 30 nautical miles of listed Class B airports, above Class B and C up to 10,000 feet MSL, and at or above 10,000 feet MSL except at or below 2,500 feet above the surface. A working one must be on in controlled airspace.
-    terms: Mode C veil, Mode C, Mode S, xpdr, altitude encoder
-    questions: Where do I need a transponder? What is the Mode C veil? Can I fly with a broken transponder? Must my transponder be on?
+    terms: Mode C, Mode S, xpdr, altitude encoder
+    paragraphs:
+      - at: (b)
+        questions: Where do I need a transponder?
+      - at: (b)(2)
+        terms: Mode C veil
+        questions: What is the Mode C veil?
+      - at: (c)
+        questions: Must my transponder be on?
+      - at: (d)
+        questions: Can I fly with a broken transponder?
   - id: 14 CFR 91.225
     title: ADS-B Out
     summary: ADS-B Out is required in Class A, B and C, within 30 nautical miles of listed Class B airports, above Class B and C up to 10,000 feet MSL, in Class E at or above 10,000 feet MSL except at or below 2,500 feet above the surface, and in some Gulf coastal airspace.
-    terms: ADSB, ADS-B mandate, rule airspace, UAT, 1090ES, ADAPT
-    questions: Where is ADS-B required? Can I fly without ADS-B? Can I turn ADS-B off? What if my ADS-B fails?
+    terms: ADSB, UAT, 1090ES
+    questions: Can I fly without ADS-B?
+    paragraphs:
+      - at: (d)
+        terms: ADS-B mandate, rule airspace
+        questions: Where is ADS-B required?
+      - at: (f)
+        questions: Can I turn ADS-B off?
+      - at: (g)
+        terms: ADAPT
+        questions: What if my ADS-B fails?
   - id: 14 CFR 91.303
     title: Aerobatics
     summary: No aerobatics over congested areas or open-air crowds, in an airport's Class B, C, D or E surface area, within 4 nautical miles of a federal airway's centerline, below 1,500 feet above the surface, or with visibility under 3 statute miles.
@@ -312,18 +523,35 @@ notes:
   - id: 14 CFR 91.307
     title: Parachutes
     summary: With anyone but crew aboard, everyone needs a parachute for intentional banks over 60 degrees or pitch over 30 degrees; spins and other maneuvers required for a certificate are excepted when taught by an instructor. A synthetic emergency parachute must have been packed within 180 days.
-    terms: chute, repack, bank limit, spin training parachute
-    questions: When do I need a parachute? Are parachutes required for spin training? How often must a parachute be repacked?
+    terms: chute
+    paragraphs:
+      - at: (a)
+        terms: repack
+        questions: How often must a parachute be repacked?
+      - at: (c)
+        terms: bank limit
+        questions: When is a parachute required?
+      - at: (d)
+        terms: spin training parachute
+        questions: Are parachutes required for spin training?
   - id: 14 CFR 91.313
     title: Restricted category aircraft
     summary: A restricted category aircraft flies only for its special purpose and related needs, and does not carry people or property for hire. Without a waiver or special operating limitations it may not fly over dense population, in a congested airway or near a busy passenger airport.
     terms: crop duster, ag plane
-    questions: What can a restricted category aircraft do? Can it carry passengers? Can it fly over a city?
+    questions: What can a restricted category aircraft do?
+    paragraphs:
+      - at: (d)
+        questions: Can it carry passengers?
+      - at: (e)
+        questions: Can it fly over a city?
   - id: 14 CFR 91.319
     title: Experimental aircraft
     summary: An experimental aircraft flies only for its certificated purpose and generally not for hire; unless authorized, only by day under VFR and not over dense population. Everyone carried, and ATC when you use its services, must be told that it is experimental.
     terms: homebuilt, kit plane, amateur-built
-    questions: What are the limits on an experimental? Can I carry passengers in a homebuilt? Can an experimental fly at night or IFR?
+    questions: What are the limits on an experimental? Can I carry passengers in a homebuilt?
+    paragraphs:
+      - at: (d)(2)
+        questions: Can an experimental fly at night or IFR?
   - id: 14 CFR 91.403
     title: Who answers for maintenance
     summary: The owner or operator is primarily responsible for keeping the aircraft airworthy, including compliance with airworthiness directives.
@@ -342,13 +570,26 @@ notes:
   - id: 14 CFR 91.409
     title: Annual and 100-hour inspections
     summary: An aircraft needs an annual inspection within the preceding 12 calendar months. One that carries people for hire, or is provided by the person giving instruction for hire, also needs one every 100 hours, which may be overrun by up to 10 hours only to reach the place of inspection. The overrun counts toward the next 100 hours.
-    terms: annual, hundred hour, 100 hr, AVIATES, AV1ATES, progressive inspection, required inspections
-    questions: When is a 100-hour inspection required? Can I overfly the 100-hour? How long is an annual good for? Does an annual count as a 100-hour? Does a rental need a 100-hour?
+    terms: AVIATES, AV1ATES, required inspections
+    questions: Does an annual count as a 100-hour?
+    paragraphs:
+      - at: (a)
+        terms: annual
+        questions: How long is an annual good for?
+      - at: (b)
+        terms: hundred hour, 100 hr
+        questions: When is a 100-hour inspection required? Can I overfly the 100-hour? Does a rental need a 100-hour?
+      - at: (d)
+        terms: progressive inspection
   - id: 14 CFR 91.411
     title: Altimeter and static checks
     summary: For IFR in controlled airspace, the static system, altimeter and altitude reporting system must have been tested within the preceding 24 calendar months.
-    terms: pitot-static check, pitot static inspection, IFR certification, AVIATES
-    questions: How often is the pitot-static check due? Do I need an altimeter inspection for VFR? Who can test the static system?
+    paragraphs:
+      - at: (a)
+        terms: pitot-static check, pitot static inspection, IFR certification, AVIATES
+        questions: How often is the pitot-static check due? Do I need an altimeter inspection for VFR?
+      - at: (b)
+        questions: Who can test the static system?
   - id: 14 CFR 91.413
     title: Transponder check
     summary: A transponder may be used only if it was tested and inspected within the preceding 24 calendar months.
@@ -357,5 +598,12 @@ notes:
   - id: 14 CFR 91.417
     title: Maintenance records
     summary: The owner keeps records of work and inspections until the work is repeated or superseded, or for 1 year. Total time and the status of life-limited parts, inspections and airworthiness directives are kept and go with the aircraft when it is sold.
-    terms: aircraft logbooks, engine log, airframe log, AD records
-    questions: How long must maintenance records be kept? What must the aircraft logbooks show? Where do I find AD compliance?
+    terms: aircraft logbooks, engine log, airframe log
+    paragraphs:
+      - at: (a)
+        questions: What must the aircraft logbooks show?
+      - at: (a)(2)
+        terms: AD records
+        questions: Where do I find AD compliance?
+      - at: (b)
+        questions: How long must maintenance records be kept?

@@ -27,8 +27,12 @@ notes:
   - id: 14 CFR 21.197
     title: Special flight permits
     summary: A permit may be issued for an aircraft that does not meet airworthiness requirements but can fly safely, for purposes such as reaching a place of repair or storage.
-    terms: ferry permit, ferry flight, out of annual
-    questions: How do I fly an airplane that is out of annual? What is a ferry permit? Can I fly an unairworthy airplane to a shop?
+    terms: ferry permit, ferry flight
+    questions: What is a ferry permit?
+    paragraphs:
+      - at: (a)
+        terms: out of annual
+        questions: How do I fly an airplane that is out of annual? Can I fly an unairworthy airplane to a shop?
   - id: 14 CFR 39.3
     title: Airworthiness directives
     summary: Airworthiness directives are legally enforceable rules that apply to aircraft, engines, propellers and appliances.
@@ -42,8 +46,14 @@ notes:
   - id: 14 CFR 43.3
     title: Who may do maintenance
     summary: Maintenance is for certificated mechanics and repair stations, and for people whom a mechanic supervises in person, who may not do required inspections. A certificated pilot may do only the listed preventive maintenance, on an aircraft that the pilot owns or operates outside air carrier service; a sport pilot only on a light-sport category aircraft.
-    terms: owner maintenance, pilot maintenance, oil change, tire change, A&P, GPS database update
-    questions: Can I work on my own airplane? Can a pilot change the oil? Who can do preventive maintenance? Can I update the GPS database myself?
+    terms: A&P
+    paragraphs:
+      - at: (g)
+        terms: owner maintenance, pilot maintenance, oil change, tire change
+        questions: Can I work on my own airplane? Can a pilot change the oil? Who can do preventive maintenance?
+      - at: (k)
+        terms: GPS database update
+        questions: Can I update the GPS database myself?
   - id: 14 CFR 43.5
     title: Before return to service
     summary: Work may be approved for return to service only after its record entry is made, any required repair or alteration form is completed, and changed limitations are revised.
@@ -52,8 +62,12 @@ notes:
   - id: 14 CFR 43.7
     title: Who may approve return to service
     summary: Says who may sign an aircraft back into service. A pilot with at least a private certificate may do so after the pilot's own preventive maintenance.
-    terms: IA, inspection authorization, mechanic sign-off
-    questions: Who can return an airplane to service? Can a private pilot sign off an oil change? Can a student pilot sign off maintenance?
+    questions: Who can return an airplane to service?
+    paragraphs:
+      - at: (b)
+        terms: IA, inspection authorization, mechanic sign-off
+      - at: (f)
+        questions: Can a private pilot sign off an oil change? Can a student pilot sign off maintenance?
   - id: 14 CFR 43.9
     title: Maintenance entries
     summary: An entry describes the work and gives the completion date, and the signature, certificate number and kind of certificate of the person approving it.
@@ -67,8 +81,15 @@ notes:
   - id: 14 CFR 43.15
     title: How inspections are done
     summary: An annual or 100-hour inspection follows a checklist, and includes running the engine before approval.
-    terms: inspection checklist, run-up after annual
-    questions: Must a mechanic use a checklist? Is an engine run part of the annual? What rules govern a progressive inspection?
+    paragraphs:
+      - at: (c)(1)
+        terms: inspection checklist
+        questions: Must a mechanic use a checklist?
+      - at: (c)(2)
+        terms: run-up after annual
+        questions: Is an engine run part of the annual?
+      - at: (d)
+        questions: What rules govern a progressive inspection?
   - id: 14 CFR 47.40
     title: Registration expiry
     summary: An aircraft registration expires seven years after the last day of the month in which it was issued, and may be renewed in the last six months.
@@ -112,8 +133,13 @@ notes:
   - id: 14 CFR 67.401
     title: Special issuance
     summary: A person who does not meet a medical standard may still be certificated through a time-limited authorization or, for a condition that does not progress, a statement of demonstrated ability.
-    terms: SODA, medical waiver, medical flight test
-    questions: What is a special issuance medical? What is a SODA? Can I fly with a disqualifying condition?
+    terms: medical waiver, medical flight test
+    paragraphs:
+      - at: (a)
+        questions: What is a special issuance medical? Can I fly with a disqualifying condition?
+      - at: (b)
+        terms: SODA
+        questions: What is a SODA?
   - id: 14 CFR 67.409
     title: Denied medical
     summary: A person denied a medical certificate may ask the Federal Air Surgeon in writing to reconsider within 30 days.
@@ -177,13 +203,26 @@ notes:
   - id: 14 CFR 93.339
     title: Flying in the DC SFRA
     summary: Before operating in the area you normally need a flight plan, a discrete transponder code with altitude reporting, and two-way contact with ATC, none of which is a Class B clearance. Never squawk 1200 inside it. A VFR pilot's SFRA plan closes on leaving the area or landing in it. Pattern work with an operating tower uses 1234 unless another code is assigned, and without a tower needs a plan and a discrete code; NOTAMs add more.
-    terms: Washington SFRA, SFRA flight plan, SFRA squawk, SFRA pattern work, Potomac
-    questions: What do I need to enter the SFRA? How do I do pattern work in the SFRA? Does an SFRA code clear me into Class B?
+    terms: Washington SFRA, SFRA squawk, SFRA pattern work, Potomac
+    questions: How do I do pattern work in the SFRA?
+    paragraphs:
+      - at: (a)
+        terms: SFRA flight plan
+        questions: What do I need to enter the SFRA?
+      - at: (a)(6)
+        questions: Does an SFRA code clear me into Class B?
+      - at: (d)
+        questions: How do I do pattern work at a towered SFRA airport?
+      - at: (c)
+        questions: How do I do pattern work at a non-towered SFRA airport?
   - id: 14 CFR 93.341
     title: The DC Flight Restricted Zone
     summary: General aviation may not fly in the Flight Restricted Zone without specific FAA and TSA authorization.
     terms: FRZ, freeze
-    questions: Can I fly in the FRZ? Who is allowed in the FRZ? Can I fly over downtown Washington?
+    questions: Can I fly in the FRZ? Can I fly over downtown Washington?
+    paragraphs:
+      - at: (c)
+        questions: Who is allowed in the FRZ?
   - id: 14 CFR 93.343
     title: Airports inside the FRZ
     summary: Flying to or from the named Maryland airports takes compliance with TSA's security rules, a flight plan filed with Washington Center and a pilot identification code.
@@ -202,8 +241,16 @@ notes:
   - id: 14 CFR 119.1
     title: Paid flying without an operator certificate
     summary: Carrying people or property for hire generally takes an operator certificate. Exceptions include student instruction, ferry flights, certain local air tours and aerial work such as banner towing, crop dusting and photography.
-    terms: common carriage, holding out, private carriage, charter, commercial pilot jobs, banner tow
-    questions: What jobs can a commercial pilot do without an operating certificate? When do I need a part 135 certificate? Is aerial photography allowed for hire?
+    terms: common carriage, holding out, private carriage, charter
+    paragraphs:
+      - at: (a)
+        questions: When do I need a part 135 certificate?
+      - at: (e)
+        terms: commercial pilot jobs
+        questions: What jobs can a commercial pilot do without an operating certificate?
+      - at: (e)(4)
+        terms: banner tow
+        questions: Is aerial photography allowed for hire?
   - id: 14 CFR 141.5
     title: Pilot school certificate
     summary: Sets what a school must show to be certificated, including a first-attempt pass rate of at least 80 percent.
@@ -242,8 +289,12 @@ notes:
   - id: 14 CFR 141.77
     title: Graduation and transfer credit
     summary: A student graduates only after the whole course and its final tests. After testing, earlier approved-school training may be credited for up to 50 percent of the course, and other training for up to 25 percent.
-    terms: transfer schools, switch from 61 to 141, credit for previous training
-    questions: How many hours transfer to a 141 school? Does part 61 training count in a 141 course? What must I finish to graduate?
+    paragraphs:
+      - at: (a)
+        questions: What must I finish to graduate?
+      - at: (c)
+        terms: transfer schools, switch from 61 to 141, credit for previous training
+        questions: How many hours transfer to a 141 school? Does part 61 training count in a 141 course?
   - id: 14 CFR 141.79
     title: Flight training at a school
     summary: Only instructors qualified under the course outline may teach it. A student pilot's solo practice flight must be approved by an instructor who is present at that airport.

@@ -7,8 +7,19 @@ notes:
   - id: AIM 4-1-9
     title: Airports without a tower
     summary: Monitor and announce on the common traffic advisory frequency from 10 miles out, and report downwind, base, final and leaving the runway. Departing, call before taxiing and before taking the runway.
-    terms: CTAF, non-towered, nontowered, uncontrolled field, self-announce, radio calls, UNICOM, MULTICOM, any traffic please advise
-    questions: What radio calls do I make at an uncontrolled airport? When do I make my first CTAF call? What frequency do I use with no tower or UNICOM? How do I self-announce?
+    terms: CTAF, non-towered, nontowered, uncontrolled field, radio calls, UNICOM
+    questions: What radio calls do I make at an uncontrolled airport?
+    paragraphs:
+      - at: (c)
+        questions: When do I make my first CTAF call?
+      - at: (g)
+        terms: self-announce
+        questions: How do I self-announce?
+      - at: (g)(1)
+        terms: any traffic please advise
+      - at: (g)(3)
+        terms: MULTICOM
+        questions: What frequency do I use with no tower or UNICOM?
   - id: AIM 4-1-11
     title: UNICOM and air-to-air frequencies
     summary: Lists the UNICOM and MULTICOM frequencies. Private airplanes talk air to air on 122.75.
@@ -17,18 +28,37 @@ notes:
   - id: AIM 4-1-13
     title: ATIS
     summary: ATIS repeats an airport's weather, runways and notices under a letter. Listen first, and give the letter on your first call.
-    terms: information alpha, have numbers, airport broadcast
-    questions: What is in the ATIS? When is the ATIS updated? What does it mean if the ATIS omits the ceiling?
+    terms: information alpha, airport broadcast
+    questions: When is the ATIS updated?
+    paragraphs:
+      - at: (b)
+        questions: What is in the ATIS? What does it mean if the ATIS omits the ceiling?
+      - at: (h)
+        terms: have numbers
   - id: AIM 4-1-15
     title: Traffic advisories
     summary: Controllers call radar traffic by clock position relative to your ground track, as workload allows. You must still see and avoid.
-    terms: flight following, traffic calls, o'clock, VFR advisories
-    questions: What is flight following? What does traffic at two o'clock mean? Will ATC call all traffic?
+    terms: flight following, traffic calls, VFR advisories
+    questions: What is flight following?
+    paragraphs:
+      - at: (b)
+        questions: Will ATC call all traffic?
+      - at: (c)
+        terms: o'clock
+        questions: What does traffic at two o'clock mean?
   - id: AIM 4-1-16
     title: Safety alerts
     summary: A controller who sees you dangerously near terrain, obstacles or another aircraft issues an alert. What to do about it is your decision.
-    terms: low altitude alert, traffic alert, MSAW
-    questions: What is a low altitude alert? What do I do on a traffic alert? Can VFR aircraft get altitude monitoring?
+    questions: Can VFR aircraft get altitude monitoring?
+    paragraphs:
+      - at: (a)
+        terms: low altitude alert
+        questions: What is a low altitude alert?
+      - at: (a)(2)
+        terms: MSAW
+      - at: (b)
+        terms: traffic alert
+        questions: What do I do on a traffic alert?
   - id: AIM 4-1-17
     title: Radar help for VFR
     summary: ATC can give vectors to VFR aircraft, but you remain responsible for staying legal and clear of clouds. Say so if a heading will not allow that.
@@ -37,28 +67,79 @@ notes:
   - id: AIM 4-1-18
     title: Terminal radar service
     summary: Describes basic radar service and the added sequencing and separation that VFR aircraft get in a TRSA, Class C and Class B.
-    terms: flight following, approach control, sequencing, radar service terminated
-    questions: What is basic radar service? Does ATC separate VFR aircraft? How do I ask approach for advisories?
+    terms: flight following, approach control, radar service terminated
+    questions: Does ATC separate VFR aircraft?
+    paragraphs:
+      - at: (a)
+        questions: What is basic radar service?
+      - at: (a)(3)
+        questions: How do I ask approach for advisories?
+      - at: (a)(5)
+        terms: sequencing
   - id: AIM 4-1-20
     title: Using the transponder
     summary: Run the transponder with altitude reporting, and ADS-B Out, in flight and when moving on the airport. Squawk 1200 under VFR unless given a code, ident only when asked, and avoid passing through 7500, 7600 or 7700.
-    terms: squawk codes, squawk VFR, ident, Mode C, ALT mode, standby, stop altitude squawk, beacon code
-    questions: What do I squawk VFR? When do I press ident? Should the transponder be on while taxiing? Which codes must I avoid? What does squawk standby mean? What does stop altitude squawk mean? Where is Mode C required? How do I get a waiver for a broken transponder?
+    terms: squawk codes, Mode C, ALT mode, beacon code
+    paragraphs:
+      - at: (a)(3)
+        questions: Should the transponder be on while taxiing?
+      - at: (a)(5)
+        terms: squawk VFR
+        questions: What do I squawk VFR?
+      - at: (d)
+        terms: ident
+        questions: When do I press ident?
+      - at: (e)
+        questions: Which codes must I avoid?
+      - at: (f)
+        questions: Where is Mode C required?
+      - at: (f)(5)
+        questions: How do I get a waiver for a broken transponder?
+      - at: (g)(4)
+        terms: standby
+        questions: What does squawk standby mean?
+      - at: (g)(7)
+        terms: stop altitude squawk
+        questions: What does stop altitude squawk mean?
   - id: AIM 4-2-2
     title: Radio technique
     summary: Listen before you transmit, think before you key, and check the volume and for a stuck microphone when the frequency seems quiet.
-    terms: stuck mic, stepping on, radio etiquette
-    questions: How do I talk on the radio? What is a stuck mic? How long do I wait before calling again?
+    terms: radio etiquette
+    questions: How do I talk on the radio?
+    paragraphs:
+      - at: (a)
+        terms: stepping on
+      - at: (d)
+        questions: How long do I wait before calling again?
+      - at: (e)
+        terms: stuck mic
+        questions: What is a stuck mic?
   - id: AIM 4-2-3
     title: Calling ATC
     summary: A first call gives the facility's name, your full call sign, your position if on the surface, and your request if it is short.
-    terms: initial call-up, who where what, frequency change, check in
-    questions: What do I say on initial contact? How do I acknowledge a frequency change? How do I call Flight Service?
+    terms: check in
+    questions: How do I call Flight Service?
+    paragraphs:
+      - at: (a)
+        terms: initial call-up, who where what
+        questions: What do I say on initial contact?
+      - at: (d)
+        terms: frequency change
+        questions: How do I acknowledge a frequency change?
   - id: AIM 4-2-4
     title: Call signs
     summary: Use your full call sign on first contact and until the controller shortens it, and never shorten it when a similar one is on the frequency. A student should say "student pilot" on first contact to get extra help.
-    terms: callsign, tail number, abbreviated call sign, MEDEVAC
-    questions: When can I shorten my call sign? Should I say that I am a student pilot? What if another call sign sounds like mine?
+    terms: callsign, tail number
+    paragraphs:
+      - at: (a)(1)
+        questions: What if another call sign sounds like mine?
+      - at: (a)(2)
+        terms: abbreviated call sign
+        questions: When can I shorten my call sign?
+      - at: (b)
+        terms: MEDEVAC
+      - at: (c)
+        questions: Should I say that I am a student pilot?
   - id: AIM 4-2-7
     title: Phonetic alphabet
     summary: Gives the spoken word and the Morse code for each letter and digit.
@@ -87,18 +168,38 @@ notes:
   - id: AIM 4-3-2
     title: Towered airports
     summary: Call the tower about 15 miles out and keep contact within its airspace. The paragraph also names the legs of the traffic pattern.
-    terms: upwind, crosswind, downwind, base, final, pattern legs, controlled airport
-    questions: When do I call the tower? What are the legs of the traffic pattern? How do upwind and departure differ?
+    terms: controlled airport
+    paragraphs:
+      - at: (a)
+        questions: When do I call the tower?
+      - at: (c)
+        terms: upwind, crosswind, downwind, base, final, pattern legs
+        questions: What are the legs of the traffic pattern? How do upwind and departure differ?
   - id: AIM 4-3-3
     title: Traffic patterns
     summary: Unless another altitude is published or cloud clearance requires it, propeller airplanes enter the pattern at 1,000 feet AGL. Turns are to the left unless right traffic is shown.
-    terms: TPA, pattern altitude, 45 entry, pattern entry, RP, straight-in, circuit
-    questions: What is the standard pattern altitude? How do I enter the traffic pattern? How do I depart the pattern? When do I turn crosswind? What does RP mean on a chart?
+    terms: 45 entry, pattern entry, straight-in, circuit
+    questions: How do I enter the traffic pattern? How do I depart the pattern? When do I turn crosswind?
+    paragraphs:
+      - at: (a)
+        terms: TPA, pattern altitude
+        questions: What is the standard pattern altitude?
+      - at: (d)
+        terms: RP
+        questions: What does RP mean on a chart?
   - id: AIM 4-3-4
     title: Segmented circle
     summary: The segmented circle shows the wind, the landing direction and the direction of pattern turns at an airport without a tower.
-    terms: windsock, wind cone, wind tee, tetrahedron
-    questions: How do I read a segmented circle? Which way does a tetrahedron point? How do I see the pattern direction from the air?
+    paragraphs:
+      - at: (b)
+        questions: How do I read a segmented circle?
+      - at: (b)(2)
+        terms: windsock, wind cone, wind tee
+      - at: (b)(3)
+        terms: tetrahedron
+        questions: Which way does a tetrahedron point?
+      - at: (b)(5)
+        questions: How do I see the pattern direction from the air?
   - id: AIM 4-3-5
     title: Unexpected maneuvers in the pattern
     summary: Small spacing turns are expected, but do not fly a full circle in a controlled pattern without telling the controller, except in an emergency.
@@ -107,8 +208,14 @@ notes:
   - id: AIM 4-3-6
     title: Runway use and declared distances
     summary: Explains how runways are assigned, and the declared distances for takeoff and landing, which may be shorter than the pavement.
-    terms: TORA, TODA, ASDA, LDA, calm wind runway
-    questions: What are declared distances? Can I ask for another runway? What is landing distance available?
+    paragraphs:
+      - at: (b)
+        terms: calm wind runway
+      - at: (c)
+        questions: Can I ask for another runway?
+      - at: (d)
+        terms: TORA, TODA, ASDA, LDA
+        questions: What are declared distances? What is landing distance available?
   - id: AIM 4-3-8
     title: Braking action
     summary: Pilots report braking on a scale from good through medium and poor to nil, and say where on the runway it applies.
@@ -123,12 +230,26 @@ notes:
     title: Intersection takeoffs
     summary: You may ask for, or decline, a takeoff from an intersection, and ask for the distance left; accept only if it is enough for your takeoff. Expect a wake turbulence delay behind larger aircraft.
     terms: intersection departure, full length
-    questions: Can I refuse an intersection takeoff? How much runway is left from an intersection? Is there a wake delay at an intersection?
+    paragraphs:
+      - at: (b)
+        questions: Can I refuse an intersection takeoff?
+      - at: (c)
+        questions: How much runway is left from an intersection?
+      - at: (f)
+        questions: Is there a wake delay at an intersection?
   - id: AIM 4-3-11
     title: Land and hold short
     summary: Accept a land and hold short clearance only if you can stop within the available landing distance. The pilot in command may decline it, and student pilots should not take part. Once you accept, read it back and comply; it does not rule out a go-around.
-    terms: LAHSO, available landing distance, ALD
-    questions: What is LAHSO? Must I accept a LAHSO clearance? Can a student pilot accept LAHSO?
+    terms: LAHSO
+    paragraphs:
+      - at: (a)
+        questions: What is LAHSO?
+      - at: (b)(2)
+        questions: Can a student pilot accept LAHSO?
+      - at: (b)(3)
+        questions: Must I accept a LAHSO clearance?
+      - at: (b)(4)
+        terms: available landing distance, ALD
   - id: AIM 4-3-12
     title: Low approach
     summary: A low approach passes over the runway without touching it. At a towered airport, ask before starting the final approach.
@@ -142,13 +263,30 @@ notes:
   - id: AIM 4-3-14
     title: Ground and tower frequencies
     summary: Call ground for taxi, and change to the tower when ready for takeoff. After landing, stay with the tower until told to change.
-    terms: ground control, ground point seven, clearance delivery
-    questions: When do I switch to ground? When do I switch to tower? What does ground point seven mean?
+    terms: ground control
+    paragraphs:
+      - at: (a)
+        terms: clearance delivery
+        questions: When do I switch to tower?
+      - at: (c)
+        questions: When do I switch to ground?
+      - at: (d)
+        terms: ground point seven
+        questions: What does ground point seven mean?
   - id: AIM 4-3-18
     title: Taxiing
     summary: At a towered airport you need a clearance to taxi on the movement area, and a specific one to cross each runway. Read back the runway assignment and every instruction to enter or hold short of a runway.
-    terms: taxi clearance, runway crossing, progressive taxi, hold short readback, runway incursion
-    questions: Do I need a clearance to cross a runway? Which taxi instructions must I read back? What is a progressive taxi?
+    terms: taxi clearance, runway incursion
+    paragraphs:
+      - at: (a)(5)
+        terms: runway crossing
+        questions: Do I need a clearance to cross a runway?
+      - at: (a)(9)
+        terms: hold short readback
+        questions: Which taxi instructions must I read back?
+      - at: (b)(3)
+        terms: progressive taxi
+        questions: What is a progressive taxi?
   - id: AIM 4-3-21
     title: Leaving the runway
     summary: Exit at the first available taxiway or as told, taxi wholly past the hold line, and wait for instructions. Do not turn onto another runway or reverse course without approval.
@@ -182,13 +320,27 @@ notes:
   - id: AIM 4-4-3
     title: Parts of a clearance
     summary: An IFR clearance gives the limit, departure procedure, route, altitude and any holding, in that order.
-    terms: CRAFT, cruise clearance, clearance limit
-    questions: What is in an IFR clearance? What is a cruise clearance? What is a clearance limit?
+    terms: CRAFT
+    questions: What is in an IFR clearance?
+    paragraphs:
+      - at: (a)
+        terms: clearance limit
+        questions: What is a clearance limit?
+      - at: (d)(3)
+        terms: cruise clearance
+        questions: What is a cruise clearance?
   - id: AIM 4-4-6
     title: Special VFR clearances
     summary: You must ask for special VFR, then stay clear of clouds with at least 1 statute mile of visibility. Between sunset and sunrise the pilot must be instrument rated and the airplane equipped for IFR.
-    terms: SVFR, NO SVFR
-    questions: How do I ask for special VFR? Where is special VFR not allowed? Can I get special VFR after sunset?
+    terms: SVFR
+    paragraphs:
+      - at: (b)
+        questions: How do I ask for special VFR?
+      - at: (e)
+        terms: NO SVFR
+        questions: Where is special VFR not allowed?
+      - at: (g)
+        questions: Can I get special VFR after sunset?
   - id: AIM 4-4-7
     title: Readbacks
     summary: Write down your clearance, and read back altitudes, restrictions, vectors and runway assignments with your call sign. Accepting or refusing it is up to you.
@@ -202,28 +354,64 @@ notes:
   - id: AIM 4-4-10
     title: Following a clearance
     summary: Comply promptly. Climb or descend at the best rate until 1,000 feet from the assigned altitude, then at 500 to 1,500 fpm; "pilot's discretion" lets you choose when and how fast, but not return to an altitude you have left.
-    terms: pilot's discretion, expedite, immediately, crossing restriction
-    questions: What does at pilot's discretion mean? What climb rate does ATC expect? What if I cannot keep the climb rate?
+    terms: immediately
+    paragraphs:
+      - at: (c)
+        terms: pilot's discretion
+        questions: What does at pilot's discretion mean?
+      - at: (d)
+        questions: What climb rate does ATC expect? What if I cannot keep the climb rate?
+      - at: (e)
+        terms: crossing restriction
+      - at: (i)
+        terms: expedite
   - id: AIM 4-4-12
     title: Speed adjustments
     summary: Hold an assigned speed within 10 knots, and refuse one that is unsafe.
-    terms: assigned speed, resume normal speed
-    questions: How closely must I hold an assigned speed? Can I refuse a speed? What does resume normal speed mean?
+    terms: assigned speed
+    paragraphs:
+      - at: (c)
+        questions: How closely must I hold an assigned speed?
+      - at: (f)(1)
+        terms: resume normal speed
+        questions: What does resume normal speed mean?
+      - at: (h)
+        questions: Can I refuse a speed?
   - id: AIM 4-4-14
     title: Visual separation
     summary: Accepting an instruction to follow or keep visual separation from an aircraft makes you responsible for avoiding it and its wake. Tell ATC if you lose sight of it.
-    terms: traffic in sight, maintain visual separation
-    questions: What does maintain visual separation mean? What if I lose sight of the traffic? Who avoids the wake when I follow traffic?
+    terms: traffic in sight
+    questions: What if I lose sight of the traffic?
+    paragraphs:
+      - at: (b)
+        terms: maintain visual separation
+        questions: What does maintain visual separation mean? Who avoids the wake when I follow traffic?
   - id: AIM 4-4-15
     title: Clearing and scanning
     summary: Look for traffic before taking the runway, in climbs and descents, and with clearing turns before maneuvers.
-    terms: clearing turns, traffic scan, blind spots
-    questions: When should I make clearing turns? How do I clear the area in a climb? How do I look for traffic before takeoff?
+    terms: traffic scan, blind spots
+    paragraphs:
+      - at: (a)
+        questions: How do I look for traffic before takeoff?
+      - at: (b)
+        questions: How do I clear the area in a climb?
+      - at: (f)(4)
+        terms: clearing turns
+        questions: When should I make clearing turns?
   - id: AIM 4-5-7
     title: How ADS-B works
     summary: ADS-B Out broadcasts your satellite-derived position on 1090 ES or 978 UAT, and ADS-B In receives traffic and other services.
-    terms: ADSB, UAT, extended squitter, flight ID
-    questions: How does ADS-B work? How do ADS-B In and Out differ? Do I need 1090 or 978?
+    terms: ADSB
+    questions: How does ADS-B work?
+    paragraphs:
+      - at: (a)(2)
+        terms: UAT, extended squitter
+      - at: (a)(3)
+        questions: How do ADS-B In and Out differ?
+      - at: (a)(4)
+        questions: Do I need 1090 or 978?
+      - at: (c)(2)
+        terms: flight ID
   - id: AIM 4-5-9
     title: Datalink weather
     summary: FIS-B broadcasts weather and aeronautical information over the 978 MHz link. It is advisory and does not replace a preflight briefing.
