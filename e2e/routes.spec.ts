@@ -67,3 +67,10 @@ test("Check a route gives verdicts, names an unknown code and approves nothing",
 	await expect(shown(page, /cannot fly this with its reserve/)).toHaveCount(0);
 	await expectAccessible(page);
 });
+
+test("the airplane's own base starts in sight, though it is the last @phone", async ({ page }) => {
+	await openApp(page, "/tool/routes", { tail: "N051PR" });
+	await expect(page.getByRole("radio", { name: "Winchester", checked: true })).toBeInViewport({
+		ratio: 1,
+	});
+});

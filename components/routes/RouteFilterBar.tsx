@@ -45,7 +45,10 @@ export default function RouteFilterBar({ bases, base, onBase, filters, onChange 
 				value={filters.query ?? ""}
 				onChangeText={(query) => onChange((current) => ({ ...current, query }))}
 			/>
-			<ChipStrip label={routeText.groups.base}>
+			<ChipStrip
+				label={routeText.groups.base}
+				chosen={bases.findIndex(({ code }) => code === base)}
+			>
 				{bases.map(({ code, name }) => (
 					<Chip
 						key={code}

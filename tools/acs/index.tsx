@@ -47,7 +47,7 @@ export default function AcsTool() {
 				<>
 					<ListHead>
 						<SearchBox label={text.search} value={query} onChangeText={setQuery} />
-						<ChipStrip label={text.standard}>
+						<ChipStrip label={text.standard} chosen={book && acsBooks.indexOf(book) + 1}>
 							{[undefined, ...acsBooks].map((option) => (
 								<Chip
 									key={option ?? ""}

@@ -37,7 +37,7 @@ export default function SafetyReports() {
 	return (
 		<>
 			<ListHead>
-				<ChipStrip label={text.place}>
+				<ChipStrip label={text.place} chosen={places.findIndex(({ label }) => label === shown)}>
 					{places.map(({ label }) => (
 						<Chip
 							key={label}
