@@ -3,7 +3,7 @@ import { PDFDocument, PDFName, PDFString } from "pdf-lib";
 import { numberedChapter, stockDocuments } from "../testing/documents";
 import { makeAccount } from "./accounts";
 import { startDocumentServer } from "./documentServer";
-import { agreeTo, inSettings, signIn } from "./signIn";
+import { agreeTo, inSettings, openToolSignedIn } from "./signIn";
 import {
 	test as base,
 	button,
@@ -221,21 +221,20 @@ test("the school's own documents need sign-in, outlast a reload, and leave with 
 	await link(welcome, /Welcome to new students/).click();
 	await expect(sheet(page)).toContainText("Before your first lesson");
 
-	await button(page, "Back").click();
-	await inSettings(page, () => signIn(page, { email, password }));
+	await openToolSignedIn(page, /^Documents$/, { email, password });
 	await expect(welcome).toContainText("Downloaded");
 	await download(page);
 	await expect(row(page)).toContainText("Downloaded");
 
-	const another = await makeAccount("student");
-	await page.reload();
-	await inSettings(page, () => signIn(page, another));
+	await openToolSignedIn(page, /^Documents$/, await makeAccount("student"));
 	await button(welcome, /^Download /).click();
 	await expect(welcome).toContainText("Downloaded");
+	await button(page, "Back").click();
 	await inSettings(page, async () => {
 		await agreeTo(page, "Sign out");
 		await expect(shown(page, /^1 document/)).toBeVisible();
 	});
+	await shown(page, /^Documents$/).click();
 	await expect(welcome).toHaveCount(0);
 	await expect(row(page)).toContainText("Downloaded");
 });

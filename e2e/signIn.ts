@@ -55,3 +55,9 @@ export async function study(page, count) {
 	}
 	await button(page, "Back").click();
 }
+
+/** Signs in on a fresh page, and then opens a tool from the Tools tab. */
+export async function openToolSignedIn(page, title, account) {
+	await openSignedIn(page, "/tools", account);
+	await shown(page, title).first().click();
+}

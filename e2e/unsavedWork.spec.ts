@@ -1,7 +1,7 @@
 import { makeAccount } from "./accounts";
 import { fillIn } from "./forms";
 import { startSheet } from "./instructorSupport";
-import { field, inSettings, openSignedIn, signIn, test } from "./signIn";
+import { field, openSignedIn, openToolSignedIn, test } from "./signIn";
 import { button, expect, openApp, shown } from "./support";
 
 test("unsaved risk answers outlast a restart, but not the day or another's sign-in", async ({
@@ -9,16 +9,15 @@ test("unsaved risk answers outlast a restart, but not the day or another's sign-
 }) => {
 	const [first, second] = await Promise.all(["student", "student"].map(makeAccount));
 	const toAnswer = (count) => expect(shown(page, `${count} items to answer`)).toBeVisible();
-	await openSignedIn(page, "/tool/frat", first);
+	await openToolSignedIn(page, /^Flight risk/i, first);
 	await page.getByRole("radio", { name: "IFR", exact: true }).click();
 	await page.getByRole("radio", { name: "Yes", exact: true }).first().click();
 	await page.reload();
 	await toAnswer(18);
 
-	await inSettings(page, () => signIn(page, second));
+	await openToolSignedIn(page, /^Flight risk/i, second);
 	await toAnswer(20);
-	await page.reload();
-	await inSettings(page, () => signIn(page, first));
+	await openToolSignedIn(page, /^Flight risk/i, first);
 	await toAnswer(18);
 
 	await page.clock.setFixedTime(Date.now() + 24 * 3_600_000);
@@ -54,11 +53,12 @@ test("an open sheet takes in what a sync brings, and the next edit keeps it", as
 				await one.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 			await expect(field(device, name)).toHaveValue(value, { timeout: 1000 });
 		}).toPass();
-	for (const device of [page, other]) {
-		await openApp(device, "/tool/flight-review", { role: "instructor" });
-		await inSettings(device, () => signIn(device, instructor));
-		if (device === page) await startSheet(page, "Student One");
-	}
+	await openToolSignedIn(page, "Flight review", instructor);
+	await Promise.all([
+		page.waitForResponse((reply) => Boolean(reply.request().postData()?.includes("2027-08-31"))),
+		startSheet(page, "Student One"),
+	]);
+	await openToolSignedIn(other, "Flight review", instructor);
 	await button(other, /^Student One/).click();
 	await field(other, "Remarks").pressSequentially("Crosswinds next.");
 	await syncUntil(page, "Remarks", "Crosswinds next.");

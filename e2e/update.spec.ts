@@ -119,9 +119,9 @@ test("without an offline copy, a tab whose build has gone offers a restart", asy
 }) => {
 	await openApp(page);
 	await publishNextEdition(site.root, wording);
-	await page.route("**/tool/*", (route) => route.fulfill({ path: join(site.root, "index.html") }));
 	await openSignals(page);
-	await button(page, "Restart the app").click();
+	await Promise.all([page.waitForEvent("load"), button(page, "Restart the app").click()]);
+	await openSignals(page);
 	await expect(shown(page, "Steady green").first()).toBeVisible();
 });
 

@@ -1,15 +1,16 @@
 import { useEffect, useState } from "react";
-import { awaitSoleAccess } from "@/db/soleAccess";
+import { schoolDatabase } from "@/db/schoolDatabase";
+import { userDatabase } from "@/db/userDatabase";
 import { watchForUpdate } from "@/device/offlineCopy";
 
 /** Gives the way to install a newer build, once there is one. */
 export function useUpdate(): (() => void) | undefined {
 	const [update, setUpdate] = useState<{ install: () => void }>();
 	useEffect(() => {
-		// A second tab must not reload the one in which someone is working.
-		awaitSoleAccess()
-			.then(() => watchForUpdate((install) => setUpdate({ install })))
-			.catch(console.warn);
+		// A second tab waits here, and so does not reload the one in which someone is working.
+		Promise.allSettled([userDatabase(), schoolDatabase()]).then(() =>
+			watchForUpdate((install) => setUpdate({ install })),
+		);
 	}, []);
 	return update?.install;
 }
