@@ -117,7 +117,9 @@ test("without an offline copy, a tab whose build has gone offers a restart", asy
 	page,
 	site,
 }) => {
-	await openApp(page);
+	await Promise.all([page.waitForResponse(/\/animated-\w+\.js$/), openApp(page)]);
+	await tab(page, "Study");
+	await expect(shown(page, "0 due, 20 new")).toBeVisible();
 	await publishNextEdition(site.root, wording);
 	await openSignals(page);
 	await Promise.all([page.waitForEvent("load"), button(page, "Restart the app").click()]);
