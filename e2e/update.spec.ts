@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { cpSync, rmSync } from "node:fs";
-import { join } from "node:path";
 import { serve } from "@hono/node-server";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
