@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Asset } from "expo-asset";
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from "expo-sqlite";
-import type { SqlReader } from "./connection";
+import { BUNDLED_SETTINGS, type SqlReader } from "./connection";
+import { reuseStatements } from "./reuseStatements";
 
 /** Opens a read-only database that ships with the app, replacing the copy of an earlier edition. */
 export async function openBundled(name: string, assetId: number): Promise<SqlReader> {
@@ -16,5 +17,7 @@ export async function openBundled(name: string, assetId: number): Promise<SqlRea
 		if (installed) await deleteDatabaseAsync(installed).catch(console.warn);
 	}
 	// Finalizing the statements of an FTS table on close crashes expo-sqlite.
-	return openDatabaseAsync(file, { finalizeUnusedStatementsBeforeClosing: false });
+	const database = await openDatabaseAsync(file, { finalizeUnusedStatementsBeforeClosing: false });
+	await database.execAsync(BUNDLED_SETTINGS);
+	return reuseStatements(database);
 }

@@ -1,9 +1,10 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { once } from "./once";
 import { prepareUserDatabase } from "./queuedDatabase";
+import { reuseStatements } from "./reuseStatements";
 import { awaitSoleAccess } from "./soleAccess";
 
 export const userDatabase = once(async () => {
 	await awaitSoleAccess();
-	return prepareUserDatabase(await openDatabaseAsync("user.db"));
+	return prepareUserDatabase(reuseStatements(await openDatabaseAsync("user.db")));
 });

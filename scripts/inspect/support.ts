@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { program } from "commander";
-import type { SqlReader } from "@/db/connection";
+import { BUNDLED_SETTINGS, type SqlReader } from "@/db/connection";
 import { readSchoolDocument, type SchoolDocuments } from "@/db/schoolDocuments";
 import { findAirplane, listAirplanes } from "@/domain/fleet/airplanes";
 import type { Airplane } from "@/domain/fleet/types";
@@ -16,7 +16,9 @@ let built: Promise<void> | undefined;
 export async function openBuilt(name: string): Promise<SqlReader> {
 	built ??= buildContent();
 	await built;
-	return openNodeDatabase(join(generatedDir(), name), { readonly: true });
+	const database = openNodeDatabase(join(generatedDir(), name), { readonly: true });
+	await database.execAsync(BUNDLED_SETTINGS);
+	return database;
 }
 
 export async function builtDocument<Name extends keyof SchoolDocuments>(
