@@ -1,10 +1,11 @@
+/** Each family has the name of its file, under which the web build declares it. */
 export const fonts = {
-	regular: "Inter-Regular",
-	semibold: "Inter-SemiBold",
-	bold: "Inter-Bold",
+	regular: "Inter_400Regular",
+	semibold: "Inter_600SemiBold",
+	bold: "Inter_700Bold",
 } as const;
 
-export const ICON_FONT = "ionicons";
+export const ICON_FONT = "Ionicons";
 
 export const textStyles = {
 	display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 48 },

@@ -1,9 +1,9 @@
 import { join } from "node:path";
 import { buildContent } from "./buildContent";
+import { declareFonts } from "./shared/declareFonts";
 import { copyVendorFiles, runExpo } from "./shared/expo";
 import { makeOffline } from "./shared/makeOffline";
 import { ROOT } from "./shared/paths";
-import { preloadFonts } from "./shared/preloadFonts";
 import { runCommand } from "./shared/runCommand";
 
 const DIST = process.env.WEB_DIR ?? join(ROOT, "dist");
@@ -12,7 +12,7 @@ runCommand(async () => {
 	await buildContent({ release: process.argv.includes("--release") });
 	copyVendorFiles();
 	runExpo(["export", "--platform", "web", "--output-dir", DIST]);
-	preloadFonts(DIST);
+	declareFonts(DIST);
 	const { count, size } = await makeOffline(DIST);
 	console.log(`dist/ works offline: ${count} files, ${(size / 1e6).toFixed(1)} MB.`);
 });

@@ -1,8 +1,7 @@
-import type { FlashListRef } from "@shopify/flash-list";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/ui/Button";
-import CardList from "@/components/ui/CardList";
+import GrowingList from "@/components/ui/GrowingList";
 import ListHead from "@/components/ui/ListHead";
 import Loading from "@/components/ui/Loading";
 import SearchBox from "@/components/ui/SearchBox";
@@ -12,7 +11,6 @@ import {
 	applyFilters,
 	emergencies,
 	type Filters,
-	type Listing,
 	noFilters,
 } from "@/domain/procedures/filters";
 import { useListings } from "@/hooks/useListings";
@@ -33,18 +31,12 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 	const [urgent, setUrgent] = useState(false);
 	const [speedsId, setSpeedsId] = useState<string>();
 	const [picked, setPicked] = useState<string[]>();
-	const list = useRef<FlashListRef<Listing>>(null);
 	const { Swipe, watchTouches } = useLateSwipe();
 	const shown = urgent ? emergencies(listings) : applyFilters(listings, filters);
 
-	const showList = (asEmergencies: boolean) => {
-		setUrgent(asEmergencies);
-		if (list.current?.getAbsoluteLastScrollOffset())
-			list.current.scrollToOffset({ offset: 0, animated: false });
-	};
 	const change = (next: Filters) => {
 		setFilters(next);
-		showList(false);
+		setUrgent(false);
 	};
 	const press = (id: string) => {
 		if (!picked) onOpen(id);
@@ -66,7 +58,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 					<Button
 						look={urgent ? "secondary" : "danger"}
 						label={urgent ? text.backToFilters : text.emergencies}
-						onPress={() => showList(!urgent)}
+						onPress={() => setUrgent(!urgent)}
 					/>
 				</View>
 				{!urgent && <FilterChips listings={listings} filters={filters} onChange={change} />}
@@ -82,21 +74,11 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 					}
 				/>
 			</ListHead>
-			<CardList
-				ref={list}
+			<GrowingList
+				items={shown}
+				listKey={JSON.stringify(urgent || filters)}
 				onStartShouldSetResponderCapture={watchTouches}
-				data={shown}
-				// Keyed by position, a row is refilled when the filters change, where a new key would build it again.
-				keyExtractor={(_, index) => String(index)}
-				drawDistance={0}
-				ListEmptyComponent={
-					waiting && !urgent ? (
-						<Loading />
-					) : (
-						<NoMatch listings={listings} filters={filters} onChange={change} />
-					)
-				}
-				renderItem={({ item: { procedure, placements, highlighted, state } }) => (
+				drawItem={({ procedure, placements, highlighted, state }) => (
 					<ProcedureRow
 						procedure={procedure}
 						courses={placements.map(text.placement).join(" · ")}
@@ -110,7 +92,14 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 						onToggleSpeeds={toggleSpeeds}
 					/>
 				)}
-			/>
+			>
+				{shown.length === 0 &&
+					(waiting && !urgent ? (
+						<Loading />
+					) : (
+						<NoMatch listings={listings} filters={filters} onChange={change} />
+					))}
+			</GrowingList>
 		</>
 	);
 }

@@ -1,6 +1,8 @@
 import { usePrefetchQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import SyncWatch from "@/components/account/SyncWatch";
 import { useAnimatedParts } from "@/components/ui/useAnimatedParts";
+import { keepOfflineCopy } from "@/device/offlineCopy";
 import { schoolDocumentQuery } from "@/hooks/useSchool";
 import StorageWatch from "./StorageWatch";
 import TimerAlerts from "./TimerAlerts";
@@ -10,6 +12,7 @@ import UpdateWatch from "./UpdateWatch";
 export default function Background() {
 	usePrefetchQuery(schoolDocumentQuery("questions"));
 	useAnimatedParts();
+	useEffect(keepOfflineCopy, []);
 	return (
 		<>
 			<StorageWatch />
