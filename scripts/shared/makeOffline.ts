@@ -13,6 +13,8 @@ export function makeOffline(site: string): Promise<{ count: number; size: number
 		maximumFileSizeToCacheInBytes: 100e6,
 		navigateFallback: "/index.html",
 		navigateFallbackDenylist: [/\.json$/, API_PATH],
+		// Stored under its own address, a script keeps its compiled code beside it.
+		dontCacheBustURLsMatching: /[0-9a-f]{32}/,
 		clientsClaim: true,
 		// Taking over drops the last build's files, which an open tab still needs: see `watchForUpdate`.
 		skipWaiting: false,
