@@ -1,10 +1,9 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { Suspense } from "react";
+import { lazy, Suspense } from "react";
 import Appearance from "@/components/shell/Appearance";
 import AppHeader from "@/components/shell/AppHeader";
-import Background from "@/components/shell/Background";
 import FleetGate from "@/components/shell/FleetGate";
 import Notices from "@/components/shell/Notices";
 import Startup from "@/components/shell/Startup";
@@ -18,6 +17,8 @@ import { queryClient } from "@/store/queryClient";
 
 export { default as ErrorBoundary } from "@/components/shell/Failure";
 export { default as SuspenseFallback } from "@/components/ui/Loading";
+
+const Background = lazy(() => import("@/components/shell/Background"));
 
 preventAutoHideAsync();
 
@@ -49,7 +50,7 @@ export default function RootLayout() {
 							{showInWidget && <WidgetFeed />}
 						</FleetGate>
 					</Suspense>
-					{started && <Background />}
+					<Suspense>{started && <Background />}</Suspense>
 					<Notices />
 					<ConfirmDialog />
 				</Startup>
