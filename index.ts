@@ -1,8 +1,11 @@
 import "expo-router/entry";
-import "./store/startingSettings";
 // Android wakes the widget's handler without loading any route, so it must be registered here.
 import "./device/homeWidget";
+import "./store/startingSettings";
+
 // The web build loads routes on demand. These make the first screen, so they go in its first script.
-import "./app/_layout";
-import "./app/(tabs)/_layout";
-import "./app/(tabs)/index";
+if (process.env.EXPO_OS === "web") {
+	require("./app/_layout");
+	require("./app/(tabs)/_layout");
+	require("./app/(tabs)/index");
+}

@@ -7,7 +7,6 @@ import AppHeader from "@/components/shell/AppHeader";
 import FleetGate from "@/components/shell/FleetGate";
 import Notices from "@/components/shell/Notices";
 import Startup from "@/components/shell/Startup";
-import WidgetFeed from "@/components/shell/WidgetFeed";
 import ConfirmDialog from "@/components/ui/ConfirmDialog";
 import Loading from "@/components/ui/Loading";
 import { showInWidget } from "@/device/homeWidget";
@@ -18,6 +17,7 @@ import { queryClient } from "@/store/queryClient";
 export { default as ErrorBoundary } from "@/components/shell/Failure";
 export { default as SuspenseFallback } from "@/components/ui/Loading";
 
+const WidgetFeed = lazy(() => import("@/components/shell/WidgetFeed"));
 const Background = lazy(() => import("@/components/shell/Background"));
 
 preventAutoHideAsync();
@@ -47,7 +47,7 @@ export default function RootLayout() {
 									options={{ title: commonText.settings, animation: "slide_from_bottom" }}
 								/>
 							</Stack>
-							{showInWidget && <WidgetFeed />}
+							<Suspense>{started && showInWidget && <WidgetFeed />}</Suspense>
 						</FleetGate>
 					</Suspense>
 					<Suspense>{started && <Background />}</Suspense>

@@ -25,6 +25,14 @@ export async function listRecords<Data>(
 	return rows.flatMap((row) => toRecord(kind, row) ?? []);
 }
 
+export async function listRecordIds(sql: SqlReader, kind: { name: string }): Promise<string[]> {
+	const rows = await sql.getAllAsync<{ id: string }>(
+		"SELECT id FROM records WHERE kind = ? AND NOT deleted",
+		[kind.name],
+	);
+	return rows.map(({ id }) => id);
+}
+
 export async function readRecord<Data>(
 	sql: SqlReader,
 	kind: RecordKind<Data>,

@@ -86,6 +86,22 @@ test("acceptance 4: three selected procedures make a PDF with the airplane on ev
 	expect(pages[0]).toContain("At 55 KIAS");
 });
 
+test("the list can be scrolled to its last procedure, and a filter returns it to the top @phone", async ({
+	page,
+}) => {
+	await openApp(page, "/");
+	const count = Number.parseInt(await shown(page, /^\d+ procedures$/).textContent(), 10);
+	const rows = page.getByRole("button", { name: /^Quick speeds/ });
+	await expect(async () => {
+		await rows.last().scrollIntoViewIfNeeded();
+		await page.mouse.move(200, 600);
+		await page.mouse.wheel(0, 500);
+		expect(await rows.count()).toBe(count);
+	}).toPass({ intervals: [50] });
+	await chip(page, /^Commercial/).click();
+	await expect(rows.first()).toBeInViewport();
+});
+
 test("filters outlast a restart and a change of airplane, and emergencies ignore them", async ({
 	page,
 }) => {

@@ -40,6 +40,15 @@ test("Vy is 74 in the C172S and 79 in the C172R, and a tap says where it comes f
 	await expectAccessible(page);
 });
 
+test("the build's own fonts are used", async ({ page }) => {
+	await openApp(page, "/");
+	const loaded = () =>
+		page.evaluate(() =>
+			[...document.fonts].filter(({ status }) => status === "loaded").map(({ family }) => family),
+		);
+	await expect.poll(loaded).toEqual(expect.arrayContaining(["Inter_400Regular", "Ionicons"]));
+});
+
 test("settings survive a restart, and show the editions and the disclaimer", async ({ page }) => {
 	await openApp(page);
 	await button(page, "Settings").click();

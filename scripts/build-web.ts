@@ -2,6 +2,7 @@ import { join } from "node:path";
 import { buildContent } from "./buildContent";
 import { declareFonts } from "./shared/declareFonts";
 import { copyVendorFiles, runExpo } from "./shared/expo";
+import { joinChunks } from "./shared/joinChunks";
 import { makeOffline } from "./shared/makeOffline";
 import { ROOT } from "./shared/paths";
 import { runCommand } from "./shared/runCommand";
@@ -12,6 +13,7 @@ runCommand(async () => {
 	await buildContent({ release: process.argv.includes("--release") });
 	copyVendorFiles();
 	runExpo(["export", "--platform", "web", "--output-dir", DIST]);
+	joinChunks(DIST);
 	declareFonts(DIST);
 	const { count, size } = await makeOffline(DIST);
 	console.log(`dist/ works offline: ${count} files, ${(size / 1e6).toFixed(1)} MB.`);

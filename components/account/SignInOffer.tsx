@@ -1,16 +1,19 @@
 import { useState } from "react";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
+import { useOnDemand } from "@/hooks/useOnDemand";
 import { accountText as text } from "@/i18n/account";
 import { useSessionStore } from "@/store/useSessionStore";
-import SignInForm from "./SignInForm";
+
+const loadForm = () => import("./SignInForm");
 
 /** A row that opens into the sign-in form, and that afterwards says who is signed in. */
 export default function SignInOffer() {
 	const email = useSessionStore((state) => state.session?.user.email);
 	const lapsed = useSessionStore((state) => state.lapsed);
 	const [open, setOpen] = useState(false);
-	if (open && !email) return <SignInForm onCancel={() => setOpen(false)} />;
+	const form = useOnDemand("sign-in form", loadForm, open);
+	if (form && open && !email) return <form.default onCancel={() => setOpen(false)} />;
 	return (
 		<RowGroup>
 			{email ? (

@@ -3,21 +3,12 @@ import { unlockAsync } from "expo-screen-orientation";
 import { hide } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform } from "react-native";
-import { fonts, ICON_FONT } from "@/constants/type";
+import { fontFiles } from "@/constants/fontFiles";
 import { finishStartup } from "@/hooks/useAfterStartup";
 import { useSettingsRead } from "@/store/startingSettings";
 
 /** The web build's page already declares the fonts. */
 const FONTS_DECLARED = Platform.OS === "web" && !__DEV__;
-
-function loadFonts(): Promise<void> {
-	return loadAsync({
-		[fonts.regular]: require("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
-		[fonts.semibold]: require("@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf"),
-		[fonts.bold]: require("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf"),
-		[ICON_FONT]: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf"),
-	}).catch(console.warn);
-}
 
 /** Holds the splash screen until the fonts, the settings and the filters have been read. */
 export default function Startup({ children }: { children: ReactNode }) {
@@ -25,8 +16,11 @@ export default function Startup({ children }: { children: ReactNode }) {
 	const ready = useSettingsRead() && fontsLoaded;
 
 	useEffect(() => {
-		if (!FONTS_DECLARED) loadFonts().then(() => setFontsLoaded(true));
-	}, []);
+		if (fontsLoaded) return;
+		loadAsync(fontFiles)
+			.catch(console.warn)
+			.then(() => setFontsLoaded(true));
+	}, [fontsLoaded]);
 
 	useEffect(() => {
 		if (!ready) return;

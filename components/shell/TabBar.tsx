@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Icon, { type IconName } from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
@@ -13,6 +14,21 @@ type Props = Pick<BottomTabBarProps, "state" | "navigation" | "insets"> & { tabs
 export default function TabBar({ tabs, state, navigation, insets }: Props) {
 	const { border, page } = usePalette();
 	const open = state.routes[state.index]?.name;
+	const [typing, setTyping] = useState(false);
+
+	// On Android the app shrinks above the keyboard, where the bar would take what room is left.
+	useEffect(() => {
+		if (Platform.OS !== "android") return;
+		const listeners = [
+			Keyboard.addListener("keyboardDidShow", () => setTyping(true)),
+			Keyboard.addListener("keyboardDidHide", () => setTyping(false)),
+		];
+		return () => {
+			for (const listener of listeners) listener.remove();
+		};
+	}, []);
+
+	if (typing) return null;
 	return (
 		<View
 			style={[

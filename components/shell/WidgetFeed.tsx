@@ -4,7 +4,6 @@ import { AppState } from "react-native";
 import { showInWidget } from "@/device/homeWidget";
 import { readDueForecast } from "@/hooks/readDueForecast";
 import { progressQuery } from "@/hooks/studyQueries";
-import { useAfterStartup } from "@/hooks/useAfterStartup";
 import { useAirplane } from "@/hooks/useAirplane";
 import { useStudyStore } from "@/store/useStudyStore";
 
@@ -12,14 +11,13 @@ const QUIET_MS = 3000;
 
 /** Hands the widget a new forecast after a change has settled, and when the app is left or resumed. */
 export default function WidgetFeed() {
-	const started = useAfterStartup();
 	const airplane = useAirplane();
 	const newPerDay = useStudyStore((state) => state.newPerDay);
-	const progress = useQuery({ ...progressQuery, enabled: started }).data;
+	const progress = useQuery(progressQuery).data;
 
 	// biome-ignore lint/correctness/useExhaustiveDependencies: the forecast reads the limit itself, and must follow it
 	useEffect(() => {
-		if (!started || !progress) return;
+		if (!progress) return;
 		const publish = () => readDueForecast(airplane).then(showInWidget).catch(console.warn);
 		const timer = setTimeout(publish, QUIET_MS);
 		const leaving = AppState.addEventListener("change", publish);
@@ -27,7 +25,7 @@ export default function WidgetFeed() {
 			clearTimeout(timer);
 			leaving.remove();
 		};
-	}, [started, airplane, progress, newPerDay]);
+	}, [airplane, progress, newPerDay]);
 
 	return null;
 }

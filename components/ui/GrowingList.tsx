@@ -51,6 +51,7 @@ export default function GrowingList<Item>({
 			{...rest}
 			ref={scroller}
 			keyboardShouldPersistTaps="handled"
+			automaticallyAdjustKeyboardInsets
 			scrollEventThrottle={50}
 			onLayout={({ nativeEvent }) => note({ view: nativeEvent.layout.height })}
 			onContentSizeChange={(_, content) => note({ content })}

@@ -1,14 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import { useAfterStartup } from "@/hooks/useAfterStartup";
+import { useOnDemand } from "@/hooks/useOnDemand";
 
-/** The parts that rest on Reanimated, which load after start-up. Suspense would hold them back 300 ms. */
-export function useAnimatedParts(): typeof import("./animated") | undefined {
-	return useQuery({
-		queryKey: ["animated parts"],
-		queryFn: () => import("./animated"),
-		enabled: useAfterStartup(),
-		structuralSharing: false,
-		throwOnError: true,
-		gcTime: Number.POSITIVE_INFINITY,
-	}).data;
+const load = () => import("./animated");
+
+/** The parts that rest on Reanimated, which load after start-up. */
+export function useAnimatedParts() {
+	return useOnDemand("animated", load, useAfterStartup());
 }

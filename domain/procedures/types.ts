@@ -68,3 +68,5 @@ export type Procedure = {
 	pictures: string[];
 	diagram?: Diagram;
 };
+
+export const HIGHLIGHT_KIND = { name: "highlight" };
