@@ -1,7 +1,7 @@
-import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
+import CardList from "@/components/ui/CardList";
 import Icon from "@/components/ui/Icon";
 import ListCard from "@/components/ui/ListCard";
 import Touchable from "@/components/ui/Touchable";
@@ -9,7 +9,6 @@ import { space } from "@/constants/layout";
 import { type TreeRow, treeRows } from "@/domain/library/tree";
 import type { SectionEntry } from "@/domain/library/types";
 import { readerText } from "@/i18n/reader";
-import ReturningList from "./ReturningList";
 
 type Props = {
 	entries: SectionEntry[];
@@ -21,7 +20,6 @@ type Props = {
 
 /** Parts, chapters or sections, under their subpart and subject headings. */
 export default function EntryList({ entries, head, foot, selectedId, onOpen }: Props) {
-	const list = useRef<FlashListRef<TreeRow>>(null);
 	const [opened, setOpened] = useState<string[]>([]);
 
 	const drawRow = ({ item }: { item: TreeRow }) => {
@@ -69,8 +67,7 @@ export default function EntryList({ entries, head, foot, selectedId, onOpen }: P
 	};
 
 	return (
-		<ReturningList
-			list={list}
+		<CardList
 			data={treeRows(entries, opened)}
 			keyExtractor={(row) => (row.kind === "group" ? `group ${row.name}` : row.entry.id)}
 			getItemType={({ kind }) => kind}

@@ -7,8 +7,8 @@ import { useAfterPaint } from "@/hooks/useAfterPaint";
 import BlockView from "./BlockView";
 import CitingProcedures from "./CitingProcedures";
 import DefinitionSheet from "./DefinitionSheet";
+import PlacedList from "./PlacedList";
 import ReaderBar from "./ReaderBar";
-import ReturningList from "./ReturningList";
 import { ReadingContext } from "./readingContext";
 import SectionHead from "./SectionHead";
 
@@ -53,7 +53,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 				onQuery={setQuery}
 				onShow={show}
 			/>
-			<ReturningList
+			<PlacedList
 				list={list}
 				tabIndex={0}
 				drawDistance={painted ? undefined : 0}
@@ -62,7 +62,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 				renderItem={drawItem}
 				getItemType={({ kind }) => kind}
 				ItemSeparatorComponent={undefined}
-				initialScrollIndex={asked === undefined || asked === 0 ? undefined : asked + 1}
+				start={asked === undefined || asked === 0 ? undefined : asked + 1}
 				viewabilityConfig={IN_VIEW}
 				onViewableItemsChanged={noteView}
 			/>
