@@ -2,7 +2,7 @@
 import { copyFileSync, existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { openNodeDatabase } from "@/scripts/shared/nodeDatabase";
+import Sqlite from "better-sqlite3";
 
 export const databaseFolder = mkdtempSync(join(tmpdir(), "flight-training-"));
 
@@ -11,8 +11,24 @@ export async function importDatabaseFromAssetAsync(name, { assetId, forceOverwri
 	if (forceOverwrite || !existsSync(file)) copyFileSync(assetId, file);
 }
 
+/** As in expo-sqlite, a statement has one cursor, which its next run takes over. */
+function statementOf(statement) {
+	let rows = [];
+	return {
+		executeAsync: async (params) => {
+			rows = statement.reader ? statement.all(params) : statement.run(params) && [];
+			return { getAllAsync: async () => rows };
+		},
+		finalizeAsync: async () => undefined,
+	};
+}
+
 export async function openDatabaseAsync(name) {
-	return openNodeDatabase(join(databaseFolder, name));
+	const database = new Sqlite(join(databaseFolder, name));
+	return {
+		execAsync: async (sql) => void database.exec(sql),
+		prepareAsync: async (sql) => statementOf(database.prepare(sql)),
+	};
 }
 
 export async function deleteDatabaseAsync(name) {
