@@ -3,7 +3,7 @@ import { listRecords } from "@/db/records";
 import { userDatabase } from "@/db/userDatabase";
 import { listRecordings, removeRecording } from "@/device/recordings";
 import { recitationKind } from "@/domain/stanEval/recitationRecord";
-import { draftRecordingIds } from "@/store/useRecitationDrafts";
+import { ownDraftRecordings } from "@/store/useRecitationDrafts";
 
 /** Erases the recordings of the person whose records are in use, and leaves other accounts'. */
 export async function eraseRecordings(): Promise<void> {
@@ -11,6 +11,6 @@ export async function eraseRecordings(): Promise<void> {
 		...(await listRecords(sql, recitationKind)).map(({ id }) => id),
 		...(await listDeletedIds(sql, recitationKind)),
 	]);
-	const own = new Set([...marked, ...(await draftRecordingIds())]);
+	const own = new Set([...marked, ...(await ownDraftRecordings())]);
 	for (const id of await listRecordings()) if (own.has(id)) await removeRecording(id);
 }

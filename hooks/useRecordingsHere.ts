@@ -4,7 +4,7 @@ import { userDatabase } from "@/db/userDatabase";
 import { listRecordings, removeRecording } from "@/device/recordings";
 import { recitationKind } from "@/domain/stanEval/recitationRecord";
 import { queryClient } from "@/store/queryClient";
-import { listDraftRecordings } from "@/store/useRecitationDrafts";
+import { allDraftRecordings } from "@/store/useRecitationDrafts";
 import { recordsKey } from "./useRecords";
 
 const recordingsKey = [...recordsKey(recitationKind), "files"];
@@ -14,9 +14,9 @@ async function sweepRecordings(): Promise<string[]> {
 	const files = await listRecordings();
 	// A recording becomes a draft and then a record, and may take either step while this reads.
 	const wanted = new Set([
-		...(await listDraftRecordings()),
+		...(await allDraftRecordings()),
 		...(await (await userDatabase()).read((sql) => listHeldIds(sql, recitationKind))),
-		...(await listDraftRecordings()),
+		...(await allDraftRecordings()),
 	]);
 	for (const id of files) if (!wanted.has(id)) await removeRecording(id);
 	return files.filter((id) => wanted.has(id));

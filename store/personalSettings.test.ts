@@ -1,5 +1,6 @@
 import { storedSettingsLoaded } from "./persisted";
 import { erasePersonalSettings, takeOverSettings } from "./personalSettings";
+import { allDraftRecordings, changeDraft, ownDraftRecordings } from "./useRecitationDrafts";
 import { useSignerStore } from "./useSignerStore";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -24,4 +25,13 @@ test("an instructor never signs with the certificate number of another who used 
 	expect(number()).toBe("");
 	await takeOverSettings("second");
 	expect(number()).toBe("2222222CFI");
+});
+
+test("another account's unmarked recording is still known, so that it is not swept away", async () => {
+	const subject = { sheetId: "sheet", maneuverId: "stall", airplane: "C172S" };
+	await storedSettingsLoaded();
+	changeDraft(subject, { recording: { id: "theirs", seconds: 4 } });
+	await takeOverSettings("fourth", "third");
+	expect(await ownDraftRecordings()).toEqual([]);
+	expect(await allDraftRecordings()).toEqual(["theirs"]);
 });

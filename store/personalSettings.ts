@@ -19,6 +19,16 @@ export async function takeOverSettings(account: string, previous?: string): Prom
 	}
 }
 
+/** What each account that is not in use has under this name. */
+export async function parkedSettings<State>(name: string): Promise<State[]> {
+	const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+		key.startsWith(parkedName(name, "")),
+	);
+	return (await AsyncStorage.multiGet(keys)).flatMap(([, text]) =>
+		text ? JSON.parse(text).state : [],
+	);
+}
+
 export async function erasePersonalSettings(): Promise<void> {
 	for (const name of PERSONAL) await replaceSetting(name, null);
 }

@@ -1,10 +1,14 @@
 import type { Subject } from "@/domain/stanEval/types";
 import { persisted, storedSettingsLoaded } from "./persisted";
+import { parkedSettings } from "./personalSettings";
 
 /** What has been typed or recorded and not yet marked. A recording's id becomes its recitation's. */
 export type Draft = { text?: string; recording?: { id: string; seconds: number } };
 
-const useRecitationDrafts = persisted<Record<string, Draft>>("recitation-drafts", {});
+type Drafts = Record<string, Draft>;
+
+const NAME = "recitation-drafts";
+const useRecitationDrafts = persisted<Drafts>(NAME, {});
 
 const keyOf = ({ sheetId, maneuverId, airplane }: Subject) =>
 	`${sheetId}/${maneuverId}/${airplane}`;
@@ -13,11 +17,19 @@ export function useDraft(subject: Subject): Draft {
 	return useRecitationDrafts((drafts) => drafts[keyOf(subject)]) ?? {};
 }
 
-export async function draftRecordingIds(): Promise<string[]> {
+const recordingsOf = (drafts: Drafts) =>
+	Object.values(drafts).flatMap(({ recording }) => recording?.id ?? []);
+
+/** The recordings of the drafts in use. */
+export async function ownDraftRecordings(): Promise<string[]> {
 	await storedSettingsLoaded();
-	return Object.values(useRecitationDrafts.getState()).flatMap(
-		({ recording }) => recording?.id ?? [],
-	);
+	return recordingsOf(useRecitationDrafts.getState());
+}
+
+/** Those too that are put away for other accounts. */
+export async function allDraftRecordings(): Promise<string[]> {
+	const parked = await parkedSettings<Drafts>(NAME);
+	return [...parked.flatMap(recordingsOf), ...(await ownDraftRecordings())];
 }
 
 export function changeDraft(subject: Subject, change: Draft): void {
@@ -32,11 +44,4 @@ export function dropFromDraft(subject: Subject, saved: Draft): void {
 		text: text === saved.text ? undefined : text,
 		recording: recording?.id === saved.recording?.id ? undefined : recording,
 	});
-}
-
-export async function listDraftRecordings(): Promise<string[]> {
-	await storedSettingsLoaded();
-	return Object.values(useRecitationDrafts.getState()).flatMap(
-		({ recording }) => recording?.id ?? [],
-	);
 }
