@@ -12,7 +12,7 @@ export async function expectRows(page, rows) {
 		// A field may have the same label; results come after the fields.
 		const row = shown(page, new RegExp(`^${label}$`))
 			.last()
-			.locator("../../..");
+			.locator("../../../..");
 		await expect(row.getByText(value, { exact: true })).toBeVisible();
 	}
 }
