@@ -1,7 +1,7 @@
 import { labelMatcher, shortlist, withLabel } from "@/domain/search/rank";
 import type { Label, SearchOptions, SearchResult } from "@/domain/search/types";
 import { describeHits, type Found } from "./searchHits";
-import { LIST, type SearchIndex } from "./searchIndex";
+import type { SearchIndex } from "./searchIndex";
 import { anyOf, documentsMatching, phraseOf } from "./searchPassages";
 import { type ReadQuery, readQuery } from "./searchQuery";
 
@@ -44,7 +44,7 @@ async function rank(index: SearchIndex, query: ReadQuery, count: number, scope?:
 		Math.max(RERANKED, count),
 	);
 	const rows = await index.database.getAllAsync<Omit<Found, "labels"> & { labels: string }>(
-		`SELECT document, id, title, labels FROM ${index.name}_documents WHERE document IN ${LIST}`,
+		`SELECT document, found.id, title, labels FROM json_each(?) CROSS JOIN ${index.name}_documents AS found ON document = value`,
 		[JSON.stringify(scored.map(({ document }) => document))],
 	);
 	const matchLabels = labelMatcher(concepts);

@@ -2,7 +2,7 @@ import { PASSAGES_PER_DOCUMENT } from "@/domain/search/postings";
 import type { LabelMatch } from "@/domain/search/rank";
 import { snippetOf } from "@/domain/search/snippet";
 import type { Concept, Label, SearchHit } from "@/domain/search/types";
-import { LIST, type SearchIndex } from "./searchIndex";
+import type { SearchIndex } from "./searchIndex";
 import { bestPassages, readPassages } from "./searchPassages";
 
 export type Found = {
@@ -22,7 +22,7 @@ const QUESTION_WORDS = 4;
 
 async function wordsToMark({ database, name }: SearchIndex, concepts: Concept[]) {
 	const rows = await database.getAllAsync<{ word: string }>(
-		`SELECT word FROM ${name}_words WHERE stem IN ${LIST}`,
+		`SELECT word FROM json_each(?) CROSS JOIN ${name}_words ON stem = value`,
 		[JSON.stringify(concepts.flatMap(({ variants }) => variants.map(({ term }) => term)))],
 	);
 	return new Set(rows.map(({ word }) => word));

@@ -20,7 +20,7 @@ export async function documentsMatching(
 	passages = PASSAGES_READ,
 ): Promise<Set<number>> {
 	const [row] = await database.getAllAsync<{ found: string }>(
-		`SELECT json_group_array(DISTINCT rowid / ${PASSAGES_PER_DOCUMENT}) AS found
+		`SELECT json_group_array(rowid / ${PASSAGES_PER_DOCUMENT}) AS found
 		FROM (SELECT rowid FROM ${name}_fts WHERE ${name}_fts MATCH ? LIMIT ?)`,
 		[expression, passages],
 	);
@@ -69,7 +69,7 @@ export async function readPassages(
 	ids: number[],
 ): Promise<Map<number, StoredPassage>> {
 	const rows = await database.getAllAsync<StoredPassage>(
-		`SELECT id, anchor, text, tabular FROM ${name}_passages WHERE id IN ${LIST}`,
+		`SELECT passage.id, anchor, text, tabular FROM json_each(?) CROSS JOIN ${name}_passages AS passage ON passage.id = value`,
 		[JSON.stringify(ids)],
 	);
 	return new Map(rows.map((row) => [row.id, row]));

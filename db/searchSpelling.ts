@@ -16,7 +16,7 @@ export async function knownWords(
 	words: string[],
 ): Promise<Map<string, KnownWord>> {
 	const rows = await database.getAllAsync<KnownWord>(
-		`SELECT word, stem, weight FROM ${name}_words WHERE word IN ${LIST}`,
+		`SELECT word, stem, weight FROM json_each(?) CROSS JOIN ${name}_words ON word = value`,
 		[JSON.stringify(words)],
 	);
 	return new Map(rows.map((row) => [row.word, row]));
@@ -36,8 +36,8 @@ export async function postingsOf(
 	terms: string[],
 ): Promise<Map<string, string>> {
 	const rows = await database.getAllAsync<{ term: string; postings: string }>(
-		`SELECT term, postings FROM ${name}_terms WHERE term IN ${LIST}`,
-		[JSON.stringify(terms)],
+		`SELECT term, postings FROM json_each(?) CROSS JOIN ${name}_terms ON term = value`,
+		[JSON.stringify([...new Set(terms)])],
 	);
 	return new Map(rows.map(({ term, postings }) => [term, postings]));
 }
