@@ -11,7 +11,7 @@ export function isOpenTo(role: Role, only?: Role): boolean {
 export const certificates = ["private", "instrument", "commercial", "cfi"] as const;
 export type Certificate = (typeof certificates)[number];
 
-export type Course = {
+type Course = {
 	/** The progress check that ends each stage; stage 1 comes first. */
 	checks: string[];
 	/** The only models that the course is flown in. Absent means all. */

@@ -55,7 +55,7 @@ export const inboxQuerySchema = z.object({
 		.meta({ description: "The `position` of the last report of the page before." }),
 });
 
-export const reportSummarySchema = z.object({
+const reportSummarySchema = z.object({
 	id: z.string(),
 	position: z.string(),
 	studentId: z.string(),
@@ -74,7 +74,6 @@ export const inboxSchema = z.array(reportSummarySchema);
 export const sharedReportSchema = reportSummarySchema.extend({ payload: practiceReportSchema });
 
 export type ShareRequest = z.infer<typeof shareReportSchema>;
-export type ShareReceipt = z.infer<typeof shareReceiptSchema>;
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 export type SharedReport = z.infer<typeof sharedReportSchema>;
 

@@ -5,7 +5,7 @@ export type ChecklistKind = (typeof checklistKinds)[number];
 
 /** Where a normal checklist falls in a flight. */
 export const checklistPhases = ["preflight", "takeoff", "landing", "other"] as const;
-export type ChecklistPhase = (typeof checklistPhases)[number];
+type ChecklistPhase = (typeof checklistPhases)[number];
 
 /** `one-of`: this section or a neighbouring `one-of`. `if-needed`: only in the case that its title names. */
 export const sectionUses = ["one-of", "if-needed"] as const;

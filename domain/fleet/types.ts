@@ -1,7 +1,7 @@
 import type { Equipment } from "./equipment";
 
 export const figureKinds = ["speed", "flaps", "number", "text"] as const;
-export type FigureKind = (typeof figureKinds)[number];
+type FigureKind = (typeof figureKinds)[number];
 
 /** P: seen in the airplane's handbook. S: seen in a secondary source. M: unconfirmed. */
 export type SourceMark = "P" | "S" | "M";

@@ -12,8 +12,8 @@ export type EntryChoice = {
 	boundary?: { other: Entry; headingDeg: number; offDeg: number };
 };
 
-export const BOUNDARY_TOLERANCE_DEG = 5;
-export const TEARDROP_OFFSET_DEG = 30;
+const BOUNDARY_TOLERANCE_DEG = 5;
+const TEARDROP_OFFSET_DEG = 30;
 
 /** AIM 5-3-8 j3, as the heading at the fix, measured from the inbound course the way the hold turns. */
 export const SECTORS = [

@@ -9,7 +9,7 @@ export type ConditionName = keyof typeof text.conditions;
 
 export type Circumstances = { noCeiling: boolean; variableWind: boolean; night: boolean };
 
-export type Finding = { label: string; comparison: string; within: boolean };
+type Finding = { label: string; comparison: string; within: boolean };
 
 export type ConditionCheck = {
 	errors: ByField<ConditionName, string>;

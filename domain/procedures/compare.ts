@@ -10,7 +10,7 @@ export type FigureChange = {
 	to: Figure | null | undefined;
 };
 
-export type StepChange = {
+type StepChange = {
 	id: string;
 	kind: "changed" | "added" | "dropped" | "moved";
 	from?: RenderedStep;

@@ -1,7 +1,7 @@
 import type { Certificate } from "@/domain/school";
 import type { Condition, Wording } from "@/domain/templates/branching";
 
-export type QuestionFormat = "choice" | "number" | "reveal";
+type QuestionFormat = "choice" | "number" | "reveal";
 
 export type Question = {
 	/** "<procedure id>/<the question's own id>". */

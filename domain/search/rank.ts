@@ -15,7 +15,7 @@ export type Evidence = {
 
 export type Scored = { document: number; score: number };
 
-export function massOf(concepts: Concept[]): number {
+function massOf(concepts: Concept[]): number {
 	return concepts.reduce((sum, { rarity }) => sum + rarity, 0);
 }
 

@@ -56,7 +56,7 @@ export type SearchOptions = { scope?: string; limit?: number };
 /** One word of a query, with every term of the index that may stand for it, its own first. */
 export type Concept = { stem: string; rarity: number; variants: Variant[] };
 
-export type Variant = { term: string; trust: number; postings: string };
+type Variant = { term: string; trust: number; postings: string };
 
 /** A title or alias as the index holds it: its summed rarity, its stems between spaces, an alias's text, and the first and last passage of the paragraph that it names. */
 export type Label = [mass: number, stems: string, alias?: string, from?: number, to?: number];

@@ -18,7 +18,7 @@ export type Queue = {
 type Seen = { question: StudyQuestion; card: Card };
 
 /** The limit counts the day's first reviews in every airplane and every sitting. */
-export function introducedOn(cards: Cards, day: StudyDay): number {
+function introducedOn(cards: Cards, day: StudyDay): number {
 	let count = 0;
 	for (const card of cards.values()) if (card.firstDay === day) count += 1;
 	return count;

@@ -1,7 +1,7 @@
 import type { EquipmentKey } from "@/domain/fleet/equipment";
 import type { Airplane } from "@/domain/fleet/types";
 
-export type ConditionKey = EquipmentKey | "base";
+type ConditionKey = EquipmentKey | "base";
 
 /** Holds when, for every key, the airplane has one of the listed values. */
 export type Condition = Partial<Record<ConditionKey, string[]>>;

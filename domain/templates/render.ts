@@ -15,7 +15,7 @@ export type FilledValue = {
 	missing: boolean;
 };
 
-export type Segment = string | FilledValue;
+type Segment = string | FilledValue;
 export type RenderedText = { text: string; segments: Segment[] };
 
 export function placeholdersIn(template: string): { key: string; offset: number }[] {

@@ -10,7 +10,7 @@ export type Download = {
 	optional?: boolean;
 };
 
-export type Plan = { edition: string; note?: string; downloads: Download[] };
+type Plan = { edition: string; note?: string; downloads: Download[] };
 
 /** Files of one edition, which replace the last good copy together or not at all. */
 export type SourceSet = {

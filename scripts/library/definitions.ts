@@ -35,7 +35,7 @@ export const NARROWEST_FIRST: Reach[] = [
 	"aim",
 ];
 
-export function keyOf(term: string): string {
+function keyOf(term: string): string {
 	return foldPunctuation(term)
 		.toLowerCase()
 		.replace(/[\s-]+/g, " ")

@@ -4,8 +4,9 @@ import { File, Paths } from "expo-file-system";
 export const recorders = [];
 export const RecordingPresets = { HIGH_QUALITY: {} };
 
-export const getRecordingPermissionsAsync = async () => ({ status: "granted", granted: true });
-export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;
+const GRANTED = { status: "granted", granted: true };
+export const getRecordingPermissionsAsync = async () => GRANTED;
+export const requestRecordingPermissionsAsync = async () => GRANTED;
 
 export async function setAudioModeAsync({ allowsRecording }) {
 	if (!allowsRecording) for (const recorder of recorders) recorder.isRecording = false;
