@@ -26,7 +26,7 @@ export function runningLines(school: School, subject: string, now: Date): string
 
 const styles = html`
 	@page { margin: 15mm }
-	body { font: 10.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #11181c; margin: 0 }
+	body { font: 10pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #11181c; margin: 0 }
 	h1 { font-size: 18pt; margin: 0 0 4pt }
 	h2 { font-size: 12pt; margin: 9pt 0 2pt; break-after: avoid }
 	p, ol, ul { margin: 3pt 0 }
