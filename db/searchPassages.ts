@@ -5,7 +5,7 @@ import type { Concept, Label } from "@/domain/search/types";
 import { LIST, type SearchIndex } from "./searchIndex";
 
 /** Passages are stored by falling prior, so stopping early drops only the least likely. */
-const PASSAGES_READ = 120;
+const PASSAGES_READ = 70;
 const MAX_CONCEPTS = 5;
 
 // Stems hold only letters, digits and points, so nothing typed can become FTS5 syntax.

@@ -57,7 +57,7 @@ async function spellingsOf({ database, name }: SearchIndex, typed: string): Prom
 		return likelySpellings(typed, near);
 	};
 	const first = typed.charAt(0);
-	const alike = await lookAmong("word > ? AND word < ?", [first, `${first}~`]);
+	const alike = await lookAmong("substr(word, 1, 1) = ?", [first]);
 	if (alike.length > 0 || typed.length < 5) return alike;
 	const letters = [..."abcdefghijklmnopqrstuvwxyz", ""];
 	const starts = letters.flatMap((letter) => [letter + typed, letter + typed.slice(1)]);

@@ -12,6 +12,7 @@ const schema = (name: string) => `
 	CREATE TABLE ${name}_runs (prior REAL, scope TEXT, size INTEGER, UNIQUE (prior, scope));
 	CREATE TABLE ${name}_words (word TEXT PRIMARY KEY, letters INTEGER, stem TEXT, weight REAL) WITHOUT ROWID;
 	CREATE INDEX ${name}_stems ON ${name}_words (stem);
+	CREATE INDEX ${name}_shapes ON ${name}_words (substr(word, 1, 1), length(word), letters);
 	CREATE TABLE ${name}_terms (term TEXT PRIMARY KEY, postings TEXT);
 	CREATE TABLE ${name}_passages (id INTEGER PRIMARY KEY, anchor TEXT, text TEXT, tabular INTEGER);
 	CREATE TABLE ${name}_leads (id INTEGER PRIMARY KEY, last INTEGER, stems TEXT);
