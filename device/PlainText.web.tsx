@@ -1,9 +1,5 @@
-import type { CSSProperties } from "react";
-import { StyleSheet } from "react-native";
+import { classesOf } from "./classesOf.web";
 import type { PlainTextProps } from "./PlainText";
-
-/** react-native-web's `StyleSheet` is also the function that turns styles into classes. */
-const resolve = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | null];
 
 /** Half of a screen's elements are these, and `Text` gives each a dozen hooks that it would not use. */
 export default function PlainText({
@@ -12,22 +8,10 @@ export default function PlainText({
 	children,
 	"aria-hidden": hidden,
 }: PlainTextProps) {
-	const [className, inline] = resolve([styles.text, style]);
+	const [className, inline] = classesOf([style]);
 	return (
-		<span aria-hidden={hidden} className={className} style={{ color, ...inline }}>
+		<span aria-hidden={hidden} className={`plain ${className}`} style={{ color, ...inline }}>
 			{children}
 		</span>
 	);
 }
-
-const styles = StyleSheet.create({
-	text: {
-		position: "relative",
-		boxSizing: "border-box",
-		borderStyle: "solid",
-		borderWidth: 0,
-		whiteSpace: "pre-wrap",
-		wordWrap: "break-word",
-		textAlign: "start",
-	} as object,
-});

@@ -1,16 +1,24 @@
 import { useState } from "react";
-import {
-	Animated,
-	Pressable,
-	type PressableProps,
-	type StyleProp,
-	type ViewStyle,
-} from "react-native";
+import { Animated, Pressable, type ViewProps } from "react-native";
 import { PRESSED_SCALE } from "@/constants/layout";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export type SpringPressableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+export type SpringPressableProps = Pick<
+	ViewProps,
+	| "style"
+	| "children"
+	| "role"
+	| "testID"
+	| "aria-label"
+	| "aria-checked"
+	| "aria-selected"
+	| "aria-expanded"
+> & {
+	disabled?: boolean;
+	onPress?: () => void;
+	onLongPress?: () => void;
+};
 
 export default function SpringPressable({ style, ...rest }: SpringPressableProps) {
 	const [scale] = useState(() => new Animated.Value(1));
