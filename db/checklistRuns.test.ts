@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import { runId, runRecord, standingOf } from "@/domain/checklists/runs";
-import { openUserDatabase, scratchFolder } from "@/testing/databases";
+import { openUserDatabase } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { resumeRun, saveTap } from "./checklistRuns";
 import { readRecord } from "./records";
 

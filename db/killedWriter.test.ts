@@ -6,7 +6,8 @@ import { buildSync } from "esbuild";
 import { highlightRecord } from "@/domain/procedures/highlights";
 import { studyLog } from "@/domain/study/log";
 import { ROOT } from "@/scripts/shared/paths";
-import { openUserDatabase, scratchFolder } from "@/testing/databases";
+import { openUserDatabase } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { listRecords } from "./records";
 
 const KILLS = 100;

@@ -3,7 +3,8 @@ import { join } from "node:path";
 import { z } from "zod";
 import { defineRecord } from "@/domain/records";
 import { openNodeDatabase } from "@/scripts/shared/nodeDatabase";
-import { openUserDatabase, scratchFolder } from "@/testing/databases";
+import { openUserDatabase } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { deleteRecord, listRecords, readRecord, saveRecord } from "./records";
 
 const note = defineRecord("note", () => z.object({ text: z.string() }));

@@ -7,7 +7,7 @@ import { isAnswered, judgedQueries } from "@/scripts/search/judgedQueries";
 import { writeLibraryIndex } from "@/scripts/search/libraryIndex";
 import { openNodeDatabase, writeDatabase } from "@/scripts/shared/nodeDatabase";
 import { Problems } from "@/scripts/shared/problems";
-import { scratchFolder } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { describeWithSource } from "@/testing/sources";
 import { openSearchIndex, type SearchIndex } from "./searchIndex";
 import { LIBRARY_INDEX, searchLibrary } from "./searchLibrary";

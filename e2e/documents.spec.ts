@@ -9,6 +9,7 @@ import {
 	button,
 	expect,
 	expectAccessible,
+	front,
 	goOffline,
 	openApp,
 	shown,
@@ -38,7 +39,7 @@ const test = base.extend({
 });
 
 const row = (page, id = "afh-6") => page.getByTestId(`document-${id}`).filter({ visible: true });
-const link = (page, name) => page.getByRole("link", { name }).filter({ visible: true });
+const link = (page, name) => front(page, "link", name);
 const sheet = (page) => page.locator("section:has(canvas)").filter({ visible: true });
 const expectPage = (page, printed) => expect(sheet(page)).toHaveText(`Printed page ${printed}`);
 const download = (page) => button(row(page), /^Download /).click();

@@ -1,9 +1,9 @@
-import { expect, shown } from "./support";
+import { expect, front, shown } from "./support";
 
 /** Types into the fields whose labels are given. */
 export async function fillIn(scope, entries) {
 	for (const [name, entry] of Object.entries(entries))
-		await scope.getByRole("textbox", { name }).filter({ visible: true }).fill(entry);
+		await front(scope, "textbox", name).fill(entry);
 }
 
 /** Each label stands in a row with that value. */

@@ -1,11 +1,10 @@
 import type { Page } from "@playwright/test";
-import { button, expect } from "./support";
+import { button, expect, front } from "./support";
 
 export const field = (page: Page, name: string) =>
 	page.getByRole("textbox", { name, exact: true }).filter({ visible: true });
 
-export const choose = (page: Page, name: string | RegExp) =>
-	page.getByRole("radio", { name }).filter({ visible: true }).click();
+export const choose = (page: Page, name: string | RegExp) => front(page, "radio", name).click();
 
 export async function startSheet(page: Page, name: string, date = "2027-08-31") {
 	await button(page, "New sheet").click();

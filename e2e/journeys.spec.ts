@@ -6,6 +6,7 @@ import {
 	button,
 	expect,
 	expectAccessible,
+	front,
 	goOffline,
 	openApp,
 	printedPages,
@@ -15,7 +16,6 @@ import {
 
 test.skip(!sourcePath("cfr") && !process.env.REQUIRE_SOURCES, "The sources have no cfr/.");
 
-const front = (page, role, name) => page.getByRole(role, { name }).filter({ visible: true });
 const tab = (page, name) => front(page, "tab", name).click();
 const back = (page) => button(page, /^Back$/).click();
 

@@ -2,6 +2,7 @@ import {
 	button,
 	expect,
 	expectAccessible,
+	front,
 	openApp,
 	printedPages,
 	shown,
@@ -10,7 +11,7 @@ import {
 	test,
 } from "./support";
 
-const chip = (page, name) => page.getByRole("checkbox", { name }).filter({ visible: true });
+const chip = (page, name) => front(page, "checkbox", name);
 const search = (page, text) =>
 	page.getByRole("searchbox", { name: "Search procedures" }).fill(text);
 

@@ -3,6 +3,7 @@ import {
 	button,
 	expect,
 	expectAccessible,
+	front,
 	openApp,
 	printedPages,
 	shown,
@@ -13,7 +14,7 @@ import {
 
 const TAKEOFF = "/review?procedures=normal-takeoff";
 const prompt = (page) => page.getByTestId("prompt").filter({ visible: true });
-const field = (page, name) => page.getByRole("textbox", { name }).filter({ visible: true });
+const field = (page, name) => front(page, "textbox", name);
 const choices = (page) => page.getByRole("radiogroup", { name: "Your answer" }).getByRole("radio");
 
 function questionsOf(model) {

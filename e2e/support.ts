@@ -43,8 +43,11 @@ export async function openApp(page, path = "/", preferences = {}) {
 	await expect(airplaneChip(page)).toBeVisible();
 }
 
-export const button = (scope, name) =>
-	scope.getByRole("button", { name }).filter({ visible: true });
+/** What has that role and name on the screen in front. */
+export const front = (scope, role, name) =>
+	scope.getByRole(role, { name }).filter({ visible: true });
+
+export const button = (scope, name) => front(scope, "button", name);
 
 /** Text on the screen in front: the router keeps earlier screens in the page. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });

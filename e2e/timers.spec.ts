@@ -1,8 +1,8 @@
-import { button, expect, openApp, shown, tails, test } from "./support";
+import { button, expect, front, openApp, shown, tails, test } from "./support";
 
 const START = new Date("2027-03-02T14:00:00Z").getTime();
 const minutesIn = (page, minutes) => page.clock.setFixedTime(START + minutes * 60_000);
-const card = (page, name) => page.getByRole("group", { name }).filter({ visible: true });
+const card = (page, name) => front(page, "group", name);
 
 /** As a browser does when its tab is hidden and shown again. */
 function setVisibility(page, value) {

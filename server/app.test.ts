@@ -4,7 +4,8 @@ import { errorSchema } from "@/domain/api/errors";
 import { MAX_BODY_BYTES, MAX_RECORD_LENGTH } from "@/domain/api/limits";
 import { API_PATH } from "@/domain/api/paths";
 import { changeOf, PASSWORD, shareOf, startBackend } from "@/testing/backend";
-import { backendOn, describeOnEachDatabase, scratchFolder } from "@/testing/serverDatabases";
+import { scratchFolder } from "@/testing/scratchFolder";
+import { backendOn, describeOnEachDatabase } from "@/testing/serverDatabases";
 import { startSession } from "./accounts/sessions";
 import { readSettings } from "./settings";
 

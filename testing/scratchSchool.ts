@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { compileSchool } from "@/scripts/school/compileSchool";
 import { SAMPLE_SCHOOL_DIR } from "@/scripts/shared/paths";
 import { Problems } from "@/scripts/shared/problems";
-import { scratchFolder } from "./databases";
+import { scratchFolder } from "./scratchFolder";
 
 const FLEET_FILES = ["school.yaml", "bases.csv", "models.csv", "figures.csv", "fleet.csv"];
 

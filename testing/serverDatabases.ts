@@ -1,10 +1,8 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { scratchPostgres } from "@/scripts/shared/scratchPostgres";
 import { openDatabase } from "@/server/database/open";
 import { readSettings } from "@/server/settings";
 import { startBackend } from "./backend";
+import { scratchFolder } from "./scratchFolder";
 
 const cleanUps = [];
 
@@ -16,12 +14,6 @@ export function afterThisTest(cleanUp) {
 afterEach(async () => {
 	for (const cleanUp of cleanUps.splice(0)) await cleanUp();
 });
-
-export function scratchFolder() {
-	const dir = mkdtempSync(join(tmpdir(), "flight-training-server-"));
-	afterThisTest(() => rmSync(dir, { recursive: true, force: true }));
-	return dir;
-}
 
 export async function emptySqlite() {
 	return { DATA_DIR: scratchFolder(), DATABASE_URL: "" };

@@ -5,7 +5,7 @@ import Loading from "@/components/ui/Loading";
 import Page from "@/components/ui/Page";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import { attempt } from "@/hooks/attempt";
 import { useOnline } from "@/hooks/useOnline";
 import { useRuleNotices } from "@/hooks/useRuleNotices";

@@ -1,6 +1,6 @@
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import type { UserRecord } from "@/domain/records";
 import type { SentReport } from "@/domain/study/sentReports";
 import { sharingText } from "@/i18n/sharing";

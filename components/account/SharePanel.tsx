@@ -5,7 +5,7 @@ import Button from "@/components/ui/Button";
 import Section from "@/components/ui/Section";
 import TextField from "@/components/ui/TextField";
 import { REPORT_LIFE_DAYS } from "@/domain/api/limits";
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import type { PracticeReport } from "@/domain/study/report";
 import { useAccount } from "@/hooks/useAccount";
 import { useShareReport } from "@/hooks/useSharing";

@@ -1,4 +1,4 @@
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import { sharingText } from "@/i18n/sharing";
 import { studyText } from "@/i18n/study";
 

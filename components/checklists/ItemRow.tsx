@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
+import Hint from "@/components/ui/Hint";
 import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
 import { space } from "@/constants/layout";
@@ -25,11 +26,7 @@ export default function ItemRow({ item, checked, onPress }: Props) {
 						{item.response}
 					</AppText>
 				</View>
-				{item.note ? (
-					<AppText variant="small" color="muted">
-						{item.note}
-					</AppText>
-				) : null}
+				<Hint text={item.note} />
 				{item.memory && (
 					<AppText variant="tag" color="danger">
 						{text.memory}

@@ -1,6 +1,5 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import Row from "@/components/ui/Row";
+import ProcedureLink from "@/components/procedures/ProcedureLink";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { space } from "@/constants/layout";
@@ -25,15 +24,7 @@ export default function CitingProcedures({ id }: { id: string }) {
 			<Section title={readerText.citedBy}>
 				<RowGroup>
 					{citing.map((procedure) => (
-						<Row
-							key={procedure.id}
-							role="link"
-							icon="list-outline"
-							label={procedure.title}
-							onPress={() =>
-								router.push({ pathname: "/procedure/[id]", params: { id: procedure.id } })
-							}
-						/>
+						<ProcedureLink key={procedure.id} procedure={procedure} />
 					))}
 				</RowGroup>
 			</Section>

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import Banner from "@/components/ui/Banner";
 import { corner, space } from "@/constants/layout";
+import { sum } from "@/domain/arithmetic";
 import { columnWidths, hasShortRows } from "@/domain/library/tables";
 import type { Cell, Table } from "@/domain/library/types";
 import { usePalette } from "@/hooks/usePalette";
@@ -11,7 +12,6 @@ import MarkedText from "./MarkedText";
 const CHARACTER_WIDTH = 8.5;
 const INDENT = 6;
 
-const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 const span = ({ columns = 1 }: Cell) => columns;
 
 export default function TableView({ table }: { table: Table }) {

@@ -1,4 +1,4 @@
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import { useSchoolDocument } from "@/hooks/useSchool";
 import { readerText } from "@/i18n/reader";
 

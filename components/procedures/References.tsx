@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import HandbookRow from "@/components/documents/HandbookRow";
-import { sectionRoute } from "@/components/library/sectionRoute";
+import CitationLink from "@/components/library/CitationLink";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { bookOfCode } from "@/domain/acs/codes";
-import { targetOf } from "@/domain/library/paths";
 import type { Procedure } from "@/domain/procedures/types";
 import { acsText } from "@/i18n/acs";
 import { procedureText as text } from "@/i18n/procedures";
@@ -25,13 +24,7 @@ export default function References({
 		<Section title={text.references}>
 			<RowGroup>
 				{rules.map((citation) => (
-					<Row
-						key={citation}
-						role="link"
-						icon="book-outline"
-						label={citation}
-						onPress={() => router.push(sectionRoute(targetOf(citation)))}
-					/>
+					<CitationLink key={citation} citation={citation} />
 				))}
 				{handbooks.map((reference) => (
 					<HandbookRow key={Object.values(reference).join()} reference={reference} />

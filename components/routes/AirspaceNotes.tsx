@@ -2,7 +2,7 @@ import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import Cluster from "@/components/ui/Cluster";
 import Section from "@/components/ui/Section";
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import type { Area } from "@/domain/routes/types";
 import { routeText } from "@/i18n/routes";
 import RuleChip from "./RuleChip";

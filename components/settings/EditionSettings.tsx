@@ -3,7 +3,7 @@ import Banner from "@/components/ui/Banner";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import { useSchool, useSchoolDocument } from "@/hooks/useSchool";
 import { commonText } from "@/i18n/common";
 import { settingsText } from "@/i18n/settings";

@@ -2,9 +2,9 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import Button from "@/components/ui/Button";
 import { playRecording } from "@/device/recordings";
+import { formatClock } from "@/domain/timers/timers";
 import { stanEvalText as text } from "@/i18n/stanEval";
 import { showNotice } from "@/store/useNoticeStore";
-import { clockOf } from "./clockOf";
 
 export default function PlayButton({ id, seconds }: { id: string; seconds: number }) {
 	const [wanted, setWanted] = useState(false);
@@ -26,7 +26,7 @@ export default function PlayButton({ id, seconds }: { id: string; seconds: numbe
 	return (
 		<Button
 			icon={playing ? "stop" : "play-outline"}
-			label={playing ? text.stopPlaying(clockOf(position)) : text.play(clockOf(seconds))}
+			label={playing ? text.stopPlaying(formatClock(position)) : text.play(formatClock(seconds))}
 			onPress={() => setWanted(!playing)}
 		/>
 	);

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { StyleSheet } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
@@ -6,6 +5,7 @@ import Cluster from "@/components/ui/Cluster";
 import IconButton from "@/components/ui/IconButton";
 import Section from "@/components/ui/Section";
 import { removeRecording } from "@/device/recordings";
+import { formatMoment } from "@/domain/dateText";
 import { recitationsOf } from "@/domain/stanEval/progress";
 import { recitationKind } from "@/domain/stanEval/recitationRecord";
 import type { Recited, Subject } from "@/domain/stanEval/types";
@@ -42,7 +42,7 @@ export default function RecitationHistory({ subject, recordingsHere }: Props) {
 						<Cluster style={styles.facts}>
 							<MarkPill mark={data.complete ? "complete" : "incomplete"} />
 							<AppText variant="small" color="muted">
-								{`${data.airplane} · ${format(data.at, "MMM d, yyyy, h:mm a")}`}
+								{`${data.airplane} · ${formatMoment(data.at)}`}
 							</AppText>
 						</Cluster>
 						<IconButton

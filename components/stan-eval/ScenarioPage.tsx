@@ -1,17 +1,15 @@
-import { router } from "expo-router";
 import { useState } from "react";
-import { sectionRoute } from "@/components/library/sectionRoute";
+import CitationLink from "@/components/library/CitationLink";
 import FigureText from "@/components/procedures/FigureText";
 import LineList from "@/components/procedures/LineList";
+import ProcedureLink from "@/components/procedures/ProcedureLink";
 import Button from "@/components/ui/Button";
 import Hero from "@/components/ui/Hero";
 import NotFound from "@/components/ui/NotFound";
 import Page from "@/components/ui/Page";
-import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { variantName } from "@/domain/fleet/airplanes";
-import { targetOf } from "@/domain/library/paths";
 import { isCourseFlownIn } from "@/domain/school";
 import { renderLines, renderTemplate } from "@/domain/templates/render";
 import { useAirplane } from "@/hooks/useAirplane";
@@ -53,22 +51,10 @@ export default function ScenarioPage({ id }: { id: string }) {
 				<Section title={text.related}>
 					<RowGroup>
 						{procedures.map((procedure) => (
-							<Row
-								key={procedure.id}
-								role="link"
-								icon="list-outline"
-								label={procedure.title}
-								onPress={() => router.push(`/procedure/${procedure.id}`)}
-							/>
+							<ProcedureLink key={procedure.id} procedure={procedure} />
 						))}
 						{rules.map((citation) => (
-							<Row
-								key={citation}
-								role="link"
-								icon="book-outline"
-								label={citation}
-								onPress={() => router.push(sectionRoute(targetOf(citation)))}
-							/>
+							<CitationLink key={citation} citation={citation} />
 						))}
 					</RowGroup>
 				</Section>

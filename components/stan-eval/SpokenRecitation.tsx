@@ -3,12 +3,12 @@ import Button from "@/components/ui/Button";
 import Cluster from "@/components/ui/Cluster";
 import { removeRecording } from "@/device/recordings";
 import { RECITATION_LIMITS, type Subject } from "@/domain/stanEval/types";
+import { formatClock } from "@/domain/timers/timers";
 import { attempt } from "@/hooks/attempt";
 import type { Recorder } from "@/hooks/useRecorder";
 import { stanEvalText as text } from "@/i18n/stanEval";
 import { askToConfirm } from "@/store/useConfirmStore";
 import { changeDraft, useDraft } from "@/store/useRecitationDrafts";
-import { clockOf } from "./clockOf";
 import PlayButton from "./PlayButton";
 
 type Props = { subject: Subject; recorder: Recorder; onRecord: () => void };
@@ -38,7 +38,7 @@ export default function SpokenRecitation({ subject, recorder, onRecord }: Props)
 			<Cluster>
 				<Button look="danger" icon="stop" label={text.stopRecording} onPress={recorder.stop} />
 				<AppText variant="strong" color="danger">
-					{text.recording(clockOf(recorder.seconds))}
+					{text.recording(formatClock(recorder.seconds))}
 				</AppText>
 			</Cluster>
 		);

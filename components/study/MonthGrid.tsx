@@ -3,8 +3,8 @@ import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import { space } from "@/constants/layout";
 import { textStyles } from "@/constants/type";
+import { formatDay } from "@/domain/dateText";
 import type { CalendarMonth } from "@/domain/study/reportRange";
-import { formatDate } from "@/domain/study/wording";
 import { usePalette } from "@/hooks/usePalette";
 import { studyText } from "@/i18n/study";
 
@@ -17,7 +17,7 @@ export default function MonthGrid({ first, weeks, studied }: Props) {
 	// A year has hundreds of days, so they are bare texts that share their styles.
 	const plain = [styles.day, { color: palette.muted }];
 	const marked = [styles.day, { color: palette.onAccent, backgroundColor: palette.accent }];
-	const month = formatDate(first, "MMMM");
+	const month = formatDay(first, "MMMM");
 	const cell = (date: string | undefined, weekday: number) => {
 		const reviews = studied.get(date ?? "");
 		const number = date && Number(date.slice(8));
@@ -42,7 +42,7 @@ export default function MonthGrid({ first, weeks, studied }: Props) {
 	};
 	return (
 		<Card style={styles.month}>
-			<AppText variant="label">{formatDate(first, "MMMM yyyy")}</AppText>
+			<AppText variant="label">{formatDay(first, "MMMM yyyy")}</AppText>
 			<View aria-hidden style={styles.week}>
 				{text.weekdays.map((weekday) => (
 					<AppText key={weekday} variant="tag" color="muted" centered style={styles.weekday}>

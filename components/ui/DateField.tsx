@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { formatDay } from "@/domain/dateText";
 import { isDate, localDate } from "@/domain/paperwork/dates";
 import { readTypedDate, usDate } from "@/domain/paperwork/typedDate";
-import { formatDate } from "@/domain/study/wording";
 import { commonText } from "@/i18n/common";
 import Button from "./Button";
 import TextField, { type TextFieldProps } from "./TextField";
@@ -33,7 +33,7 @@ export default function DateField({ label, value, onChange, error, offersToday, 
 	return (
 		<TextField
 			label={label}
-			hint={valid ? formatDate(value, "EEEE, MMMM d, yyyy") : text.shape}
+			hint={valid ? formatDay(value, "EEEE, MMMM d, yyyy") : text.shape}
 			error={unreadable ? (typing === undefined ? text.bad : undefined) : error}
 			keyboardType="numbers-and-punctuation"
 			autoCorrect={false}

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { corner, space } from "@/constants/layout";
 import AppText from "./AppText";
 import Card from "./Card";
+import Hint from "./Hint";
 import Icon, { type IconName } from "./Icon";
 
 type Props = { icon: IconName; title: string; hint?: string; children?: ReactNode };
@@ -15,11 +16,7 @@ export default function EmptyState({ icon, title, hint, children }: Props) {
 			<AppText variant="heading" centered>
 				{title}
 			</AppText>
-			{hint ? (
-				<AppText variant="small" color="muted" centered>
-					{hint}
-				</AppText>
-			) : null}
+			<Hint text={hint} centered />
 			{children}
 		</Card>
 	);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import AppText from "./AppText";
+import Hint from "./Hint";
 import Icon, { type IconName } from "./Icon";
 import ListCardFrame from "./ListCardFrame";
 import Touchable from "./Touchable";
@@ -44,11 +45,7 @@ export default function ListCard({
 						</AppText>
 					) : null}
 					<AppText variant="heading">{title}</AppText>
-					{hint ? (
-						<AppText variant="small" color="muted">
-							{hint}
-						</AppText>
-					) : null}
+					<Hint text={hint} />
 					{children}
 				</View>
 				{!actions && <Icon name="chevron-forward" size={20} />}

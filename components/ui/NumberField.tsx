@@ -1,5 +1,6 @@
 import { commonText } from "@/i18n/common";
 import AppText from "./AppText";
+import Hint from "./Hint";
 import TextField, { type TextFieldProps } from "./TextField";
 import Touchable from "./Touchable";
 
@@ -23,11 +24,7 @@ export default function NumberField({ unit, signed, ...field }: Props) {
 			maxLength={16}
 			after={
 				<>
-					{unit ? (
-						<AppText variant="small" color="muted">
-							{unit}
-						</AppText>
-					) : null}
+					<Hint text={unit} />
 					{signed && (
 						<Touchable
 							aria-label={commonText.changeSign(field.label)}

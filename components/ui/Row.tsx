@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, TOUCH_TARGET } from "@/constants/layout";
 import AppText from "./AppText";
+import Hint from "./Hint";
 import Icon, { type IconName } from "./Icon";
 import Touchable from "./Touchable";
 
@@ -34,11 +35,7 @@ export default function Row({ label, hint, value, icon, checked, role, onPress, 
 			<View style={styles.pair}>
 				<View style={styles.text}>
 					<AppText>{label}</AppText>
-					{hint ? (
-						<AppText variant="small" color="muted">
-							{hint}
-						</AppText>
-					) : null}
+					<Hint text={hint} />
 				</View>
 				{value ? (
 					<AppText variant="strong" style={styles.value}>

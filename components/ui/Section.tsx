@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import AppText from "./AppText";
+import Hint from "./Hint";
 
 type Props = { title: string; hint?: string; action?: ReactNode; children?: ReactNode };
 
@@ -13,11 +14,7 @@ export default function Section({ title, hint, action, children }: Props) {
 					<AppText role="heading" aria-level={3} variant="heading">
 						{title}
 					</AppText>
-					{hint ? (
-						<AppText variant="small" color="muted">
-							{hint}
-						</AppText>
-					) : null}
+					<Hint text={hint} />
 				</View>
 				{action}
 			</View>

@@ -6,8 +6,8 @@ import { MAX_RECORD_LENGTH } from "@/domain/api/limits";
 import { defineLocalRecord } from "@/domain/records";
 import { openSqlite } from "@/server/database/open";
 import { startBackend } from "@/testing/backend";
-import { scratchFolder } from "@/testing/databases";
 import { connectTo, newDevice, note } from "@/testing/devices";
+import { scratchFolder } from "@/testing/scratchFolder";
 
 const at = (hour) => Date.UTC(2026, 2, 2, hour);
 

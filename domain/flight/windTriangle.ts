@@ -1,3 +1,5 @@
+import { RADIANS } from "@/domain/arithmetic";
+
 /** The direction that the wind blows from, measured from the same north as the course. */
 export type Wind = { fromDeg: number; speedKt: number };
 
@@ -6,8 +8,6 @@ export type WindComponents = { headwindKt: number; crosswindKt: number };
 
 /** A correction to the right is positive. */
 export type WindSolution = { correctionDeg: number; headingDeg: number; groundSpeedKt: number };
-
-const RADIANS = Math.PI / 180;
 
 /** Drops floating-point dust, so that a wind straight down the course has no side and no "-0". */
 function tidy(value: number): number {

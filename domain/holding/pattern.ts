@@ -1,3 +1,4 @@
+import { RADIANS } from "@/domain/arithmetic";
 import {
 	normalizeDegrees,
 	solveWindTriangle,
@@ -24,7 +25,6 @@ export type Pattern = {
 	track: Point[];
 };
 
-const RADIANS = Math.PI / 180;
 const STANDARD_RATE_DEG_PER_S = 3;
 const CIRCLE_SECONDS = 360 / STANDARD_RATE_DEG_PER_S;
 const TURN_STEPS = 24;

@@ -1,4 +1,4 @@
-import { formatDay } from "@/domain/print/printout";
+import { formatDay } from "@/domain/dateText";
 import { citation } from "@/domain/routes/describe";
 import { commonText } from "@/i18n/common";
 import { paperworkText as text } from "@/i18n/paperwork";

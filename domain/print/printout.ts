@@ -1,5 +1,4 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
+import { formatDay } from "@/domain/dateText";
 import type { School } from "@/domain/school";
 import { commonText } from "@/i18n/common";
 import { html, type Markup } from "./html";
@@ -10,10 +9,6 @@ export type Printout = {
 	runningLines: string[];
 	body: Markup;
 };
-
-export function formatDay(day: Date | string): string {
-	return format(typeof day === "string" ? parseISO(day) : day, "MMM d, yyyy");
-}
 
 /** The school, `subject` (an airplane, say), the revision, the date and the sample mark. */
 export function runningLines(school: School, subject: string, now: Date): string[] {

@@ -1,3 +1,5 @@
+import { sum } from "@/domain/arithmetic";
+
 export const flightRules = ["vfr", "ifr"] as const;
 export const riskGroups = ["pilot", "conditions", "airport", "vfr", "ifr", "approach"] as const;
 export const riskLevels = ["low", "caution", "high"] as const;
@@ -44,6 +46,6 @@ export function assess(
 	const answers = Object.fromEntries(
 		applying.map(({ id, points }) => [id, replies[id] ? points : 0]),
 	);
-	const total = Object.values(answers).reduce((sum, points) => sum + points, 0);
+	const total = sum(Object.values(answers));
 	return { unanswered, score: { answers, total, level: riskLevel(total) } };
 }

@@ -1,5 +1,5 @@
+import { formatDay } from "@/domain/dateText";
 import { formatNumber } from "@/domain/numbers";
-import { formatDay } from "@/domain/print/printout";
 import { routeRuleText } from "@/i18n/routeRules";
 import { routeText as text } from "@/i18n/routes";
 import type { Verdict } from "./credit";

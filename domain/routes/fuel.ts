@@ -1,5 +1,5 @@
+import { sum } from "@/domain/arithmetic";
 import type { Leg } from "./legs";
-import { sum } from "./measure";
 import type { Performance } from "./performance";
 import type { RoutePolicy } from "./types";
 

@@ -1,9 +1,9 @@
 import { Geodesic } from "geographiclib-geodesic";
+import { RADIANS } from "@/domain/arithmetic";
 import { normalizeDegrees } from "@/domain/flight/windTriangle";
 import type { Position } from "./types";
 
 const METERS_PER_NM = 1852;
-const RADIANS = Math.PI / 180;
 const REFINEMENTS = 3;
 
 export const EARTH_RADIUS_NM = 3440.07;

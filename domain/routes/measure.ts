@@ -1,12 +1,9 @@
+import { sum } from "@/domain/arithmetic";
 import { lineBetween } from "./geodesy";
 import type { Measures, RoutePoint } from "./types";
 
 export function pairsOf<Item>(items: Item[]): [Item, Item][] {
 	return items.slice(1).map((item, index) => [items[index] as Item, item]);
-}
-
-export function sum(values: number[]): number {
-	return values.reduce((total, value) => total + value, 0);
 }
 
 function lengthsNm(points: RoutePoint[]): number[] {

@@ -1,3 +1,4 @@
+import { sum } from "@/domain/arithmetic";
 import type { Airplane } from "@/domain/fleet/types";
 import { formatDegrees, type Wind } from "@/domain/flight/windTriangle";
 import { formatNumber } from "@/domain/numbers";
@@ -6,7 +7,6 @@ import { type Encounter, encountersBetween } from "./airspace";
 import { formatNm } from "./credit";
 import { type FuelPolicy, type FuelSpan, LEGAL_RESERVE, planFuel } from "./fuel";
 import { type Leg, planLegs } from "./legs";
-import { sum } from "./measure";
 import { type Performance, performanceOf } from "./performance";
 import type { Flight, RouteBook } from "./types";
 import { readWind, type WindInput } from "./windInput";

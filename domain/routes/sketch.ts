@@ -1,4 +1,5 @@
 import { geoAzimuthalEquidistant, geoCircle, geoPath } from "d3-geo";
+import { RADIANS } from "@/domain/arithmetic";
 import { routeText } from "@/i18n/routes";
 import { EARTH_RADIUS_NM } from "./geodesy";
 import { pairsOf } from "./measure";
@@ -9,7 +10,6 @@ const PADDING = 48;
 const LEAST_SPAN_NM = 36;
 const RINGS_NM = [25, 50, 100, 250];
 const BAR_LENGTHS_NM = [1000, 500, 200, 100, 50, 20, 10, 5, 2, 1];
-const RADIANS = Math.PI / 180;
 
 /** SVG paths and positions, in pixels. */
 export type Sketch = {

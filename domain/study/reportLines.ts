@@ -1,9 +1,9 @@
+import { formatDay } from "@/domain/dateText";
 import { formatNumber } from "@/domain/numbers";
 import { commonText } from "@/i18n/common";
 import { studyText } from "@/i18n/study";
 import { passes, percentOf } from "./checks";
 import type { PracticeReport } from "./report";
-import { formatDate } from "./wording";
 
 const text = studyText.report;
 
@@ -18,7 +18,7 @@ export function checkLine(check: PracticeReport["checks"][number]): ReportLine {
 	const { passed, failed, score, tally } = studyText.check;
 	return {
 		label: `${commonText.certificates[certificate]} · ${airplane}`,
-		hint: `${formatDate(date)} · ${tally(correct, total)}`,
+		hint: `${formatDay(date)} · ${tally(correct, total)}`,
 		value: `${score(percentOf(correct, total))} · ${passes(correct, total) ? passed : failed}`,
 	};
 }
@@ -44,7 +44,7 @@ export function reportLines(report: PracticeReport) {
 		{ title: text.checks, lines: report.checks.map(checkLine) },
 	];
 	return {
-		dates: text.between(formatDate(report.from), formatDate(report.to)),
+		dates: text.between(formatDay(report.from), formatDay(report.to)),
 		stats: [
 			{ label: text.studyDays, value: formatNumber(report.days.length) },
 			{ label: text.reviews, value: formatNumber(report.reviews) },

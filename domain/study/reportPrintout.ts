@@ -1,3 +1,4 @@
+import { formatDay } from "@/domain/dateText";
 import { html } from "@/domain/print/html";
 import { type Printout, runningLines } from "@/domain/print/printout";
 import type { School } from "@/domain/school";
@@ -5,7 +6,6 @@ import { studyText } from "@/i18n/study";
 import type { PracticeReport } from "./report";
 import { reportLines } from "./reportLines";
 import { calendarOf } from "./reportRange";
-import { formatDate } from "./wording";
 
 const text = studyText.report;
 
@@ -39,7 +39,7 @@ export function reportPrintout(
 			<p class="muted">${text.calendarHint}</p>
 			${calendarOf(report).map(
 				({ first, weeks }) =>
-					html`<h2>${formatDate(first, "MMMM yyyy")}</h2>
+					html`<h2>${formatDay(first, "MMMM yyyy")}</h2>
 					<table class="grid" style="table-layout: fixed; break-inside: avoid">
 						<tr>${text.weekdays.map((weekday) => html`<th>${weekday}</th>`)}</tr>
 						${weeks.map((week) => html`<tr>${week.map(cell)}</tr>`)}

@@ -1,3 +1,4 @@
+import { sum } from "@/domain/arithmetic";
 import type { Cards, StudyQuestion } from "./cards";
 
 export const studyStates = ["new", "learning", "solid"] as const;
@@ -20,7 +21,7 @@ export function standingsOf(deck: StudyQuestion[], cards: Cards): Map<string, St
 }
 
 function standingOf(shares: number[]): Standing {
-	const strength = shares.reduce((sum, share) => sum + share, 0) / shares.length;
+	const strength = sum(shares) / shares.length;
 	if (strength === 0) return { state: "new", strength };
 	return { state: shares.every((share) => share === 1) ? "solid" : "learning", strength };
 }

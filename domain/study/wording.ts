@@ -1,11 +1,7 @@
 import { format } from "date-fns/format";
+import { formatDay } from "@/domain/dateText";
 import { studyText } from "@/i18n/study";
-import { DAY_MS, dayOfDate, startOfStudyDay } from "./days";
-
-/** A date written YYYY-MM-DD, as it reads: "Jan 6, 2027". */
-export function formatDate(date: string, pattern = "MMM d, yyyy"): string {
-	return format(startOfStudyDay(dayOfDate(date)), pattern);
-}
+import { DAY_MS } from "./days";
 
 export function nothingDue(nextAt: number | undefined, now: number): string {
 	const text = studyText.review;
@@ -15,6 +11,6 @@ export function nothingDue(nextAt: number | undefined, now: number): string {
 	const time = format(nextAt, "h:mm a");
 	if (daysOff === 0) return text.nothingDue(time);
 	return text.nothingDue(
-		daysOff === 1 ? text.tomorrow(time) : text.onDate(time, format(nextAt, "MMM d, yyyy")),
+		daysOff === 1 ? text.tomorrow(time) : text.onDate(time, formatDay(nextAt)),
 	);
 }

@@ -82,14 +82,15 @@ export function switchTank(timer: TankTimer, now: number): TankTimer {
 }
 
 /** "4:05", or "1:04:05" from an hour on. */
-export function formatClock(wholeSeconds: number): string {
+export function formatClock(seconds: number): string {
+	const wholeSeconds = Math.floor(seconds);
 	const two = (part: number) => String(part).padStart(2, "0");
 	const [hours, minutes] = [Math.floor(wholeSeconds / 3600), Math.floor(wholeSeconds / 60) % 60];
 	return `${hours > 0 ? `${hours}:${two(minutes)}` : minutes}:${two(wholeSeconds % 60)}`;
 }
 
 export function formatElapsed(ms: number): string {
-	return formatClock(Math.floor(ms / 1000));
+	return formatClock(ms / 1000);
 }
 
 /** Once the time is up, it counts how late it is: "+0:12". */

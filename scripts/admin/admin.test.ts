@@ -5,12 +5,12 @@ import { makeClient } from "@/scripts/fetch/client";
 import { ROOT } from "@/scripts/shared/paths";
 import { Problems } from "@/scripts/shared/problems";
 import { startPublisher } from "@/testing/publisher";
+import { scratchFolder } from "@/testing/scratchFolder";
 import {
 	afterThisTest,
 	backendOn,
 	describeOnEachDatabase,
 	emptySqlite,
-	scratchFolder,
 } from "@/testing/serverDatabases";
 import { startDevelopmentServer } from "./developmentServer";
 import { fetchRules } from "./federalRegister";

@@ -7,9 +7,9 @@ import { addressesAt } from "@/scripts/fetch/manifest";
 import { compileSchool } from "@/scripts/school/compileSchool";
 import { SAMPLE_SCHOOL_DIR } from "@/scripts/shared/paths";
 import { Problems } from "@/scripts/shared/problems";
-import { scratchFolder } from "@/testing/databases";
 import { numberedChapter } from "@/testing/documents";
 import { startPublisher } from "@/testing/publisher";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { faaDocuments, schoolDocuments } from "./catalogue";
 import { writeDocuments } from "./writeDocuments";
 

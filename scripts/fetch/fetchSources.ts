@@ -8,6 +8,7 @@ import {
 	rmSync,
 } from "node:fs";
 import { join } from "node:path";
+import type { SourceEdition } from "@/domain/school";
 import { writeWhole } from "@/scripts/shared/writeWhole";
 import { anyAnswers, type Client, makeClient, NotFound, type Pace } from "./client";
 import { type Addresses, manifest } from "./manifest";
@@ -27,14 +28,12 @@ type Options = {
 
 type Run = Required<Omit<Options, "only" | "skipLarge" | "pace">> & { get: Client };
 
-type Edition = { id: string; edition: string; note?: string };
-
 const namesIn = (dir: string) => (existsSync(dir) ? readdirSync(dir) : []);
 const remove = (path: string) => rmSync(path, { recursive: true, force: true });
 const holds = (dir: string, { names }: Download) =>
 	names.every((name) => existsSync(join(dir, name)));
 
-function readEditions(dir: string): Edition[] {
+function readEditions(dir: string): SourceEdition[] {
 	const file = join(dir, "editions.json");
 	return existsSync(file) ? JSON.parse(readFileSync(file, "utf8")) : [];
 }

@@ -4,8 +4,8 @@ import { join } from "node:path";
 import { watchTable } from "@/domain/glance/glance";
 import { EXPO_CLI, expoEnvironment } from "@/scripts/shared/expo";
 import { ROOT } from "@/scripts/shared/paths";
-import { scratchFolder } from "@/testing/databases";
 import { school } from "@/testing/sampleSchool";
+import { scratchFolder } from "@/testing/scratchFolder";
 
 const TARGETS = ["ExpoWidgetsTarget", "DueIntent", "SpeedsWatch", "SpeedsFace"];
 const PROJECT = "ios/FlightTrainingReference.xcodeproj/project.pbxproj";

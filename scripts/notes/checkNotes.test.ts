@@ -1,7 +1,7 @@
 import { listKeyTerms, readNote } from "@/db/notes";
 import { openNodeDatabase, writeDatabase } from "@/scripts/shared/nodeDatabase";
 import { Problems } from "@/scripts/shared/problems";
-import { scratchFolder } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { approvalOf, readApprovals, writeApprovals } from "./approvals";
 import { checkNotes, statementsOf } from "./checkNotes";
 import { missingFigures } from "./figures";

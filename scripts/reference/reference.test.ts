@@ -8,8 +8,8 @@ import { parseCfr } from "@/scripts/library/parseCfr";
 import { readEditions } from "@/scripts/school/readEditions";
 import { REFERENCE_DIR } from "@/scripts/shared/paths";
 import { Problems } from "@/scripts/shared/problems";
-import { scratchFolder } from "@/testing/databases";
 import { airplanes, sampleDocuments } from "@/testing/sampleSchool";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { describeWithSource } from "@/testing/sources";
 import { compileReference } from "./compileReference";
 

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { Problems } from "@/scripts/shared/problems";
-import { scratchFolder } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { readPictures } from "./readPictures";
 
 function errorsFor(names) {

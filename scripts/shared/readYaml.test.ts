@@ -1,7 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { z } from "zod";
-import { scratchFolder } from "@/testing/databases";
+import { scratchFolder } from "@/testing/scratchFolder";
 import { Problems } from "./problems";
 import { readYaml } from "./readYaml";
 import { listOf, textSchema, wordingSchema } from "./schemas";

@@ -2,8 +2,8 @@ import { createHash } from "node:crypto";
 import { rmSync, truncateSync } from "node:fs";
 import { join } from "node:path";
 import { startBackend } from "@/testing/backend";
-import { scratchFolder } from "@/testing/databases";
 import { numberedChapter, stockDocuments } from "@/testing/documents";
+import { scratchFolder } from "@/testing/scratchFolder";
 
 let folder: string;
 let chapter: Buffer;

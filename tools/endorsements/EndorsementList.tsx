@@ -10,9 +10,9 @@ import ListCard from "@/components/ui/ListCard";
 import ListHead from "@/components/ui/ListHead";
 import SearchBox from "@/components/ui/SearchBox";
 import { ENDORSEMENTS_INDEX, searchEndorsements } from "@/db/endorsements";
+import { formatDay } from "@/domain/dateText";
 import { type Draft, successorOf } from "@/domain/endorsements/drafts";
 import type { Endorsement } from "@/domain/endorsements/types";
-import { formatDay } from "@/domain/print/printout";
 import type { UserRecord } from "@/domain/records";
 import { hasEveryWord } from "@/domain/words";
 import { useCollectionSearch } from "@/hooks/useCollectionSearch";
@@ -37,7 +37,7 @@ export default function EndorsementList({ current, drafts, selection, firstQuery
 	const draftRows = drafts
 		.map(({ id, data: { template, fields }, updatedAt }) => {
 			const { id: number, title, revision } = successorOf(template, current) ?? template;
-			const hint = [fields.pilot, formatDay(new Date(updatedAt))].filter(Boolean).join(" · ");
+			const hint = [fields.pilot, formatDay(updatedAt)].filter(Boolean).join(" · ");
 			return { id, title, hint, tag: `${number} · ${revision}` };
 		})
 		.filter(({ title, hint, tag }) => hasEveryWord(`${title} ${hint} ${tag}`, query));

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { useState } from "react";
 import AppText from "@/components/ui/AppText";
 import EmptyState from "@/components/ui/EmptyState";
@@ -6,6 +5,7 @@ import IconButton from "@/components/ui/IconButton";
 import ListCard from "@/components/ui/ListCard";
 import Loading from "@/components/ui/Loading";
 import Section from "@/components/ui/Section";
+import { formatMoment } from "@/domain/dateText";
 import type { RiskItem } from "@/domain/risk/assess";
 import { type RiskAssessment, riskAssessments } from "@/domain/risk/record";
 import { useRecords } from "@/hooks/useRecords";
@@ -42,7 +42,7 @@ export default function RiskHistory({ items }: { items: RiskItem[] }) {
 				<EmptyState icon="time-outline" title={text.noHistory} hint={text.noHistoryHint} />
 			)}
 			{newestFirst.map(({ id, data }) => {
-				const when = format(data.at, "MMM d, yyyy, h:mm a");
+				const when = formatMoment(data.at);
 				return (
 					<ListCard
 						key={id}

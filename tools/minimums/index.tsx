@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import Button from "@/components/ui/Button";
 import Loading from "@/components/ui/Loading";
 import Page from "@/components/ui/Page";
@@ -6,6 +5,7 @@ import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
 import { listFields } from "@/domain/calculators/form";
+import { formatDay } from "@/domain/dateText";
 import { formatMeasure } from "@/domain/minimums/check";
 import {
 	MINIMUMS_ID,
@@ -36,7 +36,7 @@ export default function PersonalMinimumsTool() {
 		<Page>
 			<Section
 				title={text.mine}
-				hint={stored ? text.updated(format(stored.updatedAt, "MMM d, yyyy")) : text.unset}
+				hint={stored ? text.updated(formatDay(stored.updatedAt)) : text.unset}
 				action={stored && !editing && <Button label={text.edit} onPress={() => setDraft({})} />}
 			>
 				{stored && !editing && (

@@ -1,9 +1,8 @@
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import Captioned from "@/components/reference/Captioned";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
+import { formatDay } from "@/domain/dateText";
 import type { SafetyReport } from "@/domain/reference/types";
 import { safetyReportText as text } from "@/i18n/reference";
 
@@ -19,7 +18,7 @@ export default function ReportCard({ report, open, onToggle }: Props) {
 	return (
 		<Card testID="safety-report">
 			<AppText variant="eyebrow" color="accent">
-				{line(place.replace(".", " "), state, format(parseISO(month), "MMM yyyy"))}
+				{line(place.replace(".", " "), state, formatDay(month, "MMM yyyy"))}
 			</AppText>
 			<AppText variant="strong">{synopsis}</AppText>
 			<AppText variant="small" color="muted">
