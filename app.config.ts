@@ -76,7 +76,7 @@ function withoutExtensions(config: ExpoConfig): ExpoConfig {
 	});
 }
 
-/** Adds to app.json. See docs/widget-voice-watch.md. */
+/** Adds to app.json. See docs/releasing.md. */
 export default function configure({ config, projectRoot }: ConfigContext): ExpoConfig {
 	const base = config as ExpoConfig;
 	return process.env.NATIVE_EXTENSIONS === "1"

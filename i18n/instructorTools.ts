@@ -1,4 +1,4 @@
-/** What loads with the Tools tab and a route's page. Each helper's own text loads with the helper. */
+/** What loads with the Tools tab and a route's page. Each tool's own text loads with the tool. */
 export const instructorToolText = {
 	endorsements: { title: "Endorsements", hint: "Fill in and copy the FAA's logbook wording" },
 	flightReview: {
