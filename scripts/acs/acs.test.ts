@@ -88,7 +88,7 @@ describeWithSource("acs", "the standards", (dir) => {
 	test("a procedure's dead code fails the build", () => {
 		const problems = new Problems();
 		const entry = {
-			procedure: { acs: ["PA.V.A", "PA.V.Z"] },
+			procedure: { acs: ["PA.V.A", "PA.V.Z"], tolerances: {} },
 			placeOf: () => ({ file: "turns.yaml", line: 4 }),
 		};
 		checkAcsCodes([entry as unknown as GuideEntry], problems);
