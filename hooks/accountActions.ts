@@ -11,7 +11,7 @@ import { accountText } from "@/i18n/account";
 import { erasePersonalSettings, takeOverSettings } from "@/store/personalSettings";
 import { queryClient } from "@/store/queryClient";
 import { endSession, withToken } from "@/store/signedIn";
-import { showNotice } from "@/store/useNoticeStore";
+import { dismissNotices, showNotice } from "@/store/useNoticeStore";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
 import { currentSession, keepSession } from "@/store/useSessionStore";
 import { useSyncStore } from "@/store/useSyncStore";
@@ -22,11 +22,13 @@ import { ALL_RECORDS } from "./useRecords";
 
 export async function signIn(credentials: Credentials): Promise<void> {
 	const { token, expiresAt: _, ...user } = await openSession(credentials);
+	await takeOverSettings(ownerId(user));
 	const parked = await takeOver(await userDatabase(), ownerId(user));
 	// Resetting, unlike invalidating, never shows the last person's records while the new ones load.
 	if (parked) queryClient.resetQueries(ALL_RECORDS);
 	else queryClient.invalidateQueries(ALL_RECORDS);
-	await takeOverSettings(ownerId(user), parked);
+	// A Retry left by the last person would save their work into this account.
+	if (parked) dismissNotices();
 	if (parked) await removeSchoolDownloads();
 	useSyncStore.setState({ running: false }, true);
 	await keepSession({ token, user });

@@ -15,10 +15,10 @@ test("an instructor never signs with the certificate number of another who used 
 	await takeOverSettings("first");
 	expect(number()).toBe("1111111CFI");
 
-	await takeOverSettings("second", "first");
+	await takeOverSettings("second");
 	expect(number()).toBe("");
 	useSignerStore.setState({ number: "2222222CFI" });
-	await takeOverSettings("first", "second");
+	await takeOverSettings("first");
 	expect(number()).toBe("1111111CFI");
 
 	await erasePersonalSettings();
@@ -31,7 +31,7 @@ test("another account's unmarked recording is still known, so that it is not swe
 	const subject = { sheetId: "sheet", maneuverId: "stall", airplane: "C172S" };
 	await storedSettingsLoaded();
 	changeDraft(subject, { recording: { id: "theirs", seconds: 4 } });
-	await takeOverSettings("fourth", "third");
+	await takeOverSettings("fourth");
 	expect(await ownDraftRecordings()).toEqual([]);
 	expect(await allDraftRecordings()).toEqual(["theirs"]);
 });

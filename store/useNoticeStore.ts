@@ -14,6 +14,10 @@ export function dismissNotice(notice: Notice): void {
 	}));
 }
 
+export function dismissNotices(): void {
+	useNoticeStore.setState({ notices: [] });
+}
+
 export function showNotice(notice: Notice): void {
 	useNoticeStore.setState(({ notices }) => ({
 		notices: [...notices.filter(({ tone }) => tone === "danger"), notice],
