@@ -8,6 +8,7 @@ import Page from "@/components/ui/Page";
 import SearchBox from "@/components/ui/SearchBox";
 import Section from "@/components/ui/Section";
 import { hasEveryWord } from "@/domain/words";
+import { useScreenful } from "@/hooks/useScreenful";
 import { toolsText } from "@/i18n/tools";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
 import { toolsFor } from "./registry";
@@ -17,7 +18,10 @@ export default function ToolList() {
 	const role = usePreferenceStore((state) => state.role);
 	const [query, setQuery] = useState("");
 	const found = toolsFor(role).filter(({ title, hint }) => hasEveryWord(`${title} ${hint}`, query));
-	const groups = toolGroups.filter((group) => found.some((tool) => tool.group === group));
+	const listed = useScreenful(
+		toolGroups.flatMap((group) => found.filter((tool) => tool.group === group)),
+	);
+	const groups = toolGroups.filter((group) => listed.some((tool) => tool.group === group));
 	return (
 		<Page>
 			<SearchBox label={toolsText.search} value={query} onChangeText={setQuery} />
@@ -25,7 +29,7 @@ export default function ToolList() {
 			{groups.map((group) => (
 				<Section key={group} title={toolsText.groups[group]}>
 					<Cluster style={styles.grid}>
-						{found
+						{listed
 							.filter((tool) => tool.group === group)
 							.map(({ id, icon, title, hint }) => (
 								<View key={id} style={styles.cell}>

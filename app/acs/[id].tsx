@@ -1,6 +1,6 @@
 import { Stack, useLocalSearchParams } from "expo-router";
-import { lazy, Suspense } from "react";
-import Loading from "@/components/ui/Loading";
+import { lazy } from "react";
+import WhenReady from "@/components/ui/WhenReady";
 import { acsText } from "@/i18n/acs";
 
 const TaskPage = lazy(() => import("@/tools/acs/TaskPage"));
@@ -10,9 +10,9 @@ export default function AcsTaskScreen() {
 	return (
 		<>
 			<Stack.Screen options={{ title: acsText.taskTitle }} />
-			<Suspense fallback={<Loading />}>
+			<WhenReady>
 				<TaskPage code={id} />
-			</Suspense>
+			</WhenReady>
 		</>
 	);
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
-import { lazy, Suspense } from "react";
-import Loading from "@/components/ui/Loading";
+import { lazy } from "react";
+import WhenReady from "@/components/ui/WhenReady";
 
 // Through the tool, since what two chunks share is loaded at start.
 const DocumentPage = lazy(async () => ({
@@ -10,8 +10,8 @@ const DocumentPage = lazy(async () => ({
 export default function DocumentRoute() {
 	const { id, page } = useLocalSearchParams<{ id: string; page?: string }>();
 	return (
-		<Suspense fallback={<Loading />}>
+		<WhenReady>
 			<DocumentPage id={id} page={page?.toString()} />
-		</Suspense>
+		</WhenReady>
 	);
 }

@@ -1,6 +1,7 @@
 import { Stack, useLocalSearchParams } from "expo-router";
 import { lazy } from "react";
 import InstructorOnly from "@/components/shell/InstructorOnly";
+import WhenReady from "@/components/ui/WhenReady";
 import { stanEvalText } from "@/i18n/stanEval";
 
 // Keeps expo-audio out of the main bundle.
@@ -11,7 +12,9 @@ export default function GradeSheetRoute() {
 	return (
 		<InstructorOnly>
 			<Stack.Screen options={{ title: stanEvalText.sheet }} />
-			<GradeSheetPage id={id} maneuverId={maneuver?.toString()} />
+			<WhenReady>
+				<GradeSheetPage id={id} maneuverId={maneuver?.toString()} />
+			</WhenReady>
 		</InstructorOnly>
 	);
 }

@@ -1,6 +1,6 @@
 import { router, Stack, useLocalSearchParams } from "expo-router";
-import { lazy, Suspense } from "react";
-import Loading from "@/components/ui/Loading";
+import { lazy } from "react";
+import WhenReady from "@/components/ui/WhenReady";
 import { toolsText } from "@/i18n/tools";
 
 // Through the tool's own entry: on the web, code that two entries share would load at start.
@@ -11,9 +11,9 @@ export default function RouteScreen() {
 	return (
 		<>
 			<Stack.Screen options={{ title: toolsText.routes.title }} />
-			<Suspense fallback={<Loading />}>
+			<WhenReady>
 				<RouteDetail id={id} onOpen={(next) => router.push(`/route/${next}`)} />
-			</Suspense>
+			</WhenReady>
 		</>
 	);
 }

@@ -1,7 +1,6 @@
 import { Stack, useLocalSearchParams } from "expo-router";
-import { Suspense } from "react";
-import Loading from "@/components/ui/Loading";
 import NotFound from "@/components/ui/NotFound";
+import WhenReady from "@/components/ui/WhenReady";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
 import { toolsFor } from "@/tools/registry";
 
@@ -13,9 +12,9 @@ export default function ToolRoute() {
 	return (
 		<>
 			<Stack.Screen options={{ title: tool.title }} />
-			<Suspense fallback={<Loading />}>
+			<WhenReady>
 				<tool.Screen />
-			</Suspense>
+			</WhenReady>
 		</>
 	);
 }

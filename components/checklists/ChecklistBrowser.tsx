@@ -11,6 +11,7 @@ import type { RenderedChecklist } from "@/domain/checklists/render";
 import type { ChecklistKind } from "@/domain/checklists/types";
 import type { Airplane } from "@/domain/fleet/types";
 import { useChecklistRuns, useChecklists } from "@/hooks/useChecklists";
+import { useScreenful } from "@/hooks/useScreenful";
 import { useSelection } from "@/hooks/useSelection";
 import { checklistText as text } from "@/i18n/checklists";
 import { askToConfirm } from "@/store/useConfirmStore";
@@ -25,6 +26,7 @@ export default function ChecklistBrowser({ airplane }: { airplane: Airplane }) {
 	const [picked, setPicked] = useState<ChecklistKind>();
 	const kinds = [...new Set(checklists.map((checklist) => checklist.kind))];
 	const kind = picked ?? kinds[0];
+	const listed = useScreenful(checklists.filter((checklist) => checklist.kind === kind));
 
 	if (!kind) {
 		return (
@@ -57,17 +59,15 @@ export default function ChecklistBrowser({ airplane }: { airplane: Airplane }) {
 				onChange={setPicked}
 			/>
 			<Section title={text.ofKind(text.kinds[kind])}>
-				{checklists
-					.filter((checklist) => checklist.kind === kind)
-					.map((checklist) => (
-						<ListCard
-							key={checklist.id}
-							title={checklist.title}
-							hint={progressOf(checklist)}
-							selected={checklist.id === selection.id}
-							onPress={() => selection.open(checklist.id)}
-						/>
-					))}
+				{listed.map((checklist) => (
+					<ListCard
+						key={checklist.id}
+						title={checklist.title}
+						hint={progressOf(checklist)}
+						selected={checklist.id === selection.id}
+						onPress={() => selection.open(checklist.id)}
+					/>
+				))}
 			</Section>
 			{runs.begun.length > 0 && <Button label={text.resetAll} onPress={resetAll} />}
 			{selection.id === undefined && <SendToFlightBag airplane={airplane} />}

@@ -10,6 +10,7 @@ import type { Airplane, Figure } from "@/domain/fleet/types";
 import { equipmentChanges, figureChanges, procedureChange } from "@/domain/procedures/compare";
 import { MISSING_VALUE } from "@/domain/templates/render";
 import { useGuide, useSchool } from "@/hooks/useSchool";
+import { useScreenful } from "@/hooks/useScreenful";
 import { compareText as text } from "@/i18n/compare";
 
 function shown(figure: Figure | null | undefined): string {
@@ -21,6 +22,7 @@ export default function GuideChanges({ from, to }: { from: Airplane; to: Airplan
 	const procedures = useGuide().flatMap(
 		(procedure) => procedureChange(procedure, from, to, school) ?? [],
 	);
+	const listed = useScreenful(procedures);
 	const figures = figureChanges(from, to, school.fleet);
 	const equipment = equipmentChanges(from, to);
 	const names = { from: variantName(from), to: variantName(to) };
@@ -73,7 +75,7 @@ export default function GuideChanges({ from, to }: { from: Airplane; to: Airplan
 			{procedures.length > 0 && (
 				<Section title={text.procedures}>
 					<RowGroup>
-						{procedures.map(({ procedure: { id, title }, only, steps }) => (
+						{listed.map(({ procedure: { id, title }, only, steps }) => (
 							<Row
 								key={id}
 								label={title}

@@ -9,6 +9,7 @@ import Section from "@/components/ui/Section";
 import SplitView from "@/components/ui/SplitView";
 import { useAirplane, useAirplanes } from "@/hooks/useAirplane";
 import { useSchool } from "@/hooks/useSchool";
+import { useScreenful } from "@/hooks/useScreenful";
 import { useSelection } from "@/hooks/useSelection";
 import { aircraftText as text } from "@/i18n/aircraft";
 import AirplanePage from "./AirplanePage";
@@ -18,7 +19,7 @@ export default function FleetBrowser() {
 	const chosen = useAirplane();
 	const [picked, setPicked] = useState<string>();
 	const base = picked ?? chosen.baseCode;
-	const based = useAirplanes().filter(({ baseCode }) => baseCode === base);
+	const based = useScreenful(useAirplanes().filter(({ baseCode }) => baseCode === base));
 	const selection = useSelection((tail) => `/airplane/${tail}`);
 
 	const nameOf = (wanted: string) => bases.find(({ code }) => code === wanted)?.name ?? wanted;

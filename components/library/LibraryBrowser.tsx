@@ -1,7 +1,7 @@
-import { type ReactNode, Suspense, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/ui/Button";
-import Loading from "@/components/ui/Loading";
+import WhenReady from "@/components/ui/WhenReady";
 import { READING_WIDTH, space } from "@/constants/layout";
 import type { Certificate } from "@/domain/school";
 import { commonText } from "@/i18n/common";
@@ -58,7 +58,7 @@ export default function LibraryBrowser({ selectedId, onOpen, children }: Props) 
 			)}
 			{[undefined, ...trail].map((level, depth) => (
 				<View key={level?.id ?? ""} style={depth === trail.length ? styles.fill : styles.hidden}>
-					<Suspense fallback={<Loading />}>{level ? drawLevel(level) : home}</Suspense>
+					<WhenReady>{level ? drawLevel(level) : home}</WhenReady>
 				</View>
 			))}
 		</View>

@@ -11,6 +11,9 @@ import UpdateWatch from "./UpdateWatch";
 /** What runs behind every screen, and what the next screens need. Mounted after start-up. */
 export default function Background() {
 	usePrefetchQuery(schoolDocumentQuery("questions"));
+	usePrefetchQuery(schoolDocumentQuery("checklists"));
+	usePrefetchQuery(schoolDocumentQuery("editions"));
+	usePrefetchQuery(schoolDocumentQuery("stanEval"));
 	useAnimatedParts();
 	useEffect(keepOfflineCopy, []);
 	return (

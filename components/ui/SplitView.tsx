@@ -1,12 +1,12 @@
 import { useFocusEffect } from "expo-router";
-import { type ReactNode, Suspense } from "react";
+import type { ReactNode } from "react";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 import { space } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 import type { Selection } from "@/hooks/useSelection";
 import { commonText } from "@/i18n/common";
 import Button from "./Button";
-import Loading from "./Loading";
+import WhenReady from "./WhenReady";
 
 type Props = {
 	selection: Selection;
@@ -56,9 +56,7 @@ export default function SplitView({
 							style={styles.back}
 						/>
 					)}
-					<Suspense fallback={<Loading />}>
-						{id === undefined ? placeholder : renderDetail(id)}
-					</Suspense>
+					<WhenReady>{id === undefined ? placeholder : renderDetail(id)}</WhenReady>
 				</View>
 			)}
 		</View>

@@ -1,4 +1,4 @@
-import { Suspense, useState } from "react";
+import { useState } from "react";
 import AbsentSource from "@/components/library/AbsentSource";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
@@ -8,7 +8,6 @@ import ChipStrip from "@/components/ui/ChipStrip";
 import EmptyState from "@/components/ui/EmptyState";
 import ListCard from "@/components/ui/ListCard";
 import ListHead from "@/components/ui/ListHead";
-import Loading from "@/components/ui/Loading";
 import Page from "@/components/ui/Page";
 import SearchBox from "@/components/ui/SearchBox";
 import SplitView from "@/components/ui/SplitView";
@@ -38,11 +37,7 @@ export default function AcsTool() {
 					<EmptyState icon="ribbon-outline" title={text.choose} hint={text.chooseHint} />
 				</Page>
 			}
-			renderDetail={(code) => (
-				<Suspense fallback={<Loading />}>
-					<TaskPage key={code} code={code} />
-				</Suspense>
-			)}
+			renderDetail={(code) => <TaskPage key={code} code={code} />}
 			list={
 				<>
 					<ListHead>
