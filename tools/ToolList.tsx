@@ -8,15 +8,18 @@ import Page from "@/components/ui/Page";
 import SearchBox from "@/components/ui/SearchBox";
 import Section from "@/components/ui/Section";
 import { hasEveryWord } from "@/domain/words";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useScreenful } from "@/hooks/useScreenful";
 import { toolsText } from "@/i18n/tools";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
+import ReadAhead from "./ReadAhead";
 import { toolsFor } from "./registry";
 import { toolGroups } from "./types";
 
 export default function ToolList() {
 	const role = usePreferenceStore((state) => state.role);
 	const [query, setQuery] = useState("");
+	const painted = useAfterPaint(true, false);
 	const found = toolsFor(role).filter(({ title, hint }) => hasEveryWord(`${title} ${hint}`, query));
 	const listed = useScreenful(
 		toolGroups.flatMap((group) => found.filter((tool) => tool.group === group)),
@@ -44,6 +47,7 @@ export default function ToolList() {
 					</Cluster>
 				</Section>
 			))}
+			{painted && <ReadAhead />}
 		</Page>
 	);
 }
