@@ -6,6 +6,7 @@ import { changeSchema, firstBatch, type SyncReply, type SyncRequest } from "@/do
 import { markSynced, mergeChanges } from "./merge";
 import { presentOwner } from "./owners";
 import { PERSONAL, type StoredRow, toChange } from "./rows";
+import { absorbReviews } from "./study";
 
 const UNSENT = `
 	SELECT * FROM records WHERE synced_at IS NOT updated_at AND seq > ? AND ${PERSONAL}
@@ -26,7 +27,7 @@ export async function readUnsent(sql: SqlReader, after = 0): Promise<Unsent> {
 type Peer = {
 	account: string;
 	send: (request: SyncRequest) => Promise<SyncReply>;
-	/** Told of each stored batch of changes from the server. */
+	/** Told of the changes stored from the server, once it has no more or the exchange stops. */
 	onMerged?: (changes: Change[]) => void;
 };
 
@@ -39,26 +40,34 @@ export async function exchange(
 	{ account, send, onMerged }: Peer,
 ): Promise<number> {
 	let last: SyncReply | undefined;
-	for (;;) {
-		const { owner, unsent } = await database.read(async (sql) => ({
-			owner: await presentOwner(sql),
-			unsent: last?.more ? { changes: [], oversized: 0 } : await readUnsent(sql),
-		}));
-		if (owner?.id !== account) return 0;
-		if (last && !last.more && unsent.changes.length === 0) return unsent.oversized;
+	const untold: Change[] = [];
+	const tell = () => untold.length > 0 && onMerged?.(untold.splice(0));
+	try {
+		for (;;) {
+			const { owner, unsent } = await database.read(async (sql) => ({
+				owner: await presentOwner(sql),
+				unsent: last?.more ? { changes: [], oversized: 0 } : await readUnsent(sql),
+			}));
+			if (owner?.id !== account) return 0;
+			if (last && !last.more && unsent.changes.length === 0) return unsent.oversized;
 
-		const reply = await send({ since: owner.cursor, changes: unsent.changes });
-		const merged = await database.write(async (sql) => {
-			if ((await presentOwner(sql))?.id !== account) return [];
-			if (reply.resend) await sql.execAsync("UPDATE records SET synced_at = NULL");
-			// Only a cursor that lies past them can show later that the server has lost them.
-			if (!reply.more) await markSynced(sql, unsent.changes);
-			const stored = await mergeChanges(sql, reply.changes);
-			await markSynced(sql, stored);
-			await sql.runAsync("UPDATE owners SET cursor = ? WHERE present", [reply.cursor]);
-			return stored;
-		});
-		if (merged.length > 0) onMerged?.(merged);
-		last = reply;
+			const reply = await send({ since: owner.cursor, changes: unsent.changes });
+			const merged = await database.write(async (sql) => {
+				if ((await presentOwner(sql))?.id !== account) return [];
+				if (reply.resend) await sql.execAsync("UPDATE records SET synced_at = NULL");
+				// Only a cursor that lies past them can show later that the server has lost them.
+				if (!reply.more) await markSynced(sql, unsent.changes);
+				const stored = await mergeChanges(sql, reply.changes);
+				await markSynced(sql, stored);
+				if (!reply.more) await absorbReviews(sql, [...untold, ...stored]);
+				await sql.runAsync("UPDATE owners SET cursor = ? WHERE present", [reply.cursor]);
+				return stored;
+			});
+			untold.push(...merged);
+			if (!reply.more) tell();
+			last = reply;
+		}
+	} finally {
+		tell();
 	}
 }

@@ -2,7 +2,7 @@ import type { SqlConnection } from "@/db/connection";
 import { type Change, supersedes } from "@/domain/api/merge";
 import { LOCAL_PREFIX } from "@/domain/records";
 import { LAST_SEQ, type StoredRow, toChange } from "./rows";
-import { absorbMerged, withoutVoided } from "./study";
+import { absorbResets, withoutVoided } from "./study";
 
 const NAMED = "records.kind = given.value ->> 0 AND records.id = given.value ->> 1";
 
@@ -48,6 +48,6 @@ export async function mergeChanges(sql: SqlConnection, incoming: Change[]): Prom
 		data && JSON.stringify(data),
 	]);
 	await sql.runAsync(STORE, [JSON.stringify(values)]);
-	await absorbMerged(sql, merged);
+	await absorbResets(sql, merged);
 	return merged;
 }

@@ -1,3 +1,4 @@
+import { MAX_SYNC_CHANGES } from "@/domain/api/limits";
 import { readBackup, writeBackup } from "@/domain/backup/backupFile";
 import { defineLocalRecord } from "@/domain/records";
 import { newDevice, note } from "@/testing/devices";
@@ -68,4 +69,23 @@ test("entries that are not records are counted, and the others restored", async 
 	const good = { kind: "note", id: "a", data: { text: "" }, updatedAt: 1, deleted: false };
 	const text = writeBackup([good, 7, { ...good, data: null }], new Date());
 	expect(await readBackup(fileOf(text))).toEqual({ records: [good], unreadable: 2 });
+});
+
+test("a backup of several batches gives the same cards, with each card rebuilt once", async () => {
+	const [old, fresh] = [await newDevice(), await newDevice()];
+	await old.grade("vr", 3, "2026-03-02T10:00Z");
+	for (let index = 0; index < MAX_SYNC_CHANGES; index++) await old.save(`note ${index}`, "text");
+	await old.grade("vr", 1, "2026-03-05T10:00Z");
+	const text = await backUp(old);
+	await fresh.database.write((sql) =>
+		sql.execAsync(`
+			CREATE TABLE rebuilt (card TEXT);
+			CREATE TRIGGER counting AFTER INSERT ON study_cards WHEN new.data IS NOT NULL
+			BEGIN INSERT INTO rebuilt VALUES (new.card); END`),
+	);
+
+	await restore(fresh, text);
+	const rebuilt = await fresh.database.read((sql) => sql.getAllAsync("SELECT * FROM rebuilt", []));
+	expect(rebuilt).toHaveLength(1);
+	expect(await fresh.state()).toEqual(await old.state());
 });

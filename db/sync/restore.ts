@@ -2,13 +2,15 @@ import type { SqlConnection } from "@/db/connection";
 import { MAX_SYNC_CHANGES } from "@/domain/api/limits";
 import type { Change } from "@/domain/api/merge";
 import { mergeChanges } from "./merge";
+import { absorbReviews } from "./study";
 
 /** Merges a backup as sync would, and resolves to the number of records that it added or changed. */
 export async function restoreRecords(sql: SqlConnection, records: Change[]): Promise<number> {
-	let restored = 0;
+	const restored: Change[] = [];
 	for (let start = 0; start < records.length; start += MAX_SYNC_CHANGES) {
 		const merged = await mergeChanges(sql, records.slice(start, start + MAX_SYNC_CHANGES));
-		restored += merged.length;
+		restored.push(...merged);
 	}
-	return restored;
+	await absorbReviews(sql, restored);
+	return restored.length;
 }

@@ -22,15 +22,19 @@ export async function withoutVoided(sql: SqlConnection, changes: Change[]): Prom
 	return changes.filter((change) => !(isEntry(change) && isVoid(change)));
 }
 
-/** Rebuilds the cards that merged reviews touch, and erases the reviews that a merged reset voids. */
-export async function absorbMerged(sql: SqlConnection, merged: Change[]): Promise<void> {
-	const entries = merged.filter(isEntry);
-	if (entries.length > 0) await catchUp(sql);
-	if (!entries.some(({ data }) => data?.reset)) return;
+/** Erases the reviews that a merged reset voids. */
+export async function absorbResets(sql: SqlConnection, merged: Change[]): Promise<void> {
+	if (!merged.some((change) => isEntry(change) && change.data?.reset)) return;
+	await catchUp(sql);
 	await sql.execAsync(`
 		DELETE FROM records WHERE ${IN_LOG} AND data ->> 'reset' IS NULL
 			AND data ->> 'position' <= (SELECT cleared FROM study_cursor);
 		${REWIND}`);
+}
+
+/** Rebuilds the cards that merged reviews touch. Each replays its whole history, so call it after the last batch. */
+export async function absorbReviews(sql: SqlConnection, merged: Change[]): Promise<void> {
+	if (merged.some(isEntry)) await catchUp(sql);
 }
 
 /** The reviews that they voided here are gone already. */
