@@ -4,7 +4,12 @@ import { prepareUserDatabase } from "./queuedDatabase";
 import { reuseStatements } from "./reuseStatements";
 import { awaitSoleAccess } from "./soleAccess";
 
+/** This is the only connection, so it keeps its lock and its journal file from one commit to the next. */
+const SETTINGS = "PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY";
+
 export const userDatabase = once(async () => {
 	await awaitSoleAccess();
-	return prepareUserDatabase(reuseStatements(await openDatabaseAsync("user.db")));
+	const sql = reuseStatements(await openDatabaseAsync("user.db"));
+	await sql.execAsync(SETTINGS);
+	return prepareUserDatabase(sql);
 });
