@@ -46,6 +46,19 @@ test("restoring keeps what was done after the backup", async () => {
 	expect(await device.state()).toEqual(before);
 });
 
+test("a reset in the file erases no review on the device", async () => {
+	const [tried, used] = [await newDevice(), await newDevice()];
+	await used.grade("vr", 3, "2026-03-02T10:00Z");
+	await tried.grade("vy", 3, "2026-03-02T11:00Z");
+	await tried.reset("2026-03-03T10:00Z");
+	await tried.grade("vx", 3, "2026-03-04T10:00Z");
+	const both = [...(await used.reviews()), ...(await tried.reviews())].sort();
+
+	expect(await restore(used, await backUp(tried))).toBe(1);
+	expect(both).toHaveLength(2);
+	expect(await used.reviews()).toEqual(both);
+});
+
 test.each([
 	"",
 	"%PDF-1.7",

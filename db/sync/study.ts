@@ -11,6 +11,8 @@ const REWIND = `UPDATE study_cursor SET seq = ${LAST_SEQ}`;
 
 const isEntry = ({ kind }: Change) => kind === LOG_KIND.name;
 
+export const isReset = (change: Change): boolean => isEntry(change) && Boolean(change.data?.reset);
+
 /** Leaves out the reviews that a reset on this device has voided. */
 export async function withoutVoided(sql: SqlConnection, changes: Change[]): Promise<Change[]> {
 	const [state] = await sql.getAllAsync<{ cleared: number }>(
@@ -24,7 +26,7 @@ export async function withoutVoided(sql: SqlConnection, changes: Change[]): Prom
 
 /** Erases the reviews that a merged reset voids. */
 export async function absorbResets(sql: SqlConnection, merged: Change[]): Promise<void> {
-	if (!merged.some((change) => isEntry(change) && change.data?.reset)) return;
+	if (!merged.some(isReset)) return;
 	await catchUp(sql);
 	await sql.execAsync(`
 		DELETE FROM records WHERE ${IN_LOG} AND data ->> 'reset' IS NULL
