@@ -33,6 +33,7 @@ export function createFormWriter<Data>(
 	const flush = async (): Promise<void> => {
 		busy = true;
 		report("saving");
+		failed = false;
 		failed = !(await changeRecords(
 			[kind],
 			async (sql) => {
@@ -42,6 +43,8 @@ export function createFormWriter<Data>(
 			},
 			() => {
 				base = sent;
+				// The notice's own Retry has stored it, so the form goes on saving.
+				if (failed) flush();
 			},
 		));
 		busy = false;
