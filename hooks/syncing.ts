@@ -6,6 +6,7 @@ import { exchange, readUnsent } from "@/db/sync/exchange";
 import { ownerId, presentOwner, takeOver } from "@/db/sync/owners";
 import { userDatabase } from "@/db/userDatabase";
 import type { Change } from "@/domain/api/merge";
+import { takeOverSettings } from "@/store/personalSettings";
 import { queryClient } from "@/store/queryClient";
 import { withToken } from "@/store/signedIn";
 import { type Session, useSessionStore } from "@/store/useSessionStore";
@@ -30,7 +31,10 @@ async function syncOnce(session: Session): Promise<void> {
 		// iOS keeps the keychain when the app is removed, so a session can be older than the database.
 		const owner = await database.read(presentOwner);
 		if (!isCurrent(session)) return;
-		if (!owner) await takeOver(database, account);
+		if (!owner) {
+			await takeOverSettings(account);
+			await takeOver(database, account);
+		}
 		const oversized = await exchange(database, {
 			account,
 			send: (request) => withToken((token) => sendChanges(token, request), session),
