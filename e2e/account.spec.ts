@@ -94,6 +94,26 @@ test("a second account starts empty, and the first one's unsent reviews return w
 	await expectGraded(other, 2);
 });
 
+test("a signed-out account's progress cannot be reset, only erased from this device", async ({
+	page,
+}) => {
+	const student = await makeAccount("student");
+	await openSignedIn(page, "/study", student);
+	await study(page, 2);
+	await inSettings(page, async () => {
+		await agreeTo(page, "Sign out");
+		await expect(shown(page, `sign in as ${student.email} first`)).toBeVisible();
+		await expect(button(page, "Reset study progress")).toBeDisabled();
+		await expectAccessible(page);
+		await agreeTo(page, "Erase from this device");
+		await expect(button(page, "Reset study progress")).toBeEnabled();
+		await expect(shown(page, student.email)).toHaveCount(0);
+	});
+	await expectGraded(page, 0);
+	await inSettings(page, () => signIn(page, student));
+	await expectGraded(page, 2);
+});
+
 test("a new password signs the other device out, and deleting the account erases its records", async ({
 	page,
 	other,

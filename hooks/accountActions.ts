@@ -7,6 +7,7 @@ import {
 } from "@/api/account";
 import { eraseOwner, ownerId, presentOwner, takeOver } from "@/db/sync/owners";
 import { userDatabase } from "@/db/userDatabase";
+import { removeFileCopies } from "@/device/fileCopies";
 import { accountText } from "@/i18n/account";
 import { erasePersonalSettings, takeOverSettings } from "@/store/personalSettings";
 import { queryClient } from "@/store/queryClient";
@@ -66,9 +67,18 @@ async function eraseFromDevice(account: string): Promise<void> {
 	if ((await database.read(presentOwner))?.id === account) {
 		await eraseRecordings();
 		await erasePersonalSettings();
+		removeFileCopies();
 	}
 	await eraseOwner(database, account);
 	queryClient.resetQueries(ALL_RECORDS);
+}
+
+/** For a signed-out owner. The server is not told, so what was synced returns at the next sign-in. */
+export async function eraseLocalCopy(account: string): Promise<void> {
+	await removeSchoolDownloads();
+	if (await attempt(() => eraseFromDevice(account))) {
+		showNotice({ message: accountText.absent.erased });
+	}
 }
 
 export async function deleteAccount(password: string): Promise<void> {

@@ -43,6 +43,14 @@ export const accountText = {
 	deleted: "Your account and its records were deleted.",
 	notErased: (cause: string) =>
 		`Your account was deleted, but its records are still on this device. ${cause}`,
+	absent: {
+		belongs: (email: string) => `The records on this device belong to ${email}.`,
+		erase: "Erase from this device",
+		eraseTitle: (email: string) => `Erase the records of ${email}?`,
+		eraseMessage:
+			"What was synced stays on the school's server, and returns at the next sign-in. Recordings, drafts and anything done since the last sync are lost.",
+		erased: "The records were erased from this device.",
+	},
 	sync: {
 		title: "Sync",
 		now: "Sync now",

@@ -151,6 +151,8 @@ export const studyText = {
 		limitError: (most: number, kept: number) =>
 			`Enter a whole number from 0 to ${most}. The limit is ${kept} for now.`,
 		reset: "Reset study progress",
+		resetNeedsOwner: (email: string) =>
+			`A reset reaches all of an account's devices, so sign in as ${email} first.`,
 		resetTitle: "Reset study progress?",
 		resetMessage:
 			"Every card and review is deleted, for every airplane and on each device that you sync. Knowledge Check results are kept. This cannot be undone.",

@@ -1,6 +1,7 @@
 import Section from "@/components/ui/Section";
 import { useAccount } from "@/hooks/useAccount";
 import { accountText } from "@/i18n/account";
+import AbsentOwner from "./AbsentOwner";
 import AccountDetails from "./AccountDetails";
 import SignInOffer from "./SignInOffer";
 
@@ -9,6 +10,7 @@ export default function AccountSettings() {
 	return (
 		<Section title={accountText.title}>
 			{account ? <AccountDetails account={account} /> : <SignInOffer />}
+			<AbsentOwner />
 		</Section>
 	);
 }

@@ -2,6 +2,7 @@ import { usePrefetchQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import SyncWatch from "@/components/account/SyncWatch";
 import { useAnimatedParts } from "@/components/ui/useAnimatedParts";
+import { removeFileCopies } from "@/device/fileCopies";
 import { keepOfflineCopy } from "@/device/offlineCopy";
 import { schoolDocumentQuery } from "@/hooks/useSchool";
 import StorageWatch from "./StorageWatch";
@@ -16,6 +17,7 @@ export default function Background() {
 	usePrefetchQuery(schoolDocumentQuery("stanEval"));
 	useAnimatedParts();
 	useEffect(keepOfflineCopy, []);
+	useEffect(removeFileCopies, []);
 	return (
 		<>
 			<StorageWatch />

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
+import Hint from "@/components/ui/Hint";
 import NumberField from "@/components/ui/NumberField";
 import Section from "@/components/ui/Section";
 import { space } from "@/constants/layout";
@@ -9,6 +10,7 @@ import { resetProgress } from "@/db/study/reviews";
 import { LOG_KIND } from "@/domain/study/cards";
 import { NEW_PER_DAY } from "@/domain/study/queue";
 import { parseWholeNumber } from "@/domain/study/wholeNumber";
+import { useAbsentOwner } from "@/hooks/useAbsentOwner";
 import { changeRecords } from "@/hooks/useRecords";
 import { studyText } from "@/i18n/study";
 import { askToConfirm } from "@/store/useConfirmStore";
@@ -35,6 +37,7 @@ async function reset(): Promise<void> {
 
 export default function StudySettings() {
 	const newPerDay = useStudyStore((state) => state.newPerDay);
+	const absentOwner = useAbsentOwner();
 	const [typed, setTyped] = useState<string>();
 	const unusable = typed !== undefined && limitIn(typed) === undefined;
 	const change = (next: string) => {
@@ -52,7 +55,8 @@ export default function StudySettings() {
 					error={unusable ? text.limitError(NEW_PER_DAY.most, newPerDay) : undefined}
 					onChangeText={change}
 				/>
-				<Button look="danger" label={text.reset} onPress={reset} />
+				<Button look="danger" label={text.reset} disabled={absentOwner !== null} onPress={reset} />
+				<Hint text={absentOwner ? text.resetNeedsOwner(absentOwner) : undefined} />
 			</Card>
 		</Section>
 	);

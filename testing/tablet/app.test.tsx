@@ -1,3 +1,4 @@
 // One file for each preset: with a cold cache, every further file would compile the whole app again.
 import "./screens";
+import "./storage";
 import "./tasks";

@@ -1,0 +1,2 @@
+/** A browser keeps no copy of what it shares or picks. */
+export function removeFileCopies(): void {}
