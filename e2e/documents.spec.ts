@@ -185,6 +185,22 @@ test("a newer copy is offered, and a failed update keeps the old one", async ({ 
 	await expect(shown(page, "of 20")).toBeVisible();
 });
 
+test("an open document turns into the newer copy when that arrives", async ({ page, server }) => {
+	await openApp(page, "/tool/documents");
+	await download(page);
+	await expect(row(page)).toContainText("Downloaded");
+	stockDocuments(server.folder, { "afh-6": await numberedChapter(6, 20) });
+	await page.reload();
+	const held = new Promise((resolve) =>
+		server.spoilNextDownload((bytes, response) => resolve(() => response.end(bytes))),
+	);
+	await button(row(page), /^Update /).click();
+	await front(row(page), "link", /./).click();
+	await expect(shown(page, "of 12")).toBeVisible();
+	(await held)();
+	await expect(shown(page, "of 20")).toBeVisible();
+});
+
 test("a PDF from the device opens, and a file that is none says so", async ({ page }) => {
 	await openApp(page, "/tool/documents");
 	const pick = async (buffer) => {

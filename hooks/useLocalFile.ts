@@ -9,10 +9,14 @@ async function openKept(id: string): Promise<LocalFile> {
 	return localFile(kept.uri).finally(kept.release);
 }
 
-/** The file at `uri`, or else the download of the document. */
-export function useLocalFile(id: string, uri?: string): { file?: LocalFile; failed: boolean } {
+/** The file at `uri`, or else the download of the document, which is opened again when its checksum changes. */
+export function useLocalFile(
+	id: string,
+	uri?: string,
+	sha256?: string,
+): { file?: LocalFile; failed: boolean } {
 	const { data, isError } = useQuery({
-		queryKey: ["localFile", id, uri],
+		queryKey: ["localFile", id, uri, sha256],
 		queryFn: () => (uri ? localFile(uri) : openKept(id)),
 		gcTime: 0,
 	});

@@ -13,6 +13,7 @@ test.each([
 	["6-0", "afh-6", chapter, undefined],
 	["6-3", "afh-16", chapter, undefined],
 	["6-1", "afh-6", { count: 3, labels: ["cover", "6-1", "6-2"] }, 2],
+	["6-3", "afh-6", { count: 3, labels: ["cover", "6-1", "6-2"] }, undefined],
 	["10-10", "ifh", book, 4],
 	["ii", "ifh", book, 2],
 	["10-3", "ifh", book, undefined],

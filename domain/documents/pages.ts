@@ -18,6 +18,7 @@ export function findPage(
 	const labelled = labels?.indexOf(text) ?? -1;
 	if (labelled >= 0) return labelled + 1;
 	const [, chapter, page] = /^(\d+)-(\d+)$/.exec(text) ?? [];
+	if (labels?.some((label) => label.startsWith(`${chapter}-`))) return undefined;
 	const ownChapter = handbookOf(documentId)?.chapter;
 	return ownChapter && ownChapter === chapter ? within(Number(page)) : undefined;
 }

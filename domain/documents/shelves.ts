@@ -15,6 +15,7 @@ export type ShelvedDocument = {
 	shelf: string;
 	offered: DocumentFile | null;
 	keptBytes: number | null;
+	keptSha256?: string;
 	outdated: boolean;
 };
 
@@ -31,6 +32,14 @@ export function shelve(
 	return [...listed, ...unlisted].map(({ id, title, shelf, file }) => {
 		const copy = kept.find((document) => document.id === id);
 		const outdated = Boolean(copy?.sha256 && file && copy.sha256 !== file.sha256);
-		return { id, title, shelf, offered: file, keptBytes: copy?.sizeBytes ?? null, outdated };
+		return {
+			id,
+			title,
+			shelf,
+			offered: file,
+			keptBytes: copy?.sizeBytes ?? null,
+			keptSha256: copy?.sha256,
+			outdated,
+		};
 	});
 }

@@ -49,7 +49,13 @@ export default function DocumentPage({ id, page }: { id: string; page?: string }
 						</Banner>
 					</ListHead>
 				)}
-				<Viewer key={`${id} ${page}`} id={id} title={title} firstPage={page} />
+				<Viewer
+					key={`${id} ${page} ${document.keptSha256}`}
+					id={id}
+					title={title}
+					sha256={document.keptSha256}
+					firstPage={page}
+				/>
 			</>
 		);
 	}

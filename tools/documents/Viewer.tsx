@@ -32,10 +32,10 @@ async function readAsBase64(file: LocalFile, begin: number, end: number): Promis
 	return btoa(binary);
 }
 
-type Props = { id: string; title: string; uri?: string; firstPage?: string };
+type Props = { id: string; title: string; uri?: string; sha256?: string; firstPage?: string };
 
-export default function Viewer({ id, title, uri, firstPage }: Props) {
-	const { file, failed } = useLocalFile(id, uri);
+export default function Viewer({ id, title, uri, sha256, firstPage }: Props) {
+	const { file, failed } = useLocalFile(id, uri, sha256);
 	const palette = usePalette();
 	const { bottom } = useSafeAreaInsets();
 	const [pagination, setPagination] = useState<Pagination>();
