@@ -225,6 +225,11 @@ checklists:
             step: check
             challenge: Belts and harnesses
             response: Fastened
+          - id: pump
+            step: check
+            when: { pump: takeoff-landing }
+            challenge: Electric fuel pump
+            response: On
           - id: fuel
             step: check
             challenge:
@@ -237,11 +242,6 @@ checklists:
               - when: { selector: on-off }
                 text: ON
               - text: BOTH
-          - id: pump
-            step: check
-            when: { pump: takeoff-landing }
-            challenge: Electric fuel pump
-            response: On
           - id: mixture
             step: check
             challenge: Mixture

@@ -975,16 +975,16 @@ checklists:
             memory: true
             challenge: Rudder
             response: Center
+          - id: flaps
+            step: dive
+            memory: true
+            challenge: Flaps
+            response: Up as you begin the pull-out, before {Vfe}
           - id: dive
             step: dive
             memory: true
             challenge: Dive
             response: Ease out, before the speed nears {Vne}
-          - id: flaps
-            step: dive
-            memory: true
-            challenge: Flaps
-            response: Up, before the speed passes {Vfe}
           - id: power
             step: after
             challenge: Power

@@ -58,7 +58,7 @@ questions:
     prompt: How is the fuel set in the pre-maneuver check?
     answer:
       - when: { selector: left-right }
-        text: Fuller tank, electric pump on
+        text: Electric pump on, fuller tank
       - when: { selector: on-off }
         text: Shutoff valve ON
       - text: Selector on BOTH

@@ -14,7 +14,7 @@ steps:
   - id: check
     text:
       - when: { selector: left-right }
-        text: "Complete the before-landing check: belts, fuller tank, electric fuel pump on and mixture rich."
+        text: "Complete the before-landing check: belts, electric fuel pump on, fuller tank and mixture rich."
       - when: { selector: on-off }
         text: "Complete the before-landing check: belts, fuel shutoff valve ON and mixture rich."
       - text: "Complete the before-landing check: belts, fuel selector on BOTH and mixture rich."
@@ -100,7 +100,7 @@ questions:
     prompt: How is the fuel set in the before-landing check on downwind?
     answer:
       - when: { selector: left-right }
-        text: Fuller tank, electric pump on
+        text: Electric pump on, fuller tank
       - when: { selector: on-off }
         text: Shutoff valve ON
       - text: Selector on BOTH

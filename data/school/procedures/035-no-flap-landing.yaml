@@ -16,7 +16,7 @@ steps:
   - id: check
     text:
       - when: { selector: left-right }
-        text: "Complete the before-landing check: belts, fuller tank, electric fuel pump on and mixture rich."
+        text: "Complete the before-landing check: belts, electric fuel pump on, fuller tank and mixture rich."
       - when: { selector: on-off }
         text: "Complete the before-landing check: belts, fuel shutoff valve ON and mixture rich."
       - text: "Complete the before-landing check: belts, fuel selector on BOTH and mixture rich."

@@ -10,9 +10,9 @@ steps:
   - id: check
     text:
       - when: { gear: retractable }
-        text: "On downwind, complete the before-landing check: fuel selector on the fuller tank, electric fuel pump on, mixture rich, and gear down below {VloDown} with three green lights."
+        text: "On downwind, complete the before-landing check: electric fuel pump on, fuel selector on the fuller tank, mixture rich, and gear down below {VloDown} with three green lights."
       - when: { selector: left-right }
-        text: "On downwind, complete the before-landing check: fuel selector on the fuller tank, electric fuel pump on, mixture rich."
+        text: "On downwind, complete the before-landing check: electric fuel pump on, fuel selector on the fuller tank, mixture rich."
       - when: { selector: on-off }
         text: "On downwind, complete the before-landing check: fuel shutoff valve ON, mixture rich."
       - text: "On downwind, complete the before-landing check: fuel selector on BOTH, mixture rich."

@@ -11,7 +11,7 @@ steps:
     text: Fly a close downwind, no higher than 1,000 ft AGL, at {Vdownwind}. Judge the wind, and complete the before-landing checklist.
   - id: pump
     when: { pump: takeoff-landing }
-    text: Confirm the fuller tank, electric fuel pump on and mixture rich.
+    text: Confirm the electric fuel pump on, the fuller tank and mixture rich.
   - id: gear
     when: { gear: retractable }
     text: Below {VloDown}, lower the gear and confirm three green. Set the propeller control full forward as the power comes off.
