@@ -1,6 +1,15 @@
 import type { Page } from "@playwright/test";
 import { choose, field, startSheet, tickAll } from "./instructorSupport";
-import { button, expect, expectAccessible, openApp, printedPages, shown, test } from "./support";
+import {
+	button,
+	expect,
+	expectAccessible,
+	needsSources,
+	openApp,
+	printedPages,
+	shown,
+	test,
+} from "./support";
 import useEndOfCourse from "./toolUses/end-of-course";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
@@ -41,6 +50,7 @@ test("acceptance 12: a student sees no instructor helper, by deep link neither",
 test("an endorsement is filled in, copied, kept as a draft and deleted @phone", async ({
 	page,
 }) => {
+	needsSources("circulars");
 	await asInstructor(page, "/tools");
 	for (const title of Object.values(helpers))
 		await expect(button(page, new RegExp(`^${title}`))).toBeVisible();
@@ -76,6 +86,7 @@ test("an endorsement is filled in, copied, kept as a draft and deleted @phone", 
 });
 
 test("a route fills in the solo endorsement, which links to its rule", async ({ page }) => {
+	needsSources("circulars", "cfr", "airports");
 	await asInstructor(page, SOLO_ROUTE);
 	await button(page, "Solo cross-country endorsement").click();
 	await expect(wording(page)).toContainText(
@@ -97,6 +108,7 @@ for (const [id, count, words] of [
 	["ipc", 12, "aircraft on 08-31-2027"],
 ] as const) {
 	test(`a finished ${id} leads to its endorsement`, async ({ page }) => {
+		needsSources("circulars");
 		await asInstructor(page, `/tool/${id}`);
 		await startSheet(page, "Test Pilot");
 		await expect(button(page, "Fill in the endorsement")).toBeDisabled();
@@ -124,14 +136,19 @@ test("data sheets are kept for each student, judged by part, and printed @phone"
 
 	await page.goto("/tool/stage-check");
 	await button(page, /First/).click();
+	await expect(field(page, "Total flight time")).toHaveValue("36");
 	await choose(page, "Part 141");
+	await field(page, "Flight time in the course, dual and solo").fill("36");
 	await button(page, "Export PDF").click();
 	const printed = (await printedPages(page)).join(" ");
 	expect(printed).toContain("<b>First</b> Student");
-	expect(printed).toMatch(/Total flight time 141 Appendix B 4\(a\)\(1\) 35 h 36 h Met/);
+	expect(printed).toMatch(
+		/Flight time in the course, dual and solo 141 Appendix B 4\(a\)\(1\) 35 h 36 h Met/,
+	);
 });
 
 test("an end-of-course checklist prints what is met and what is open", async ({ page }) => {
+	needsSources("circulars");
 	await asInstructor(page, "/tool/end-of-course");
 	await useEndOfCourse(page);
 	await button(page, "Export PDF").click();

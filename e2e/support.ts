@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
+import { sourcePath } from "@/scripts/shared/paths";
 
 export { expect };
 
@@ -13,6 +14,12 @@ export const test = base.extend({
 		expect(errors).toEqual([]);
 	},
 });
+
+/** Skips the test, or the file, that lacks these folders. Under REQUIRE_SOURCES it runs, and so fails. */
+export function needsSources(...folders) {
+	const absent = folders.filter((folder) => !sourcePath(folder));
+	test.skip(absent.length > 0 && !process.env.REQUIRE_SOURCES, `The sources lack ${absent}.`);
+}
 
 export const tails = {
 	C172S: "N011PR",

@@ -47,6 +47,10 @@ export const requirementText = {
 		deficiencies: "Endorsed on the subjects missed in the knowledge test, if any",
 		application: "Application form completed and signed",
 		instructorRecord: "The test endorsements entered in your own records",
+		enrolledPrivate:
+			"Held at least a private pilot certificate before enrolling in the flight portion",
+		enrolledPrivateAirplane:
+			"Held at least a private pilot certificate, with the airplane category and class, before enrolling in the flight portion",
 		holdsInstrument: "Holds an instrument-airplane rating before completing the course",
 		courseComplete: "The approved course's training completed",
 		finalTests: "The required final tests passed",

@@ -42,6 +42,7 @@ const courses: Record<Certificate, { eligibility: Requirement[]; training: Requi
 			tick("age18", "61.123(a)"),
 			tick("english", "61.123(b)"),
 			tick("holdsPrivate", "61.123(h)"),
+			citizenship,
 		],
 		training: [
 			tick("knowledgeEndorsed", "61.123(c)", "61.123(c)"),
@@ -54,6 +55,7 @@ const courses: Record<Certificate, { eligibility: Requirement[]; training: Requi
 			tick("age18", "61.183(a)"),
 			tick("english", "61.183(b)"),
 			tick("holdsCommercial", "61.183(c)"),
+			citizenship,
 		],
 		training: [
 			tick("fundamentalsEndorsed", "61.183(d)", "61.183(d)"),
@@ -64,6 +66,12 @@ const courses: Record<Certificate, { eligibility: Requirement[]; training: Requi
 			tick("experience", "61.183(j)"),
 		],
 	},
+};
+
+/** What a part 141 course asks beyond part 61's eligibility. */
+const enrollment: Partial<Record<Certificate, Requirement[]>> = {
+	instrument: [tick("enrolledPrivateAirplane", "C(2)")],
+	commercial: [tick("enrolledPrivate", "D(2)(a)"), tick("holdsInstrument", "D(2)(b)")],
 };
 
 const group = (title: string, ...requirements: Requirement[]): Group => ({ title, requirements });
@@ -86,7 +94,7 @@ function endOfCourse({ certificate, part }: Sheet): Group[] {
 	if (part === "61") return common;
 	const graduation = group(
 		groups.graduation,
-		...(certificate === "commercial" ? [tick("holdsInstrument", "D(2)(b)")] : []),
+		...(enrollment[certificate] ?? []),
 		tick("courseComplete", "141.77(a)(1)"),
 		tick("finalTests", "141.77(a)(2)"),
 		tick("graduated", "141.95(a)"),

@@ -30,7 +30,7 @@ export const minimums: Record<Certificate, Record<Part, Requirement[]>> = {
 		],
 		"141": [
 			hours("groundTraining", 35, "B(3)(a)(1)"),
-			hours("total", 35, "B(4)(a)(1)"),
+			hours("courseFlight", 35, "B(4)(a)(1)"),
 			hours("dual", 20, "B(4)(b)(1)"),
 			hours("dualCrossCountry", 3, "B(4)(b)(1)(i)"),
 			hours("dualNight", 3, "B(4)(b)(1)(ii)"),

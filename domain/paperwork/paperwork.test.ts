@@ -95,8 +95,12 @@ test.each([
 	expect([standing.status, standing.met]).toEqual([status, status === "Met"]);
 });
 
+test("hours flown elsewhere do not count for a part 141 course", () => {
+	expect(progressOf(sheetWith({ "private.total": "40" }, { part: "141" })).done).toBe(0);
+});
+
 test("what met one rule is judged again under another", () => {
-	const entries = { "private.total": "36", "private.testPreparation141": "3" };
+	const entries = { "private.courseFlight": "36", "private.testPreparation141": "3" };
 	const ticks = ["private.longSolo141"];
 	expect(progressOf(sheetWith(entries, { ticks, part: "141" })).done).toBe(3);
 	expect(progressOf(sheetWith(entries, { ticks, part: "61" })).done).toBe(0);

@@ -5,6 +5,7 @@ import type { Requirement } from "./requirement";
 import { isForCourse, type Sheet } from "./sheet";
 
 const MOST = 50_000;
+const TOTALS = ["total", "courseFlight"];
 
 export type Standing = { met: boolean; status: string; value?: number; error?: string };
 
@@ -20,9 +21,9 @@ export function formatAmount(amount: number | string, { minimum }: Requirement):
 function faultOf(sheet: Sheet, { id, minimum }: Requirement, value: number): string | undefined {
 	if (value < 0 || value > MOST) return text.faults.number;
 	if (minimum?.unit === "count") return Number.isInteger(value) ? undefined : text.faults.whole;
-	const total = parseNumber(sheet.entries[keyOf(sheet, "total")] ?? "");
-	const asked = requirementsOf(sheet).some((other) => other.id === "total");
-	const over = asked && id !== "groundTraining" && total !== undefined && value > total;
+	const whole = requirementsOf(sheet).find((other) => TOTALS.includes(other.id));
+	const total = whole && parseNumber(sheet.entries[keyOf(sheet, whole.id)] ?? "");
+	const over = id !== "groundTraining" && total !== undefined && value > total;
 	return over ? text.faults.overTotal : undefined;
 }
 
