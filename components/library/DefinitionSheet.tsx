@@ -13,7 +13,8 @@ export default function DefinitionSheet({ id, onClose }: { id: number; onClose: 
 	const { definition, others } = useDefinition(trail.at(-1) ?? id);
 
 	// A transition keeps the sheet open while the next definition is read.
-	const onTerm = (next: number) => startTransition(() => setTrail([...trail, next]));
+	const follow = (next: number[]) => startTransition(() => setTrail(next));
+	const onTerm = (term: number) => follow([...trail, term]);
 
 	return (
 		<Sheet title={definition?.term ?? readerText.definition} onClose={onClose}>
@@ -23,7 +24,7 @@ export default function DefinitionSheet({ id, onClose }: { id: number; onClose: 
 						look="quiet"
 						icon="chevron-back"
 						label={readerText.previousTerm}
-						onPress={() => setTrail(trail.slice(0, -1))}
+						onPress={() => follow(trail.slice(0, -1))}
 						style={styles.back}
 					/>
 				)}

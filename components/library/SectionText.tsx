@@ -1,5 +1,5 @@
 import type { FlashListRef, ViewToken } from "@shopify/flash-list";
-import { Suspense, useRef, useState } from "react";
+import { Suspense, startTransition, useRef, useState } from "react";
 import { indexOfAnchor } from "@/domain/library/paths";
 import { splitLongTables } from "@/domain/library/tables";
 import type { Block, Section } from "@/domain/library/types";
@@ -34,6 +34,8 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 		setLit(blocks[index]);
 		list.current?.scrollToIndex({ index: index + 1, animated: false });
 	};
+	// A transition waits for the read alone, where a fallback would be held for 300 ms.
+	const onTerm = (id: number) => startTransition(() => setDefinition(id));
 	const noteView = ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
 		if (viewableItems.length > 0) setInView(viewableItems.map(({ item }) => item));
 	};
@@ -44,7 +46,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 	};
 
 	return (
-		<ReadingContext value={{ query, onTerm: setDefinition }}>
+		<ReadingContext value={{ query, onTerm }}>
 			<ReaderBar
 				section={section}
 				at={current?.anchor ?? ""}
@@ -67,9 +69,7 @@ export default function SectionText({ section, at }: { section: Section; at?: st
 				onViewableItemsChanged={noteView}
 			/>
 			{definition !== undefined && (
-				<Suspense>
-					<DefinitionSheet id={definition} onClose={() => setDefinition(undefined)} />
-				</Suspense>
+				<DefinitionSheet id={definition} onClose={() => setDefinition(undefined)} />
 			)}
 		</ReadingContext>
 	);

@@ -1,10 +1,10 @@
-import { Suspense, useState } from "react";
+import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import RuleNoticesLink from "@/components/account/RuleNoticesLink";
 import LibraryBrowser from "@/components/library/LibraryBrowser";
 import ListHead from "@/components/ui/ListHead";
-import Loading from "@/components/ui/Loading";
 import SearchBox from "@/components/ui/SearchBox";
+import WhenReady from "@/components/ui/WhenReady";
 import { FIRST_PAGE } from "@/db/searchCollection";
 import type { Target } from "@/domain/library/paths";
 import type { SectionKind } from "@/domain/library/types";
@@ -68,12 +68,12 @@ export default function SearchPane({ selectedId, onOpen }: Props) {
 				/>
 			</View>
 			<View style={searching ? styles.hidden : styles.fill}>
-				<Suspense fallback={<Loading />}>
+				<WhenReady>
 					<LibraryBrowser selectedId={selectedId} onOpen={(id) => onOpen({ id })}>
 						<RecentSearches onChoose={type} />
 						<RuleNoticesLink />
 					</LibraryBrowser>
-				</Suspense>
+				</WhenReady>
 			</View>
 		</View>
 	);
