@@ -207,6 +207,13 @@ describeWithSource("cfr", "on the FAR/AIM", () => {
 		expect(wrong).toBeLessThanOrEqual(mostWrong);
 	});
 
+	test.each([
+		["Vx", "14 CFR 1.2"],
+		["Mode C", "14 CFR 91.215"],
+	])("the short words of %s find %s", async (query, id) => {
+		expect(await ids(query, { limit: 3 })).toContain(id);
+	});
+
 	test("a question is not answered with the paragraph on the opposite case", async () => {
 		const [hit] = (await search("how low can I fly over a city")).hits;
 		expect(hit.id).toBe("14 CFR 91.119");

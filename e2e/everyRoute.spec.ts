@@ -1,10 +1,18 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { commonText } from "@/i18n/common";
-import { sourcePath } from "@/scripts/shared/paths";
-import { airplaneChip, expect, expectAccessible, openApp, shown, tails, test } from "./support";
+import {
+	airplaneChip,
+	expect,
+	expectAccessible,
+	needsSources,
+	openApp,
+	shown,
+	tails,
+	test,
+} from "./support";
 
-test.skip(!sourcePath("cfr") && !process.env.REQUIRE_SOURCES, "The sources have no cfr/.");
+needsSources("cfr");
 
 /** For each file in app/, an address and words that show once its content has loaded. */
 const visits: Record<string, [address: string, words: string | RegExp]> = {

@@ -1,4 +1,3 @@
-import { sourcePath } from "@/scripts/shared/paths";
 import { makeAccount } from "./accounts";
 import { chip, fillIn, group } from "./forms";
 import { field, inSettings, openSignedIn, signIn, study, test } from "./signIn";
@@ -8,13 +7,14 @@ import {
 	expectAccessible,
 	front,
 	goOffline,
+	needsSources,
 	openApp,
 	printedPages,
 	shown,
 	switchAirplane,
 } from "./support";
 
-test.skip(!sourcePath("cfr") && !process.env.REQUIRE_SOURCES, "The sources have no cfr/.");
+needsSources("cfr");
 
 const tab = (page, name) => front(page, "tab", name).click();
 const back = (page) => button(page, /^Back$/).click();

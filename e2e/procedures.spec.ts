@@ -3,6 +3,7 @@ import {
 	expect,
 	expectAccessible,
 	front,
+	needsSources,
 	openApp,
 	printedPages,
 	shown,
@@ -120,6 +121,28 @@ test("filters outlast a restart and a change of airplane, and emergencies ignore
 	await expect(shown(page, /^3 procedures$/)).toBeVisible();
 });
 
+test("Study these asks about the filtered list, which the study state then filters", async ({
+	page,
+}) => {
+	await openApp(page);
+	await search(page, "chandelle");
+	await button(page, "Study these").click();
+	await expect(shown(page, /^C172S · .* · Chandelle/)).toBeVisible();
+	await front(page, "radio", /./)
+		.or(button(page, /^(I don't know|Show answer)$/))
+		.first()
+		.click();
+	await button(page, /^Easy/).click();
+	await expect(button(page, "Undo")).toBeEnabled();
+	await button(page, "Back").click();
+
+	await search(page, "");
+	await button(page, /^Study state/).click();
+	await chip(page, /^Learning/).click();
+	await expect(shown(page, /^1 procedure/)).toBeVisible();
+	await expect(button(page, /^Chandelle/)).toBeVisible();
+});
+
 test("the open procedure survives rotation, chair-flying included", async ({ page }) => {
 	await openApp(page);
 	await search(page, "normal takeoff");
@@ -148,6 +171,7 @@ test("a change of airplane offers the comparison @phone", async ({ page }) => {
 test("a procedure has its diagram, figure and rules, and says when it is not for the airplane", async ({
 	page,
 }) => {
+	needsSources("figures", "cfr");
 	await openApp(page, "/procedure/normal-takeoff", { tail: tails.Arrow });
 	await expect(page.getByRole("img", { name: /Rotate, 65–75 KIAS/ })).toBeVisible();
 	await expectAccessible(page);

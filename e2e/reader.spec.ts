@@ -1,7 +1,6 @@
-import { sourcePath } from "@/scripts/shared/paths";
-import { button, expect, expectAccessible, openApp, shown, test } from "./support";
+import { button, expect, expectAccessible, needsSources, openApp, shown, test } from "./support";
 
-test.skip(!sourcePath("cfr") && !process.env.REQUIRE_SOURCES, "The sources have no cfr/.");
+needsSources("cfr");
 
 const read = (page, id, at) =>
 	openApp(page, `/reg/${encodeURIComponent(id)}${at ? `?at=${at}` : ""}`);
@@ -17,6 +16,7 @@ async function scroll(page, pixels) {
 test("the 91.155 table is whole, under the edition @phone", async ({ page }) => {
 	await read(page, "14 CFR 91.155");
 	await expect(shown(page, /^Unofficial reading copy, edition .*20\d\d/)).toBeVisible();
+	await expect(page.getByRole("note")).toContainText("Our study note · not the rule");
 	const row = page.getByRole("row", { name: /^Class C/ });
 	await expect(row.getByRole("cell")).toHaveText([
 		"Class C",

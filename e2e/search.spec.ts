@@ -1,7 +1,15 @@
-import { sourcePath } from "@/scripts/shared/paths";
-import { button, expect, expectAccessible, goOffline, openApp, shown, test } from "./support";
+import {
+	button,
+	expect,
+	expectAccessible,
+	goOffline,
+	needsSources,
+	openApp,
+	shown,
+	test,
+} from "./support";
 
-test.skip(!sourcePath("cfr") && !process.env.REQUIRE_SOURCES, "The sources have no cfr/.");
+needsSources("cfr");
 
 const box = (page) => page.getByRole("searchbox", { name: "Search by word or section" });
 const hits = (page) => page.getByRole("group", { name: "Search results" }).getByRole("button");
