@@ -3,16 +3,10 @@ import { useState } from "react";
 import type { SqlConnection } from "@/db/connection";
 import { addReview, removeReview } from "@/db/study/reviews";
 import { userDatabase } from "@/db/userDatabase";
-import {
-	type CardChanges,
-	LOG_KIND,
-	type Progress,
-	type StudyQuestion,
-	withChanges,
-} from "@/domain/study/cards";
+import { type CardChanges, LOG_KIND, type Progress, withChanges } from "@/domain/study/cards";
 import { studyLog } from "@/domain/study/log";
 import { queryClient } from "@/store/queryClient";
-import { createSitting, type Sitting } from "@/store/reviewSitting";
+import { createSitting, type Sitting, type SittingNeeds } from "@/store/reviewSitting";
 import { useStudyStore } from "@/store/useStudyStore";
 import { progressQuery } from "./studyQueries";
 import { recordsKey } from "./useRecords";
@@ -27,14 +21,14 @@ async function changeLog(work: (sql: SqlConnection) => Promise<CardChanges>): Pr
 }
 
 /** A review session that lasts as long as the component. */
-export function useSitting(deck: StudyQuestion[], airplane: string, progress: Progress): Sitting {
+export function useSitting(
+	given: Pick<SittingNeeds, "deck" | "airplane" | "progress" | "applyGrade">,
+): Sitting {
 	const [sitting] = useState(() => {
 		// Built now, or the first grade would wait for it.
 		studyLog.schema();
 		return createSitting({
-			deck,
-			airplane,
-			progress,
+			...given,
 			newPerDay: () => useStudyStore.getState().newPerDay,
 			newId: randomUUID,
 			add: (id, review) => changeLog((sql) => addReview(sql, id, review)),

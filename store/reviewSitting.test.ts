@@ -1,5 +1,6 @@
 import { readProgress } from "@/db/study/progress";
 import { addReview, removeReview } from "@/db/study/reviews";
+import { applyGrade } from "@/domain/study/scheduler";
 import { openUserDatabase } from "@/testing/databases";
 import { studyQuestion } from "@/testing/study";
 import { createSitting } from "./reviewSitting";
@@ -19,6 +20,7 @@ async function sit(names, { newPerDay = 20, beforeWrite = async () => {} } = {})
 		progress: await readProgress(database),
 		newPerDay: () => newPerDay,
 		newId: () => `turn-${++ids}`,
+		applyGrade,
 		add: (id, review) => write((sql) => addReview(sql, id, review)),
 		remove: (id) => write((sql) => removeReview(sql, id)),
 	});
@@ -47,6 +49,30 @@ test("two taps during a slow write log one review, and leave the next card alone
 	expect(await log()).toHaveLength(1);
 	expect(state().turn.question).toBe(deck[1]);
 	expect([...state().progress.cards.keys()]).toEqual([deck[0].card]);
+});
+
+test("during a slow write the next question shows, and its grade waits its turn", async () => {
+	const beforeWrite = () => new Promise((resolve) => setTimeout(resolve, 50));
+	const { play, state, log, deck } = await sit(["a", "b", "c"], { beforeWrite });
+	play(4);
+	await new Promise(setImmediate);
+	expect(state().turn.question).toBe(deck[1]);
+	expect(await log()).toEqual([]);
+	await play(4);
+	expect(await log()).toHaveLength(2);
+	expect(state().turn.question).toBe(deck[2]);
+});
+
+test("a failed write also drops the grade that was waiting behind it", async () => {
+	const failLater = () => new Promise((_, reject) => setTimeout(reject, 50, new Error("full")));
+	const beforeWrite = jest.fn().mockImplementationOnce(failLater);
+	const { play, state, log, deck } = await sit(["a", "b"], { beforeWrite });
+	const first = play(4);
+	await new Promise(setImmediate);
+	await Promise.all([expect(first).rejects.toThrow("full"), play(4)]);
+	expect(await log()).toEqual([]);
+	expect(state()).toMatchObject({ turn: { question: deck[0] }, graded: [], left: 2 });
+	expect(state().progress.cards.size).toBe(0);
 });
 
 test("undo on the finish screen makes the only card new, and gives the allowance back", async () => {

@@ -1,6 +1,14 @@
 import { createStore } from "zustand/vanilla";
 import { type Asked, ask, isRight } from "@/domain/questions/asking";
-import { nextPosition, type Progress, type Rating, type StudyQuestion } from "@/domain/study/cards";
+import {
+	type Card,
+	type Grade,
+	nextPosition,
+	type Progress,
+	type Rating,
+	type StudyQuestion,
+	withChanges,
+} from "@/domain/study/cards";
 import { studyDayAt } from "@/domain/study/days";
 import type { Review } from "@/domain/study/log";
 import { planQueue, type Queue } from "@/domain/study/queue";
@@ -29,20 +37,24 @@ type SittingState = {
 	plannedAt: number;
 };
 
-type Needs = {
+export type SittingNeeds = {
 	deck: StudyQuestion[];
 	airplane: string;
 	progress: Progress;
 	newPerDay: () => number;
 	newId: () => string;
+	applyGrade: (card: Card | undefined, grade: Grade) => Card;
 	add: (id: string, review: Review) => Promise<Progress>;
 	remove: (id: string) => Promise<Progress>;
 };
 
 export type Sitting = ReturnType<typeof createSitting>;
 
-/** One review session. It moves on only once a grade is stored; a failed save rejects and changes nothing. */
-export function createSitting(needs: Needs) {
+/**
+ * One review session. The next question shows while a grade is being stored, but nothing more is graded
+ * or undone until it is. A failed save rejects, and puts the graded question back.
+ */
+export function createSitting(needs: SittingNeeds) {
 	const turnFor = (question: StudyQuestion): Turn => ({
 		id: needs.newId(),
 		question,
@@ -63,13 +75,14 @@ export function createSitting(needs: Needs) {
 	};
 	const store = createStore<SittingState>(() => plan(needs.progress, [], []));
 
-	let saving = false;
-	const alone = async (work: (state: SittingState) => Promise<void>) => {
-		if (saving) return;
-		saving = true;
-		await work(store.getState()).finally(() => {
-			saving = false;
-		});
+	let last: Promise<unknown> = Promise.resolve();
+	/** A tap waits for the save before it, and counts only if its turn is still the one in view. */
+	const inTurn = (turnId: string | undefined, work: (state: SittingState) => Promise<void>) => {
+		const done = last.then(() =>
+			store.getState().turn?.id === turnId ? work(store.getState()) : undefined,
+		);
+		last = done.catch(() => undefined);
+		return done;
 	};
 
 	return {
@@ -79,11 +92,12 @@ export function createSitting(needs: Needs) {
 			if (turn && turn.given === undefined) store.setState({ turn: { ...turn, given } });
 		},
 		grade: (turnId: string, rating: Rating) =>
-			alone(async ({ turn, progress, graded, extra }) => {
-				if (turn?.id !== turnId || turn.given === undefined) return;
+			inTurn(turnId, async (before) => {
+				const { turn, progress, graded, extra } = before;
+				if (turn?.given === undefined) return;
 				const at = Date.now();
 				const { card, procedureId } = turn.question;
-				const saved = await needs.add(turn.id, {
+				const review = {
 					card,
 					procedureId,
 					airplane: needs.airplane,
@@ -93,16 +107,23 @@ export function createSitting(needs: Needs) {
 					position: nextPosition(progress, card, at),
 					elapsedMs: Math.min(LONGEST_ANSWER_MS, Math.max(0, at - turn.shownAt)),
 					correct: isRight(turn.asked, turn.given),
-				});
-				store.setState(plan(saved, [...graded, turn], extra));
+				};
+				const changes = { [card]: needs.applyGrade(progress.cards.get(card), review) };
+				store.setState(plan(withChanges(progress, changes), [...graded, turn], extra));
+				try {
+					store.setState({ progress: await needs.add(turn.id, review) });
+				} catch (error) {
+					store.setState(before, true);
+					throw error;
+				}
 			}),
 		/** Takes back the last grade. The answer stands, so that undoing cannot improve the accuracy. */
 		undo: () =>
-			alone(async ({ graded, extra }) => {
-				const last = graded.at(-1);
-				if (!last) return;
-				const saved = await needs.remove(last.id);
-				const turn = { ...last, id: needs.newId(), shownAt: Date.now() };
+			inTurn(store.getState().turn?.id, async ({ graded, extra }) => {
+				const taken = graded.at(-1);
+				if (!taken) return;
+				const saved = await needs.remove(taken.id);
+				const turn = { ...taken, id: needs.newId(), shownAt: Date.now() };
 				store.setState({ ...plan(saved, graded.slice(0, -1), extra), turn });
 			}),
 		/** Starts a further round with questions that are not due. */

@@ -7,12 +7,13 @@ import Page from "@/components/ui/Page";
 import ProgressBar from "@/components/ui/ProgressBar";
 import { space } from "@/constants/layout";
 import { isRight } from "@/domain/questions/asking";
-import type { Card, Grade, Progress, StudyQuestion } from "@/domain/study/cards";
+import type { Progress, StudyQuestion } from "@/domain/study/cards";
 import { studyDayAt } from "@/domain/study/days";
 import { attempt } from "@/hooks/attempt";
 import { useSitting } from "@/hooks/useSitting";
 import { commonText } from "@/i18n/common";
 import { studyText } from "@/i18n/study";
+import type { SittingNeeds } from "@/store/reviewSitting";
 import GradeBar from "./GradeBar";
 import ReviewEnd from "./ReviewEnd";
 import ReviewTurn from "./ReviewTurn";
@@ -25,19 +26,18 @@ type Props = {
 	/** Names the selection, when the deck is not the whole of the airplane's. */
 	scope?: string;
 	initial: Progress;
-	applyGrade: (card: Card | undefined, grade: Grade) => Card;
+	applyGrade: SittingNeeds["applyGrade"];
 };
 
 export default function ReviewSession({ deck, airplane, scope, initial, applyGrade }: Props) {
-	const sitting = useSitting(deck, airplane, initial);
+	const sitting = useSitting({ deck, airplane, progress: initial, applyGrade });
 	const { turn, graded, left, queue, progress, plannedAt: at } = useStore(sitting.store);
 	const right = turn?.given === undefined ? undefined : isRight(turn.asked, turn.given);
 	const page = useRef<ScrollView>(null);
-	const save = (work: () => Promise<void>) =>
-		attempt(async () => {
-			await work();
-			page.current?.scrollTo({ y: 0, animated: false });
-		}, commonText.notSaved);
+	const save = (work: () => Promise<void>) => {
+		page.current?.scrollTo({ y: 0, animated: false });
+		attempt(work, commonText.notSaved);
+	};
 	return (
 		<View style={styles.screen}>
 			<Page ref={page}>
