@@ -6,6 +6,7 @@ import Loading from "@/components/ui/Loading";
 import Page from "@/components/ui/Page";
 import type { SearchHit, SearchOptions } from "@/domain/search/types";
 import { useLibrarySearch } from "@/hooks/useLibrarySearch";
+import { useReadAhead } from "@/hooks/useOpenSection";
 import { commonText } from "@/i18n/common";
 import { searchText } from "@/i18n/search";
 import HitList from "./HitList";
@@ -28,6 +29,7 @@ export default function SearchResults({
 	onWiden,
 }: Props) {
 	const { data, error, refetch } = useLibrarySearch(query, options);
+	useReadAhead(data?.hits[0]);
 	const page = useRef<ScrollView>(null);
 	const scrolled = useRef(false);
 
