@@ -14,11 +14,12 @@
 			/* A page's first sections fade down. They start half shown, so they can be read on the first frame. */
 			@keyframes entrance { from { opacity: 0.5; transform: translateY(-6px); } }
 			/* What react-native-web's own elements start from, for those of device/. Any other style wins. */
-			:where(.plain, .press) { position: relative; box-sizing: border-box; border: 0 solid; text-align: start; }
+			:where(.plain, .press, .box) { position: relative; box-sizing: border-box; border: 0 solid; text-align: start; }
 			:where(.plain) { white-space: pre-wrap; overflow-wrap: break-word; }
+			:where(.press, .box) { display: flex; flex-direction: column; flex-shrink: 0; align-items: stretch; }
+			:where(.box) { align-content: flex-start; min-width: 0; min-height: 0; z-index: 0; text-align: inherit; }
 			:where(.press) {
-				display: flex; flex-direction: column; flex-shrink: 0; align-items: stretch; margin: 0; padding: 0;
-				background: none; font: inherit; cursor: pointer; touch-action: manipulation;
+				margin: 0; padding: 0; background: none; font: inherit; cursor: pointer; touch-action: manipulation;
 				transition: transform 160ms cubic-bezier(0.3, 1.5, 0.6, 1);
 			}
 			.press:disabled { cursor: default; }
