@@ -15,4 +15,5 @@ export const migrations: string[] = [
 	)`,
 	STUDY_TABLES,
 	SYNC_TABLES,
+	"CREATE INDEX study_totals_by_procedure ON study_totals (procedure_id, airplane, day, reviews, passed)",
 ];

@@ -3,6 +3,7 @@ import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import { space } from "@/constants/layout";
 import { textStyles } from "@/constants/type";
+import PlainText from "@/device/PlainText";
 import { formatDay } from "@/domain/dateText";
 import type { CalendarMonth } from "@/domain/study/reportRange";
 import { usePalette } from "@/hooks/usePalette";
@@ -15,17 +16,16 @@ type Props = CalendarMonth & { studied: ReadonlyMap<string, number> };
 export default function MonthGrid({ first, weeks, studied }: Props) {
 	const palette = usePalette();
 	// A year has hundreds of days, so they are bare texts that share their styles.
-	const plain = [styles.day, { color: palette.muted }];
 	const marked = [styles.day, { color: palette.onAccent, backgroundColor: palette.accent }];
 	const month = formatDay(first, "MMMM");
 	const cell = (date: string | undefined, weekday: number) => {
-		const reviews = studied.get(date ?? "");
-		const number = date && Number(date.slice(8));
 		if (!date) return <View key={weekday} style={styles.weekday} />;
+		const reviews = studied.get(date);
+		const number = Number(date.slice(8));
 		return reviews === undefined ? (
-			<Text key={weekday} style={plain}>
+			<PlainText key={weekday} color={palette.muted} style={styles.day}>
 				{number}
-			</Text>
+			</PlainText>
 		) : (
 			<Text
 				key={weekday}

@@ -11,7 +11,7 @@ import MonthGrid from "./MonthGrid";
 import ReportLines from "./ReportLines";
 
 const text = studyText.report;
-const MONTHS_AT_FIRST = 2;
+const AT_FIRST = { lines: 8, months: 2 };
 
 /** Draws any student's report from the value alone. Put it in a `Page`. */
 export default function ReportView({ report }: { report: PracticeReport }) {
@@ -19,6 +19,8 @@ export default function ReportView({ report }: { report: PracticeReport }) {
 	const studied = new Map(report.days.map(({ date, reviews }) => [date, reviews]));
 	// What lies below the first screenful follows a frame later.
 	const painted = useAfterPaint(true, false);
+	const lineCount = sections.reduce((count, { lines }) => count + lines.length, 0);
+	const firstMonths = lineCount < AT_FIRST.lines ? AT_FIRST.months : 0;
 	return (
 		<>
 			<Section title={dates}>
@@ -34,7 +36,7 @@ export default function ReportView({ report }: { report: PracticeReport }) {
 					<Section title={text.calendar} hint={text.calendarHint}>
 						<Cluster style={{ alignItems: "stretch" }}>
 							{calendarOf(report)
-								.slice(0, painted ? undefined : MONTHS_AT_FIRST)
+								.slice(0, painted ? undefined : firstMonths)
 								.map((month) => (
 									<MonthGrid key={month.first} {...month} studied={studied} />
 								))}

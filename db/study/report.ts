@@ -13,10 +13,13 @@ const BY_DAY = `
 		sum(checked_passed) AS checkedPassed, sum(elapsed_ms) AS ms
 	FROM study_totals WHERE day BETWEEN ? AND ? GROUP BY day`;
 
-/** The two added reviews keep one miss in one try from outranking nine in ten. */
+/**
+ * The two added reviews keep one miss in one try from outranking nine in ten. The plus keeps
+ * SQLite on the index by procedure, which needs no sorting.
+ */
 const WEAKEST = `
 	SELECT procedure_id AS procedureId, airplane, sum(reviews - passed) AS missed, sum(reviews) AS reviews
-	FROM study_totals WHERE day BETWEEN ? AND ? GROUP BY procedure_id, airplane HAVING missed > 0
+	FROM study_totals WHERE +day BETWEEN ? AND ? GROUP BY procedure_id, airplane HAVING missed > 0
 	ORDER BY 1.0 * missed / (sum(reviews) + 2) DESC, procedure_id, airplane LIMIT 8`;
 
 export async function readReport(
