@@ -124,7 +124,7 @@ test("filters outlast a restart and a change of airplane, and emergencies ignore
 test("Study these asks about the filtered list, which the study state then filters", async ({
 	page,
 }) => {
-	await openApp(page);
+	await openApp(page, "/", { certificate: "commercial" });
 	await search(page, "chandelle");
 	await button(page, "Study these").click();
 	await expect(shown(page, /^C172S · .* · Chandelle/)).toBeVisible();

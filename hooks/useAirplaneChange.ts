@@ -15,12 +15,14 @@ export function useAirplaneChange(): (tail: string) => void {
 		chooseAirplane(next.tail);
 		if (from === to) return;
 		usePreferenceStore.setState({ previousTail: current.tail });
-		showNotice({
+		const offer = {
 			message: compareText.offer(from, to),
 			action: {
 				label: compareText.seeChanges,
 				run: () => router.push({ pathname: "/compare", params: { from: current.tail } }),
 			},
-		});
+		};
+		// After the frame that shows the new numbers.
+		requestAnimationFrame(() => setTimeout(showNotice, 0, offer));
 	};
 }

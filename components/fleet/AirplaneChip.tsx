@@ -2,6 +2,7 @@ import { useState } from "react";
 import Chip from "@/components/ui/Chip";
 import Sheet from "@/components/ui/Sheet";
 import { variantName } from "@/domain/fleet/airplanes";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useAirplane } from "@/hooks/useAirplane";
 import { useAirplaneChange } from "@/hooks/useAirplaneChange";
 import { settingsText } from "@/i18n/settings";
@@ -12,6 +13,7 @@ export default function AirplaneChip() {
 	const airplane = useAirplane();
 	const changeAirplane = useAirplaneChange();
 	const [picking, setPicking] = useState(false);
+	const lingering = useAfterPaint(picking);
 	const name = variantName(airplane);
 
 	const choose = (tail: string) => {
@@ -27,8 +29,12 @@ export default function AirplaneChip() {
 				aria-label={settingsText.changeAirplane(name)}
 				onPress={() => setPicking(true)}
 			/>
-			{picking && (
-				<Sheet title={settingsText.chooseAirplane} onClose={() => setPicking(false)}>
+			{(picking || lingering) && (
+				<Sheet
+					title={settingsText.chooseAirplane}
+					leaving={!picking}
+					onClose={() => setPicking(false)}
+				>
 					<AirplanePicker tail={airplane.tail} onChoose={choose} />
 				</Sheet>
 			)}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import Chip from "@/components/ui/Chip";
 import ChipStrip from "@/components/ui/ChipStrip";
 import Cluster from "@/components/ui/Cluster";
@@ -32,20 +32,40 @@ function nameOf(value: FacetValue, school: School): string {
 	return names[value] ?? school.courses[certificate]?.checks[stage - 1] ?? value;
 }
 
-type Props = { listings: Listing[]; filters: Filters; onChange: (filters: Filters) => void };
+/** What the counts are of. It may be a frame behind the list, which need not wait for them. */
+type Counted = { listings: Listing[]; filters: Filters };
+
+type FacetProps = Counted & {
+	name: FacetName;
+	value: FacetValue;
+	active: boolean;
+	onPress: () => void;
+};
+
+function FacetChip({ listings, filters, name, value, active, onPress }: FacetProps) {
+	const school = useSchool();
+	const count = useMemo(
+		() => facetCount(listings, filters, name, value, school),
+		[listings, filters, name, value, school],
+	);
+	return <Chip label={nameOf(value, school)} count={count} active={active} onPress={onPress} />;
+}
+
+type Props = { counted: Counted; filters: Filters; onChange: (filters: Filters) => void };
 
 /** Certificates are always in sight; each other group unfolds under its own chip. */
-export default function FilterChips({ listings, filters, onChange }: Props) {
+export default function FilterChips({ counted, filters, onChange }: Props) {
 	const school = useSchool();
 	const [unfolded, setUnfolded] = useState<FacetName>();
 	const options = facetOptions(filters.certificates, school);
 
 	const chipsOf = (name: FacetName) =>
 		options[name].map((value) => (
-			<Chip
+			<FacetChip
 				key={value}
-				label={nameOf(value, school)}
-				count={facetCount(listings, filters, name, value, school)}
+				{...counted}
+				name={name}
+				value={value}
 				active={(filters[name] as FacetValue[]).includes(value)}
 				onPress={() => onChange(toggleFacet(filters, name, value, school))}
 			/>
@@ -57,7 +77,7 @@ export default function FilterChips({ listings, filters, onChange }: Props) {
 			<ChipStrip label={text.filters}>
 				<Chip
 					label={text.filterNames.highlightedOnly}
-					count={countMatches(listings, { ...filters, highlightedOnly: true })}
+					count={countMatches(counted.listings, { ...counted.filters, highlightedOnly: true })}
 					active={filters.highlightedOnly}
 					onPress={() => onChange({ ...filters, highlightedOnly: !filters.highlightedOnly })}
 				/>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/ui/Button";
 import GrowingList from "@/components/ui/GrowingList";
@@ -28,6 +28,7 @@ type Props = { openId?: string; onOpen: (id: string) => void };
 export default function ProcedureList({ openId, onOpen }: Props) {
 	const [filters, setFilters] = useProcedureFilters();
 	const { listings, waiting } = useListings(filters);
+	const counted = { listings: useDeferredValue(listings), filters: useDeferredValue(filters) };
 	const [urgent, setUrgent] = useState(false);
 	const [speedsId, setSpeedsId] = useState<string>();
 	const [picked, setPicked] = useState<string[]>();
@@ -61,7 +62,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 						onPress={() => setUrgent(!urgent)}
 					/>
 				</View>
-				{!urgent && <FilterChips listings={listings} filters={filters} onChange={change} />}
+				{!urgent && <FilterChips counted={counted} filters={filters} onChange={change} />}
 				{!urgent && <ClosedCourseNote filters={filters} />}
 				<ListActions
 					listings={listings}

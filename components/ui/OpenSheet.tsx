@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,12 +9,53 @@ import { commonText } from "@/i18n/common";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
-export type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+export type SheetProps = {
+	title: string;
+	/** Out of sight already, so that taking it apart can wait until what is behind it has been painted. */
+	leaving?: boolean;
+	onClose: () => void;
+	children: ReactNode;
+};
 
-export default function OpenSheet({ title, onClose, children }: SheetProps) {
+function Panel({ title, onClose, children }: SheetProps) {
 	const palette = usePalette();
 	const { width, height } = useWindowDimensions();
 	const { bottom } = useSafeAreaInsets();
+	return (
+		<BottomSheet
+			enablePanDownToClose
+			accessible={false}
+			accessibilityRole="none"
+			accessibilityLabel={null}
+			maxDynamicContentSize={height * 0.88}
+			animationConfigs={{ duration: 200 }}
+			onClose={onClose}
+			containerStyle={{ marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }}
+			backgroundComponent={null}
+			handleComponent={null}
+			style={[styles.sheet, { backgroundColor: palette.page, borderColor: palette.border }]}
+		>
+			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+				<View style={[styles.content, { paddingBottom: space.xxl + bottom }]}>
+					<View style={[styles.handle, { backgroundColor: palette.muted }]} />
+					<View style={styles.head}>
+						<AppText role="heading" aria-level={2} variant="title" style={styles.title}>
+							{title}
+						</AppText>
+						<IconButton icon="close" label={commonText.close} onPress={onClose} />
+					</View>
+					{children}
+				</View>
+			</BottomSheetScrollView>
+		</BottomSheet>
+	);
+}
+
+const StillPanel = memo(Panel, (_, { leaving }) => Boolean(leaving));
+
+export default function OpenSheet(props: SheetProps) {
+	const { title, leaving, onClose } = props;
+	const palette = usePalette();
 	return (
 		<Modal
 			transparent
@@ -24,34 +65,11 @@ export default function OpenSheet({ title, onClose, children }: SheetProps) {
 			supportedOrientations={["portrait", "landscape"]}
 			onRequestClose={onClose}
 		>
-			<GestureHandlerRootView style={[styles.scrim, { backgroundColor: palette.scrim }]}>
+			<GestureHandlerRootView
+				style={[styles.scrim, { backgroundColor: palette.scrim }, leaving && styles.gone]}
+			>
 				<Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-				<BottomSheet
-					enablePanDownToClose
-					accessible={false}
-					accessibilityRole="none"
-					accessibilityLabel={null}
-					maxDynamicContentSize={height * 0.88}
-					animationConfigs={{ duration: 200 }}
-					onClose={onClose}
-					containerStyle={{ marginHorizontal: Math.max(0, (width - READING_WIDTH) / 2) }}
-					backgroundComponent={null}
-					handleComponent={null}
-					style={[styles.sheet, { backgroundColor: palette.page, borderColor: palette.border }]}
-				>
-					<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-						<View style={[styles.content, { paddingBottom: space.xxl + bottom }]}>
-							<View style={[styles.handle, { backgroundColor: palette.muted }]} />
-							<View style={styles.head}>
-								<AppText role="heading" aria-level={2} variant="title" style={styles.title}>
-									{title}
-								</AppText>
-								<IconButton icon="close" label={commonText.close} onPress={onClose} />
-							</View>
-							{children}
-						</View>
-					</BottomSheetScrollView>
-				</BottomSheet>
+				<StillPanel {...props} />
 			</GestureHandlerRootView>
 		</Modal>
 	);
@@ -59,6 +77,7 @@ export default function OpenSheet({ title, onClose, children }: SheetProps) {
 
 const styles = StyleSheet.create({
 	scrim: { flex: 1 },
+	gone: { display: "none" },
 	sheet: { borderWidth: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, overflow: "hidden" },
 	content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.sm },
 	handle: { alignSelf: "center", width: 36, height: 4, borderRadius: 2, marginBottom: -space.md },
