@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import type { Filters, Listing } from "@/domain/procedures/filters";
 import { placementsFor } from "@/domain/procedures/render";
 import { procedureScorer } from "@/domain/procedures/search";
@@ -20,20 +21,23 @@ export function useListings({ query, highlightedOnly, states: wanted }: Filters)
 	const highlights = useHighlights();
 	const states = useStudyStates();
 	const scoreOf = procedureScorer(query, airplane);
-	const listings = guide.flatMap((procedure): Listing[] => {
-		const placements = placementsFor(procedure, airplane, school);
-		if (placements.length === 0) return [];
-		const { id } = procedure;
-		return [
-			{
-				procedure,
-				placements,
-				highlighted: highlights.ids.has(id),
-				state: states?.get(id) ?? "new",
-				score: scoreOf(procedure),
-			},
-		];
-	});
+	// Apart from the listings, so that a keystroke does not work it out again.
+	const flown = useMemo(
+		() =>
+			guide
+				.map((procedure) => ({ procedure, placements: placementsFor(procedure, airplane, school) }))
+				.filter(({ placements }) => placements.length > 0),
+		[guide, airplane, school],
+	);
+	const listings = flown.map(
+		({ procedure, placements }): Listing => ({
+			procedure,
+			placements,
+			highlighted: highlights.ids.has(procedure.id),
+			state: states?.get(procedure.id) ?? "new",
+			score: scoreOf(procedure),
+		}),
+	);
 	return {
 		listings,
 		waiting: (highlightedOnly && !highlights.loaded) || (wanted.length > 0 && !states),

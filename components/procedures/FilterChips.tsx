@@ -1,55 +1,21 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import Chip from "@/components/ui/Chip";
 import ChipStrip from "@/components/ui/ChipStrip";
 import Cluster from "@/components/ui/Cluster";
+import { useSteadyHandler } from "@/device/useSteadyHandler";
 import {
-	type CheckId,
 	countMatches,
 	type FacetName,
 	type FacetValue,
 	type Filters,
-	facetCount,
 	facetOptions,
-	type Listing,
-	readCheck,
 	toggleFacet,
 } from "@/domain/procedures/filters";
-import type { School } from "@/domain/school";
 import { useSchool } from "@/hooks/useSchool";
-import { commonText } from "@/i18n/common";
 import { procedureText as text } from "@/i18n/procedures";
+import FacetChip, { type Counted, nameOf } from "./FacetChip";
 
 const foldedGroups = ["stages", "phases", "checks", "states"] as const;
-const names: Record<string, string> = {
-	...commonText.certificates,
-	...text.phases,
-	...text.states,
-};
-
-function nameOf(value: FacetValue, school: School): string {
-	if (typeof value === "number") return text.stage(value);
-	const { certificate, stage } = readCheck(value as CheckId);
-	return names[value] ?? school.courses[certificate]?.checks[stage - 1] ?? value;
-}
-
-/** What the counts are of. It may be a frame behind the list, which need not wait for them. */
-type Counted = { listings: Listing[]; filters: Filters };
-
-type FacetProps = Counted & {
-	name: FacetName;
-	value: FacetValue;
-	active: boolean;
-	onPress: () => void;
-};
-
-function FacetChip({ listings, filters, name, value, active, onPress }: FacetProps) {
-	const school = useSchool();
-	const count = useMemo(
-		() => facetCount(listings, filters, name, value, school),
-		[listings, filters, name, value, school],
-	);
-	return <Chip label={nameOf(value, school)} count={count} active={active} onPress={onPress} />;
-}
 
 type Props = { counted: Counted; filters: Filters; onChange: (filters: Filters) => void };
 
@@ -59,6 +25,9 @@ export default function FilterChips({ counted, filters, onChange }: Props) {
 	const [unfolded, setUnfolded] = useState<FacetName>();
 	const options = facetOptions(filters.certificates, school);
 
+	const toggle = useSteadyHandler((name: FacetName, value: FacetValue) =>
+		onChange(toggleFacet(filters, name, value, school)),
+	);
 	const chipsOf = (name: FacetName) =>
 		options[name].map((value) => (
 			<FacetChip
@@ -67,7 +36,7 @@ export default function FilterChips({ counted, filters, onChange }: Props) {
 				name={name}
 				value={value}
 				active={(filters[name] as FacetValue[]).includes(value)}
-				onPress={() => onChange(toggleFacet(filters, name, value, school))}
+				onToggle={toggle}
 			/>
 		));
 

@@ -6,6 +6,7 @@ import ListHead from "@/components/ui/ListHead";
 import Loading from "@/components/ui/Loading";
 import SearchBox from "@/components/ui/SearchBox";
 import { space } from "@/constants/layout";
+import { useSteadyHandler } from "@/device/useSteadyHandler";
 import {
 	activeFilters,
 	applyFilters,
@@ -39,6 +40,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 		setFilters(next);
 		setUrgent(false);
 	};
+	const type = useSteadyHandler((query: string) => change({ ...filters, query }));
 	const press = (id: string) => {
 		if (!picked) onOpen(id);
 		else setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id]);
@@ -53,7 +55,7 @@ export default function ProcedureList({ openId, onOpen }: Props) {
 						<SearchBox
 							label={text.search}
 							value={urgent ? "" : filters.query}
-							onChangeText={(query) => change({ ...filters, query })}
+							onChangeText={type}
 						/>
 					</View>
 					<Button

@@ -73,14 +73,15 @@ export function procedureScorer(
 	const typed = wordsOf(searchable(query));
 	if (typed.length === 0) return () => 1;
 	const phrase = ` ${typed.join(" ")}`;
+	const whole = `${phrase} `;
 	// Words match by their start, so dropping a plural's "s" finds both forms.
 	const starts = typed.map((word) => ` ${word.length > 3 ? word.replace(/s$/, "") : word}`);
 	const hasAll = (text: string) => starts.every((start) => text.includes(start));
 	return (procedure) => {
 		const { title, keywords, all } = namesOf(procedure);
-		if (title === `${phrase} `) return 9;
-		if (title.includes(`${phrase} `)) return 8;
-		if (keywords.includes(`${phrase} `)) return 7;
+		if (title === whole) return 9;
+		if (title.includes(whole)) return 8;
+		if (keywords.includes(whole)) return 7;
 		if (hasAll(title)) return 6;
 		if (all.includes(phrase)) return 5;
 		if (hasAll(all)) return 4;
