@@ -66,9 +66,17 @@ export default function Row({ label, hint, value, icon, checked, role, onPress, 
 }
 
 const styles = StyleSheet.create({
-	line: { flexDirection: "row", alignItems: "center" },
+	// Actions that large text has made wide go under the label.
+	line: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+	},
 	row: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: "50%",
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.md,
