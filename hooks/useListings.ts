@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import type { Filters, Listing } from "@/domain/procedures/filters";
 import { placementsFor } from "@/domain/procedures/render";
 import { procedureScorer } from "@/domain/procedures/search";
@@ -17,7 +17,8 @@ type Listings = {
 export function useListings({ query, highlightedOnly, states: wanted }: Filters): Listings {
 	const guide = useGuide();
 	const school = useSchool();
-	const airplane = useAirplane();
+	// The listings hold no number, so the numbers of a new airplane are painted first.
+	const airplane = useDeferredValue(useAirplane());
 	const highlights = useHighlights();
 	const states = useStudyStates();
 	const scoreOf = procedureScorer(query, airplane);

@@ -11,7 +11,7 @@ import MonthGrid from "./MonthGrid";
 import ReportLines from "./ReportLines";
 
 const text = studyText.report;
-const AT_FIRST = { lines: 8, months: 2 };
+const AT_FIRST = { lines: 4, months: 2 };
 
 /** Draws any student's report from the value alone. Put it in a `Page`. */
 export default function ReportView({ report }: { report: PracticeReport }) {
@@ -30,8 +30,12 @@ export default function ReportView({ report }: { report: PracticeReport }) {
 				<EmptyState icon="calendar-outline" title={text.empty} hint={text.emptyHint} />
 			) : (
 				<>
-					{sections.map((section) => (
-						<ReportLines key={section.title} {...section} />
+					{sections.map(({ title, lines }) => (
+						<ReportLines
+							key={title}
+							title={title}
+							lines={painted ? lines : lines.slice(0, AT_FIRST.lines)}
+						/>
 					))}
 					<Section title={text.calendar} hint={text.calendarHint}>
 						<Cluster style={{ alignItems: "stretch" }}>
