@@ -192,8 +192,8 @@ describeWithSource("circulars", "the endorsements", (dir) => {
 		).toEqual([
 			"A.14 A.36 A.37 A.1 A.2",
 			"A.14 A.42 A.43 A.1 A.2",
-			"A.38 A.39 A.1 A.2",
-			"A.45 A.46 A.49 A.47 A.1 A.2",
+			"A.14 A.38 A.39 A.1 A.2",
+			"A.14 A.45 A.46 A.49 A.47 A.1 A.2",
 		]);
 		expect(citing(all, "14 CFR 61.35(a)(1)")?.id).toBe("A.86");
 		expect(citing(all, "14 CFR 61.63(d)(2)")).toBeUndefined();
