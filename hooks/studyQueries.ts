@@ -5,6 +5,7 @@ import type { Airplane } from "@/domain/fleet/types";
 import { LOG_KIND } from "@/domain/study/cards";
 import { buildDeck } from "@/domain/study/deck";
 import { queryClient } from "@/store/queryClient";
+import { afterPaint } from "./afterPaint";
 import { recordsKey } from "./useRecords";
 import { schoolDocumentQuery } from "./useSchool";
 
@@ -24,7 +25,7 @@ export function deckQuery(airplane: Airplane) {
 				queryClient.ensureQueryData(schoolDocumentQuery("guide")),
 				queryClient.ensureQueryData(schoolDocumentQuery("school")),
 				// Lets the screen that changed the airplane paint first.
-				new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+				new Promise<void>(afterPaint),
 			]);
 			return buildDeck(questions, guide, airplane, school);
 		},

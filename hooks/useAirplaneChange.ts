@@ -3,6 +3,7 @@ import { variantName } from "@/domain/fleet/airplanes";
 import { compareText } from "@/i18n/compare";
 import { showNotice } from "@/store/useNoticeStore";
 import { usePreferenceStore } from "@/store/usePreferenceStore";
+import { afterPaint } from "./afterPaint";
 import { chooseAirplane, useAirplane, useAirplanes } from "./useAirplane";
 
 /** Chooses another airplane, and offers the comparison if its numbers can differ. */
@@ -23,6 +24,6 @@ export function useAirplaneChange(): (tail: string) => void {
 			},
 		};
 		// After the frame that shows the new numbers.
-		requestAnimationFrame(() => setTimeout(showNotice, 0, offer));
+		afterPaint(() => showNotice(offer));
 	};
 }
