@@ -12,8 +12,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
 		return { type: "sourceFile", filePath: PLAIN_VIEW };
 	return context.resolveRequest(context, name, platform);
 };
-// An export writes this address into the code, and Metro's cache would keep the last one.
-config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+// An export writes the server's address and a DOM component's absolute path into the code, and
+// every checkout on a machine shares Metro's cache.
+config.cacheVersion += JSON.stringify([__dirname, process.env.EXPO_PUBLIC_SERVER_URL]);
 // A module runs when it is first used, so start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
