@@ -1,11 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Asset } from "expo-asset";
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from "expo-sqlite";
-import { BUNDLED_SETTINGS, type SqlReader } from "./connection";
+import { BUNDLED_SETTINGS } from "./connection";
 import { reuseStatements } from "./reuseStatements";
+import { type BundledDatabase, searchesOf } from "./searches";
 
 /** Opens a read-only database that ships with the app, replacing the copy of an earlier edition. */
-export async function openBundled(name: string, assetId: number): Promise<SqlReader> {
+export async function openBundled(name: string, assetId: number): Promise<BundledDatabase> {
 	const file = `${name}-${Asset.fromModule(assetId).hash}.db`;
 	const key = `installed-${name}`;
 	const installed = await AsyncStorage.getItem(key);
@@ -19,5 +20,6 @@ export async function openBundled(name: string, assetId: number): Promise<SqlRea
 	// Finalizing the statements of an FTS table on close crashes expo-sqlite.
 	const database = await openDatabaseAsync(file, { finalizeUnusedStatementsBeforeClosing: false });
 	await database.execAsync(BUNDLED_SETTINGS);
-	return reuseStatements(database);
+	const reader = reuseStatements(database);
+	return { ...reader, search: searchesOf(reader) };
 }

@@ -1,12 +1,16 @@
 import { labelMatcher, shortlist, withLabel } from "@/domain/search/rank";
-import type { Label, SearchOptions, SearchResult } from "@/domain/search/types";
+import {
+	FIRST_PAGE,
+	type Label,
+	type SearchOptions,
+	type SearchResult,
+} from "@/domain/search/types";
 import { describeHits, type Found } from "./searchHits";
 import type { SearchIndex } from "./searchIndex";
 import { anyOf, documentsMatching, phraseOf } from "./searchPassages";
 import { type ReadQuery, readQuery } from "./searchQuery";
 
 export const MAX_QUERY_LENGTH = 300;
-export const FIRST_PAGE = 8;
 /** These are ranked again by their titles and aliases. The number is fixed so that asking for more never reorders. */
 const RERANKED = 16;
 /** A longer query is a question, whose words seldom share a paragraph and are costly to intersect. */

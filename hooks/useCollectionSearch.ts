@@ -1,18 +1,21 @@
 import { useDeferredValue } from "react";
-import { openSearchIndex, type SearchIndex } from "@/db/searchIndex";
+import type { Searches } from "@/db/searches";
+import type { AcsBook } from "@/domain/acs/types";
 import { useLibrary } from "./useLibrary";
 
-/** Searches an index of library.db as the user types; the last result stays until the next. Null when its source is absent. */
-export function useCollectionSearch<Result, Scope extends string>(
-	name: string,
-	search: (index: SearchIndex, text: string, scope?: Scope) => Promise<Result>,
+type Collection = Exclude<keyof Searches, "library">;
+type Result<Name extends Collection> = Awaited<ReturnType<Searches[Name]>>;
+
+/** Searches a collection of library.db as the user types; the last result stays until the next. Null when its source is absent. */
+export function useCollectionSearch<Name extends Collection>(
+	name: Name,
 	typed: string,
-	chosen?: Scope,
-): Result | null {
+	chosen?: AcsBook,
+): Result<Name> {
 	const text = useDeferredValue(typed);
-	const scope = useDeferredValue(chosen);
-	return useLibrary([name, "search", text, scope], async (library) => {
-		const index = await openSearchIndex(library, name);
-		return index.priors.length > 0 ? search(index, text, scope) : null;
-	});
+	const book = useDeferredValue(chosen);
+	return useLibrary(
+		[name, "search", text, book],
+		({ search }) => search[name](text, book) as Promise<Result<Name>>,
+	);
 }

@@ -1,11 +1,11 @@
 import { useSuspenseQuery } from "@tanstack/react-query";
-import type { SqlReader } from "@/db/connection";
 import { listOtherDefinitions, readDefinition } from "@/db/definitions";
 import { libraryDatabase } from "@/db/libraryDatabase";
+import type { BundledDatabase } from "@/db/searches";
 import { listContents, listEntries, readSection } from "@/db/sections";
 import type { Definition, Section, SectionEntry } from "@/domain/library/types";
 
-type Read<Data> = (library: SqlReader) => Promise<Data>;
+type Read<Data> = (library: BundledDatabase) => Promise<Data>;
 
 export function libraryQuery<Data>(key: unknown[], read: Read<Data>) {
 	return { queryKey: ["library", ...key], queryFn: async () => read(await libraryDatabase()) };

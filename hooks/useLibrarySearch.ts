@@ -1,19 +1,14 @@
 import { keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
 import { libraryDatabase } from "@/db/libraryDatabase";
-import { once } from "@/db/once";
-import { openSearchIndex } from "@/db/searchIndex";
-import { LIBRARY_INDEX, searchLibrary } from "@/db/searchLibrary";
 import type { SearchHit, SearchOptions } from "@/domain/search/types";
 import { queryClient } from "@/store/queryClient";
-
-const libraryIndex = once(async () => openSearchIndex(await libraryDatabase(), LIBRARY_INDEX));
 
 function search(query: string, options: SearchOptions) {
 	return queryOptions({
 		queryKey: ["search", query, options],
 		queryFn: async () => ({
 			query,
-			...(await searchLibrary(await libraryIndex(), query, options)),
+			...(await (await libraryDatabase()).search.library(query, options)),
 		}),
 		gcTime: 30_000,
 		structuralSharing: false,

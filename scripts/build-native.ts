@@ -1,12 +1,13 @@
 import { join } from "node:path";
 import { buildContent } from "./buildContent";
-import { copyVendorFiles, runExpo } from "./shared/expo";
+import { runExpo } from "./shared/expo";
 import { ROOT } from "./shared/paths";
 import { runCommand } from "./shared/runCommand";
+import { writeVendorFiles } from "./shared/writeVendorFiles";
 
 runCommand(async () => {
 	await buildContent();
-	copyVendorFiles();
+	writeVendorFiles();
 	// The Hermes compiler has no Linux build for Arm.
 	const bytecode =
 		process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];

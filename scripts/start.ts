@@ -2,14 +2,15 @@ import { spawn } from "node:child_process";
 import { startDevelopmentServer } from "./admin/developmentServer";
 import { buildContent } from "./buildContent";
 import { fetchIfAbsent } from "./fetch/fetchIfAbsent";
-import { copyVendorFiles, EXPO_CLI, expoEnvironment } from "./shared/expo";
+import { EXPO_CLI, expoEnvironment } from "./shared/expo";
 import { ROOT } from "./shared/paths";
 import { runCommand } from "./shared/runCommand";
+import { writeVendorFiles } from "./shared/writeVendorFiles";
 
 runCommand(async () => {
 	await fetchIfAbsent();
 	await buildContent();
-	copyVendorFiles();
+	writeVendorFiles();
 	const args = process.argv.slice(2);
 	const backend = await startDevelopmentServer({
 		lan: args.includes("--lan"),

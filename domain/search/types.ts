@@ -51,6 +51,8 @@ export type SearchResult = {
 	corrected?: string;
 };
 
+export const FIRST_PAGE = 8;
+
 export type SearchOptions = { scope?: string; limit?: number };
 
 /** One word of a query, with every term of the index that may stand for it, its own first. */

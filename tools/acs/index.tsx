@@ -11,7 +11,6 @@ import ListHead from "@/components/ui/ListHead";
 import Page from "@/components/ui/Page";
 import SearchBox from "@/components/ui/SearchBox";
 import SplitView from "@/components/ui/SplitView";
-import { ACS_INDEX, searchAcs } from "@/db/acs";
 import { acsBooks } from "@/domain/acs/types";
 import { useCollectionSearch } from "@/hooks/useCollectionSearch";
 import { useSelection } from "@/hooks/useSelection";
@@ -25,7 +24,7 @@ export default function AcsTool() {
 	const [book, setBook] = useState(acsBooks.find((one) => one === certificate));
 	const [query, setQuery] = useState("");
 	const selection = useSelection((code) => `/acs/${code}`);
-	const result = useCollectionSearch(ACS_INDEX, searchAcs, query, book);
+	const result = useCollectionSearch("acs", query, book);
 
 	if (!result) return <AbsentSource name={text.title} />;
 	const { entries, corrected } = result;

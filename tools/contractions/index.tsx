@@ -10,14 +10,13 @@ import EmptyState from "@/components/ui/EmptyState";
 import ListHead from "@/components/ui/ListHead";
 import Pill from "@/components/ui/Pill";
 import SearchBox from "@/components/ui/SearchBox";
-import { CONTRACTIONS_INDEX, searchContractions } from "@/db/contractions";
 import { useCollectionSearch } from "@/hooks/useCollectionSearch";
 import { contractionsText as text } from "@/i18n/contractions";
 import { lookupText } from "@/i18n/lookup";
 
 export default function ContractionsTool() {
 	const [query, setQuery] = useState("");
-	const result = useCollectionSearch(CONTRACTIONS_INDEX, searchContractions, query);
+	const result = useCollectionSearch("contractions", query);
 
 	if (!result) return <AbsentSource name={text.title} />;
 	const { rows, corrected } = result;

@@ -9,7 +9,6 @@ import EmptyState from "@/components/ui/EmptyState";
 import ListCard from "@/components/ui/ListCard";
 import ListHead from "@/components/ui/ListHead";
 import SearchBox from "@/components/ui/SearchBox";
-import { ENDORSEMENTS_INDEX, searchEndorsements } from "@/db/endorsements";
 import { formatDay } from "@/domain/dateText";
 import { type Draft, successorOf } from "@/domain/endorsements/drafts";
 import type { Endorsement } from "@/domain/endorsements/types";
@@ -31,7 +30,7 @@ type Props = {
 export default function EndorsementList({ current, drafts, selection, firstQuery }: Props) {
 	const [query, setQuery] = useState(firstQuery);
 	const [ofDrafts, setOfDrafts] = useState(false);
-	const result = useCollectionSearch(ENDORSEMENTS_INDEX, searchEndorsements, query);
+	const result = useCollectionSearch("endorsements", query);
 	const [edition] = current;
 
 	const draftRows = drafts
