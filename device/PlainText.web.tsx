@@ -6,11 +6,17 @@ export default function PlainText({
 	color,
 	style,
 	children,
+	testID,
 	"aria-hidden": hidden,
 }: PlainTextProps) {
 	const [className, inline] = classesOf([style]);
 	return (
-		<span aria-hidden={hidden} className={`plain ${className}`} style={{ color, ...inline }}>
+		<span
+			aria-hidden={hidden}
+			data-testid={testID}
+			className={`plain ${className}`}
+			style={{ color, ...inline }}
+		>
 			{children}
 		</span>
 	);

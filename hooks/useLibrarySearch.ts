@@ -1,29 +1,38 @@
-import { keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { libraryDatabase } from "@/db/libraryDatabase";
-import type { SearchHit, SearchOptions } from "@/domain/search/types";
-import { queryClient } from "@/store/queryClient";
+import { FIRST_PAGE, type SearchOptions, type SearchResult } from "@/domain/search/types";
 
-function search(query: string, options: SearchOptions) {
-	return queryOptions({
-		queryKey: ["search", query, options],
-		queryFn: async () => ({
-			query,
-			...(await (await libraryDatabase()).search.library(query, options)),
-		}),
-		gcTime: 30_000,
-		structuralSharing: false,
-	});
+type Request = SearchOptions & { query: string };
+export type Answer = Request & (SearchResult | { failure: string });
+
+async function answerTo(request: Request): Promise<Answer> {
+	try {
+		const { search } = await libraryDatabase();
+		return { ...request, ...(await search.library(request.query, request)) };
+	} catch (error) {
+		return { ...request, failure: (error as Error).message };
+	}
 }
 
-/** Results as the user types. The last ones stay until the next are ready. */
-export function useLibrarySearch(query: string, options: SearchOptions) {
-	return useQuery({ ...search(query, options), placeholderData: keepPreviousData });
-}
+/**
+ * The answer to the latest request; the one before it stays until then. `ask` changes part of the
+ * request. It is called from the key's own handler, so the search runs while the letter is drawn.
+ */
+export function useLibrarySearch() {
+	const [answer, setAnswer] = useState<Answer>();
+	const latest = useRef<Request>({ query: "", limit: FIRST_PAGE });
 
-/** The first hit for exactly this query, which may be newer than the results on the screen. */
-export async function firstHit(
-	query: string,
-	options: SearchOptions,
-): Promise<SearchHit | undefined> {
-	return (await queryClient.fetchQuery(search(query, options))).hits[0];
+	const ask = useCallback(async (change?: Partial<Request>) => {
+		const request = { ...latest.current, ...change };
+		latest.current = request;
+		const next = await answerTo(request);
+		// A hit that is as it was keeps its identity, and so is not drawn again.
+		if (latest.current === request) setAnswer((last) => replaceEqualDeep(last, next));
+		return next;
+	}, []);
+	// The index is open before the first key.
+	useEffect(() => void ask(), [ask]);
+
+	return { answer, ask };
 }

@@ -1,7 +1,8 @@
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
 import AppText from "@/components/ui/AppText";
 import ListCard from "@/components/ui/ListCard";
-import { fonts } from "@/constants/type";
+import { fonts, textStyles } from "@/constants/type";
+import PlainText from "@/device/PlainText";
 import type { LibraryScope } from "@/domain/search/scopes";
 import type { SearchHit } from "@/domain/search/types";
 import { usePalette } from "@/hooks/usePalette";
@@ -9,42 +10,44 @@ import { searchText } from "@/i18n/search";
 
 type Props = {
 	hit: SearchHit;
-	query: string;
 	selected: boolean;
-	onOpen: (hit: SearchHit, query: string) => void;
+	onOpen: (hit: SearchHit) => void;
 };
 
 const origins = { text: "", table: searchText.inTable, alias: searchText.fromNote };
 
-export default function HitCard({ hit, query, selected, onOpen }: Props) {
+export default function HitCard({ hit, selected, onOpen }: Props) {
 	const { id, title, scope, at = "", snippet, snippetFrom, cited } = hit;
-	const markStyle = [styles.mark, { color: usePalette().text }];
+	const palette = usePalette();
 	const kind = searchText.kinds[scope as LibraryScope];
 	const paragraph = at === "" || at.startsWith("(") ? at : ` ${at}`;
 	const place = scope === "glossary" ? kind : `${kind} · ${id.replace(/^AIM /, "")}${paragraph}`;
 	return (
-		<ListCard title={title} marked={cited} selected={selected} onPress={() => onOpen(hit, query)}>
+		<ListCard title={title} marked={cited} selected={selected} onPress={() => onOpen(hit)}>
 			{/* Not an eyebrow, whose capitals would turn paragraph (a) into (A). */}
 			<AppText variant="tag" color="accent">
 				{place}
 			</AppText>
 			{(snippet.length > 0 || snippetFrom === "table") && (
-				<AppText variant="small" color="muted">
+				<PlainText color={palette.muted} style={styles.snippet}>
 					{origins[snippetFrom]}
 					{snippet.map(({ text, marked }, position) =>
 						marked ? (
 							// biome-ignore lint/suspicious/noArrayIndexKey: a snippet's parts have no identity but their place
-							<Text key={position} testID="match" style={markStyle}>
+							<PlainText key={position} testID="match" color={palette.text} style={styles.mark}>
 								{text}
-							</Text>
+							</PlainText>
 						) : (
 							text
 						),
 					)}
-				</AppText>
+				</PlainText>
 			)}
 		</ListCard>
 	);
 }
 
-const styles = StyleSheet.create({ mark: { fontFamily: fonts.semibold } });
+const styles = StyleSheet.create({
+	snippet: textStyles.small,
+	mark: { fontFamily: fonts.semibold },
+});

@@ -1,17 +1,17 @@
-import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import { space } from "@/constants/layout";
 import type { SearchHit, SearchResult } from "@/domain/search/types";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { searchText } from "@/i18n/search";
 import HitCard from "./HitCard";
 
 type Props = {
 	result: SearchResult & { query: string };
 	selectedId?: string;
-	onOpen: (hit: SearchHit, query: string) => void;
+	onOpen: (hit: SearchHit) => void;
 	onMore: () => void;
 	/** Offered when a scope leaves nothing. */
 	onWiden?: () => void;
@@ -22,15 +22,14 @@ const ROWS_IN_VIEW = 5;
 
 export default function HitList({ result, selectedId, onOpen, onMore, onWiden }: Props) {
 	const { query, corrected, hits, more } = result;
-	const settled = useDeferredValue(result);
+	const settled = useAfterPaint(hits);
 
-	const rows = (from: Props["result"], start: number, end?: number) =>
-		from.hits.slice(start, end).map((hit, rank) => (
+	const rows = (from: SearchHit[], start: number, end?: number) =>
+		from.slice(start, end).map((hit, rank) => (
 			<HitCard
 				// biome-ignore lint/suspicious/noArrayIndexKey: rows are reused from one keystroke to the next
 				key={rank}
 				hit={hit}
-				query={from.query}
 				selected={hit.id === selectedId}
 				onOpen={onOpen}
 			/>
@@ -48,7 +47,7 @@ export default function HitList({ result, selectedId, onOpen, onMore, onWiden }:
 					{searchText.corrected(corrected)}
 				</AppText>
 			) : null}
-			{rows(result, 0, ROWS_IN_VIEW)}
+			{rows(hits, 0, ROWS_IN_VIEW)}
 			{hits.length > ROWS_IN_VIEW && rows(settled, ROWS_IN_VIEW)}
 			{more && <Button label={searchText.more} onPress={onMore} />}
 			{hits.length === 0 && (

@@ -5,11 +5,11 @@ import LibraryBrowser from "@/components/library/LibraryBrowser";
 import ListHead from "@/components/ui/ListHead";
 import SearchBox from "@/components/ui/SearchBox";
 import WhenReady from "@/components/ui/WhenReady";
+import { useSteadyHandler } from "@/device/useSteadyHandler";
 import type { Target } from "@/domain/library/paths";
 import type { SectionKind } from "@/domain/library/types";
 import { FIRST_PAGE, type SearchHit } from "@/domain/search/types";
-import { attempt } from "@/hooks/attempt";
-import { firstHit } from "@/hooks/useLibrarySearch";
+import { useLibrarySearch } from "@/hooks/useLibrarySearch";
 import { searchText } from "@/i18n/search";
 import { rememberSearch } from "@/store/useSearchStore";
 import RecentSearches from "./RecentSearches";
@@ -24,23 +24,27 @@ type Props = { selectedId?: string; onOpen: (target: Target) => void };
 export default function SearchPane({ selectedId, onOpen }: Props) {
 	const [query, setQuery] = useState("");
 	const [scope, setScope] = useState<SectionKind>();
-	const [limit, setLimit] = useState(FIRST_PAGE);
+	const { answer, ask } = useLibrarySearch();
 	const searching = query.trim() !== "";
-	const options = { scope, limit };
 
 	const type = (text: string) => {
+		ask({ query: text, limit: FIRST_PAGE });
 		setQuery(text);
-		setLimit(FIRST_PAGE);
 	};
-	const open = ({ id, at }: SearchHit, searched: string) => {
-		rememberSearch(searched);
+	const narrow = (next?: SectionKind) => {
+		ask({ scope: next });
+		setScope(next);
+	};
+	const open = useSteadyHandler(({ id, at }: SearchHit) => {
+		rememberSearch(query);
 		Keyboard.dismiss();
 		onOpen({ id, at });
-	};
+	});
 	const submit = async () => {
-		if (!searching) return;
-		const hit = await firstHit(query, options);
-		if (hit?.cited) open(hit, query);
+		// The results on the screen may be a key behind.
+		const latest = searching ? await ask() : undefined;
+		const hit = latest && "hits" in latest ? latest.hits[0] : undefined;
+		if (hit?.cited) open(hit);
 		else if (hit) rememberSearch(query);
 	};
 
@@ -51,19 +55,19 @@ export default function SearchPane({ selectedId, onOpen }: Props) {
 					label={searchText.box}
 					value={query}
 					onChangeText={type}
-					onSubmitEditing={() => attempt(submit)}
+					onSubmitEditing={submit}
 				/>
-				<ScopeChips scope={scope} onChange={setScope} />
+				<ScopeChips scope={scope} onChange={narrow} />
 			</ListHead>
-			{/* Both stay mounted: the tree keeps its place, and the index is open before the first key. */}
+			{/* Both stay mounted, so that the tree keeps its place. */}
 			<View style={searching ? styles.fill : styles.hidden}>
 				<SearchResults
-					query={query}
-					options={options}
+					answer={answer}
 					selectedId={selectedId}
 					onOpen={open}
-					onMore={() => setLimit(limit + NEXT_PAGE)}
-					onWiden={() => setScope(undefined)}
+					onMore={(shown) => ask({ limit: shown + NEXT_PAGE })}
+					onWiden={() => narrow(undefined)}
+					onRetry={() => ask()}
 				/>
 			</View>
 			<View style={searching ? styles.hidden : styles.fill}>

@@ -4,50 +4,49 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Loading from "@/components/ui/Loading";
 import Page from "@/components/ui/Page";
-import type { SearchHit, SearchOptions } from "@/domain/search/types";
-import { useLibrarySearch } from "@/hooks/useLibrarySearch";
+import type { SearchHit } from "@/domain/search/types";
+import type { Answer } from "@/hooks/useLibrarySearch";
 import { useReadAhead } from "@/hooks/useOpenSection";
 import { commonText } from "@/i18n/common";
 import { searchText } from "@/i18n/search";
 import HitList from "./HitList";
 
 type Props = {
-	query: string;
-	options: SearchOptions;
+	answer?: Answer;
 	selectedId?: string;
-	onOpen: (hit: SearchHit, query: string) => void;
-	onMore: () => void;
+	onOpen: (hit: SearchHit) => void;
+	onMore: (shown: number) => void;
 	onWiden: () => void;
+	onRetry: () => void;
 };
 
 export default function SearchResults({
-	query,
-	options,
+	answer,
 	selectedId,
 	onOpen,
 	onMore,
 	onWiden,
+	onRetry,
 }: Props) {
-	const { data, error, refetch } = useLibrarySearch(query, options);
-	useReadAhead(data?.hits[0]);
+	useReadAhead(answer && "hits" in answer ? answer.hits[0] : undefined);
 	const page = useRef<ScrollView>(null);
 	const scrolled = useRef(false);
 
 	// biome-ignore lint/correctness/useExhaustiveDependencies: each new search starts at the top
 	useEffect(() => {
 		if (scrolled.current) page.current?.scrollTo({ y: 0, animated: false });
-	}, [query, options.scope]);
+	}, [answer?.query, answer?.scope]);
 
-	if (error)
+	if (!answer) return <Loading />;
+	if ("failure" in answer)
 		return (
 			<Page>
-				<Banner tone="danger" message={searchText.failed(error.message)}>
-					<Button label={commonText.retry} onPress={() => refetch()} />
+				<Banner tone="danger" message={searchText.failed(answer.failure)}>
+					<Button label={commonText.retry} onPress={onRetry} />
 				</Banner>
 			</Page>
 		);
-	if (!data) return <Loading />;
-	if (data.query.trim() === "") return null;
+	if (answer.query.trim() === "") return null;
 	return (
 		<Page
 			ref={page}
@@ -57,11 +56,11 @@ export default function SearchResults({
 			}}
 		>
 			<HitList
-				result={data}
+				result={answer}
 				selectedId={selectedId}
 				onOpen={onOpen}
-				onMore={onMore}
-				onWiden={options.scope ? onWiden : undefined}
+				onMore={() => onMore(answer.hits.length)}
+				onWiden={answer.scope ? onWiden : undefined}
 			/>
 		</Page>
 	);
