@@ -16,7 +16,7 @@ needsSources("cfr");
 
 /** For each file in app/, an address and words that show once its content has loaded. */
 const visits: Record<string, [address: string, words: string | RegExp]> = {
-	"(tabs)/index": ["/", "Preflight inspection"],
+	"(tabs)/(procedures)/index": ["/", "Preflight inspection"],
 	"(tabs)/study": ["/study", "Pre-solo check"],
 	"(tabs)/library": ["/library", "Federal Aviation Regulations"],
 	"(tabs)/aircraft": ["/aircraft", tails.C172R],

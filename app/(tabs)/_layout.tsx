@@ -4,7 +4,8 @@ import TabBar, { type Tab } from "@/components/shell/TabBar";
 import { commonText } from "@/i18n/common";
 
 const tabs: Tab[] = [
-	{ name: "index", title: commonText.tabs.procedures, icon: "list-outline" },
+	// In a group of its own: to sort a route whose path is its layout's, the router loads collation tables.
+	{ name: "(procedures)/index", title: commonText.tabs.procedures, icon: "list-outline" },
 	{ name: "study", title: commonText.tabs.study, icon: "school-outline" },
 	{ name: "library", title: commonText.tabs.library, icon: "book-outline" },
 	{ name: "aircraft", title: commonText.tabs.aircraft, icon: "airplane-outline" },

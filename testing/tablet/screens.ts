@@ -5,7 +5,7 @@ import { openApp } from "./app";
 
 /** For each route, an address and a text that only its own content shows. */
 const visits = {
-	"(tabs)/index": ["/", /^Self-assessment|Preflight inspection/],
+	"(tabs)/(procedures)/index": ["/", /^Self-assessment|Preflight inspection/],
 	"(tabs)/study": ["/study", "Start review"],
 	"(tabs)/library": ["/library", /Federal Aviation Regulations|content:fetch/],
 	"(tabs)/aircraft": ["/aircraft", /N018PR/],
