@@ -10,6 +10,7 @@ import NotFound from "@/components/ui/NotFound";
 import Page from "@/components/ui/Page";
 import RowGroup from "@/components/ui/RowGroup";
 import Section from "@/components/ui/Section";
+import { useSteadyHandler } from "@/device/useSteadyHandler";
 import type { RenderedItem } from "@/domain/checklists/render";
 import type { Airplane } from "@/domain/fleet/types";
 import { useChecklistRuns, useChecklists } from "@/hooks/useChecklists";
@@ -26,6 +27,11 @@ export default function ChecklistRunner({ airplane, id, onOpen }: Props) {
 	const checklists = useChecklists(airplane);
 	const runs = useChecklistRuns(airplane.tail);
 	const checklist = checklists.find((candidate) => candidate.id === id);
+	const tap = useSteadyHandler((item: RenderedItem) => {
+		// A tablet without a motor refuses, and the tick matters more.
+		selectionAsync().catch(() => undefined);
+		if (checklist) runs.tap(checklist, item);
+	});
 	if (!checklist) return <NotFound />;
 	if (!runs.loaded) return <Loading />;
 
@@ -33,12 +39,6 @@ export default function ChecklistRunner({ airplane, id, onOpen }: Props) {
 	const { ticked, total, stale, revised } = runs.standing(checklist);
 	const following = checklists[checklists.indexOf(checklist) + 1];
 	const next = following?.kind === "normal" ? following : undefined;
-
-	const tap = (item: RenderedItem) => {
-		// A tablet without a motor refuses, and the tick matters more.
-		selectionAsync().catch(() => undefined);
-		runs.tap(checklist, item);
-	};
 
 	const reset = async () => {
 		const title = text.resetQuestion(checklist.title);
@@ -74,12 +74,7 @@ export default function ChecklistRunner({ airplane, id, onOpen }: Props) {
 					<Section key={items[0]?.id} title={title} hint={use && text.uses[use]}>
 						<RowGroup>
 							{items.map((item) => (
-								<ItemRow
-									key={item.id}
-									item={item}
-									checked={ticked.includes(item)}
-									onPress={() => tap(item)}
-								/>
+								<ItemRow key={item.id} item={item} checked={ticked.includes(item)} onTap={tap} />
 							))}
 						</RowGroup>
 					</Section>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Hint from "@/components/ui/Hint";
@@ -7,13 +8,18 @@ import { space } from "@/constants/layout";
 import type { RenderedItem } from "@/domain/checklists/render";
 import { checklistText as text } from "@/i18n/checklists";
 
-type Props = { item: RenderedItem; checked: boolean; onPress: () => void };
+type Props = { item: RenderedItem; checked: boolean; onTap: (item: RenderedItem) => void };
 
 /** The whole row is one target, so its figures are plain text and open nothing. */
-export default function ItemRow({ item, checked, onPress }: Props) {
+function ItemRow({ item, checked, onTap }: Props) {
 	const ink = checked ? "muted" : "text";
 	return (
-		<Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.row}>
+		<Touchable
+			role="checkbox"
+			aria-checked={checked}
+			onPress={() => onTap(item)}
+			style={styles.row}
+		>
 			<Icon
 				name={checked ? "checkmark-circle" : "ellipse-outline"}
 				size={24}
@@ -36,6 +42,8 @@ export default function ItemRow({ item, checked, onPress }: Props) {
 		</Touchable>
 	);
 }
+
+export default memo(ItemRow);
 
 const styles = StyleSheet.create({
 	row: {
