@@ -70,6 +70,8 @@ test("each failure to share says what to do, and a retry after a lost reply make
 }) => {
 	const [student, instructor] = await Promise.all(["student", "instructor"].map(makeAccount));
 	await openSignedIn(page, "/study", student);
+	// Otherwise a sync could be the first to find that the sign-in has lapsed.
+	await page.route("**/sync", (route) => route.abort());
 	await button(page, /Practice report/).click();
 	await button(page, "Share").click();
 	await send(page, "nope");
