@@ -12,11 +12,13 @@ const schema = (name: string) => `
 	CREATE TABLE ${name}_runs (prior REAL, scope TEXT, size INTEGER, UNIQUE (prior, scope));
 	CREATE TABLE ${name}_words (word TEXT PRIMARY KEY, letters INTEGER, stem TEXT, weight REAL) WITHOUT ROWID;
 	CREATE INDEX ${name}_stems ON ${name}_words (stem);
-	CREATE INDEX ${name}_shapes ON ${name}_words (substr(word, 1, 1), length(word), letters);
+	CREATE INDEX ${name}_shapes ON ${name}_words (substr(word, 1, 1), length(word), letters, stem, weight);
 	CREATE TABLE ${name}_terms (term TEXT PRIMARY KEY, postings TEXT);
 	CREATE TABLE ${name}_passages (id INTEGER PRIMARY KEY, anchor TEXT, text TEXT, tabular INTEGER);
 	CREATE TABLE ${name}_leads (id INTEGER PRIMARY KEY, last INTEGER, stems TEXT);
-	CREATE VIRTUAL TABLE ${name}_fts USING fts5(stems, content = '', columnsize = 0, tokenize = "ascii tokenchars '._'");`;
+	CREATE VIRTUAL TABLE ${name}_fts USING fts5(stems, content = '', columnsize = 0, tokenize = "ascii tokenchars '._'");
+	-- FTS5 reads through a page to find a term, and a query looks up dozens.
+	INSERT INTO ${name}_fts (${name}_fts, rank) VALUES ('pgsz', 400);`;
 
 const spaced = (stems: string[]) => ` ${stems.join(" ")} `;
 
