@@ -90,8 +90,10 @@ test("recent searches survive a restart, and clearing them asks first", async ({
 	await page.reload();
 	await button(page, /^flight review$/).click();
 	await expect(hits(page).first()).toContainText("61.56");
+	await expect(page.getByRole("searchbox")).toHaveValue("flight review");
 
 	await button(page, "Clear the search").click();
+	await expect(page.getByRole("searchbox")).toHaveValue("");
 	await button(page, /^Clear$/).click();
 	await button(page.getByRole("dialog"), "Clear").click();
 	await expect(shown(page, "Recent searches")).toHaveCount(0);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import RuleNoticesLink from "@/components/account/RuleNoticesLink";
 import LibraryBrowser from "@/components/library/LibraryBrowser";
@@ -22,21 +22,27 @@ type Props = { selectedId?: string; onOpen: (target: Target) => void };
 
 /** The search box over its results, or over the part tree while it is empty. */
 export default function SearchPane({ selectedId, onOpen }: Props) {
-	const [query, setQuery] = useState("");
+	const query = useRef("");
+	const [searching, setSearching] = useState(false);
+	const [recalled, setRecalled] = useState({ text: "", times: 0 });
 	const [scope, setScope] = useState<SectionKind>();
 	const { answer, ask } = useLibrarySearch();
-	const searching = query.trim() !== "";
 
 	const type = (text: string) => {
 		ask({ query: text, limit: FIRST_PAGE });
-		setQuery(text);
+		query.current = text;
+		setSearching(text.trim() !== "");
+	};
+	const recall = (text: string) => {
+		type(text);
+		setRecalled({ text, times: recalled.times + 1 });
 	};
 	const narrow = (next?: SectionKind) => {
 		ask({ scope: next });
 		setScope(next);
 	};
 	const open = useSteadyHandler(({ id, at }: SearchHit) => {
-		rememberSearch(query);
+		rememberSearch(query.current);
 		Keyboard.dismiss();
 		onOpen({ id, at });
 	});
@@ -45,15 +51,17 @@ export default function SearchPane({ selectedId, onOpen }: Props) {
 		const latest = searching ? await ask() : undefined;
 		const hit = latest && "hits" in latest ? latest.hits[0] : undefined;
 		if (hit?.cited) open(hit);
-		else if (hit) rememberSearch(query);
+		else if (hit) rememberSearch(query.current);
 	};
 
 	return (
 		<View style={styles.fill}>
 			<ListHead>
 				<SearchBox
+					key={recalled.times}
 					label={searchText.box}
-					value={query}
+					defaultValue={recalled.text}
+					filled={searching}
 					onChangeText={type}
 					onSubmitEditing={submit}
 				/>
@@ -73,7 +81,7 @@ export default function SearchPane({ selectedId, onOpen }: Props) {
 			<View style={searching ? styles.hidden : styles.fill}>
 				<WhenReady>
 					<LibraryBrowser selectedId={selectedId} onOpen={(id) => onOpen({ id })}>
-						<RecentSearches onChoose={type} />
+						<RecentSearches onChoose={recall} />
 						<RuleNoticesLink />
 					</LibraryBrowser>
 				</WhenReady>
